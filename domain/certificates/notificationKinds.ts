@@ -1,0 +1,3 @@
+import type { NotificationKindDefinitions } from "../notifications/notification"
+
+export const certificatesNotificationKinds = {} satisfies NotificationKindDefinitions

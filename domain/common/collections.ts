@@ -1,0 +1,30 @@
+import type * as z from "zod"
+
+export type StoredDocument = { id: string }
+
+/** A top-level Firestore collection. Each document stores its own id in `id`. */
+export type Collection<T extends StoredDocument> = { name: string; schema: z.ZodType<T> }
+
+export type FilterOperator = "==" | "<" | "<=" | ">" | ">=" | "in" | "array-contains" | "array-contains-any"
+export type Filter<T> = [field: keyof T & string, operator: FilterOperator, value: unknown]
+
+/** A query as data: the app and the server run it, the cache keys on it, and the indexes derive from it. */
+export type Query<T extends StoredDocument> = {
+	collection: Collection<T>
+	where: Filter<T>[]
+	/** Filters that apply only when their value is not null. */
+	optionalWhere?: Filter<T>[]
+	orderBy?: [field: keyof T & string, direction: "asc" | "desc"][]
+	limit: number
+}
+
+export function defineCollection<T extends StoredDocument>(
+	name: string,
+	schema: z.ZodType<T>,
+): Collection<T> {
+	return { name, schema }
+}
+
+export function getActiveFilters<T extends StoredDocument>(query: Query<T>): Filter<T>[] {
+	return [...query.where, ...(query.optionalWhere ?? []).filter(([, , value]) => value !== null)]
+}

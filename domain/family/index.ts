@@ -1,0 +1,4 @@
+export * from "./child"
+export * from "./family"
+export * from "./operations"
+export * from "./queries"

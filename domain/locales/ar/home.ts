@@ -1,0 +1,1 @@
+export const home = { tab: "الرئيسية", schoolTab: "مدرستي" }

@@ -1,0 +1,3 @@
+export const subscription = {}
+
+export const subscriptionErrors = {}

@@ -1,0 +1,3 @@
+export const academics = {}
+
+export const academicsErrors = {}

@@ -1,0 +1,3 @@
+export const dismissal = {}
+
+export const dismissalErrors = {}

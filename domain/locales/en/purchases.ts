@@ -1,0 +1,3 @@
+export const purchases = {}
+
+export const purchasesErrors = {}
