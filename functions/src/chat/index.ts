@@ -1,0 +1,5 @@
+import type { ServerArea } from "../core/area"
+
+export const chatArea: ServerArea<"chat"> = {
+	handlers: {},
+}

@@ -1,0 +1,85 @@
+import type { Clock, Collection, Query, StoredDocument } from "@najma/domain"
+import type { Firestore } from "firebase-admin/firestore"
+import { buildFirestoreQuery, DocumentReader } from "./documentReader"
+import { Transaction } from "./transaction"
+
+const BULK_PAGE_SIZE = 400
+
+/** Typed access to Firestore. Every document that it returns is parsed by its collection's schema. */
+export class Database extends DocumentReader {
+	private readonly firestore: Firestore
+	private readonly clock: Clock
+
+	constructor(firestore: Firestore, clock: Clock) {
+		super()
+		this.firestore = firestore
+		this.clock = clock
+	}
+
+	/** Commits the writes of `runAttempt` atomically. Contention runs it again, so it must have no other effect. */
+	runTransaction<Result>(
+		runAttempt: (transaction: Transaction) => Promise<Result> | Result,
+	): Promise<Result> {
+		return this.firestore.runTransaction(async (firestoreTransaction) => {
+			const transaction = new Transaction(this.firestore, firestoreTransaction, this.clock.getNow())
+			const result = await runAttempt(transaction)
+			transaction.flushWrites()
+			return result
+		})
+	}
+
+	async find<T extends StoredDocument>(collection: Collection<T>, id: string): Promise<T | null> {
+		const snapshot = await this.firestore.collection(collection.name).doc(id).get()
+		return snapshot.exists ? collection.schema.parse(snapshot.data()) : null
+	}
+
+	async list<T extends StoredDocument>(query: Query<T>): Promise<T[]> {
+		const { docs } = await buildFirestoreQuery(this.firestore, query).get()
+		return docs.map((snapshot) => query.collection.schema.parse(snapshot.data()))
+	}
+
+	/** Yields every match of `query`, in pages of `query.limit`. */
+	async *listPages<T extends StoredDocument>(query: Query<T>): AsyncGenerator<T[]> {
+		const firstPageQuery = buildFirestoreQuery(this.firestore, query)
+		let page = await firstPageQuery.get()
+		while (!page.empty) {
+			yield page.docs.map((snapshot) => query.collection.schema.parse(snapshot.data()))
+			if (page.size < query.limit) return
+			page = await firstPageQuery.startAfter(page.docs.at(-1)).get()
+		}
+	}
+
+	/** Yields every document whose `field` equals `value`, in pages. */
+	listPagesWhere<T extends StoredDocument>(
+		collection: Collection<T>,
+		field: keyof T & string,
+		value: string,
+	): AsyncGenerator<T[]> {
+		return this.listPages({ collection, where: [[field, "==", value]], limit: BULK_PAGE_SIZE })
+	}
+
+	/** Deletes every document whose `field` equals `value`. Not atomic, and safe to run again. */
+	async deleteWhere<T extends StoredDocument>(
+		collection: Collection<T>,
+		field: keyof T & string,
+		value: string,
+	): Promise<void> {
+		for await (const page of this.listPagesWhere(collection, field, value)) {
+			await this.runTransaction((transaction) => page.forEach(({ id }) => transaction.delete(collection, id)))
+		}
+	}
+
+	/** Sets `fields` on every document whose `field` equals `value`. Not atomic, and safe to run again. */
+	async updateWhere<T extends StoredDocument>(
+		collection: Collection<T>,
+		field: keyof T & string,
+		value: string,
+		fields: Partial<NoInfer<T>>,
+	): Promise<void> {
+		for await (const page of this.listPagesWhere(collection, field, value)) {
+			await this.runTransaction((transaction) =>
+				page.forEach(({ id }) => transaction.update(collection, id, fields)),
+			)
+		}
+	}
+}

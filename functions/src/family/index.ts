@@ -1,0 +1,5 @@
+import type { ServerArea } from "../core/area"
+
+export const familyArea: ServerArea<"family"> = {
+	handlers: {},
+}

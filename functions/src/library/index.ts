@@ -1,0 +1,5 @@
+import type { ServerArea } from "../core/area"
+
+export const libraryArea: ServerArea<"library"> = {
+	handlers: {},
+}

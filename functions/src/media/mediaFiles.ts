@@ -1,0 +1,64 @@
+import { createHash } from "node:crypto"
+import {
+	AppError,
+	MAX_FILE_BYTES,
+	type MediaKind,
+	type MediaRecord,
+	mediaRecordsCollection,
+} from "@najma/domain"
+import type { ServerContext } from "../core/context"
+import type { DocumentReader } from "../core/documentReader"
+import { getContentType } from "./contentType"
+
+function getMediaRecordId(url: string): string {
+	return createHash("sha256").update(url).digest("hex")
+}
+
+/** Checks a file's size and type, stores it, records its owner and returns its URL. */
+export async function saveMedia(
+	{ database, mediaStore }: ServerContext,
+	bytes: Buffer,
+	owner: Pick<MediaRecord, "kind" | "ownerId" | "familyId">,
+): Promise<string> {
+	if (bytes.length > MAX_FILE_BYTES) {
+		throw new AppError("file-too-large", `byteCount=${bytes.length} exceeds ${MAX_FILE_BYTES}`)
+	}
+	const contentType = getContentType(bytes)
+	if (owner.kind !== "certificate" && !contentType?.startsWith("image/")) {
+		throw new AppError("not-an-image", `kind=${owner.kind}: expected JPEG or PNG content, got ${contentType}`)
+	}
+	if (!contentType) throw new AppError("file-type-unsupported", "expected JPEG, PNG or PDF content")
+
+	const url = await mediaStore.upload(bytes, owner.kind)
+	await database.runTransaction((transaction) => {
+		transaction.set(mediaRecordsCollection, {
+			...owner,
+			id: getMediaRecordId(url),
+			url,
+			contentType,
+			createdAt: transaction.now.toISOString(),
+		})
+	})
+	return url
+}
+
+/** Returns the record of a file that `ownerId` uploaded. Call it on every URL that a client supplies. */
+export async function getOwnMedia(
+	reader: DocumentReader,
+	ownerId: string,
+	url: string,
+	kind?: MediaKind,
+): Promise<MediaRecord> {
+	const record = await reader.find(mediaRecordsCollection, getMediaRecordId(url))
+	if (record?.ownerId !== ownerId || (kind && record.kind !== kind)) {
+		throw new AppError("not-found", `ownerId=${ownerId} has no upload of kind=${kind} at the given url`)
+	}
+	return record
+}
+
+export async function deleteMedia({ database, mediaStore }: ServerContext, url: string): Promise<void> {
+	await mediaStore.remove(url)
+	await database.runTransaction((transaction) =>
+		transaction.delete(mediaRecordsCollection, getMediaRecordId(url)),
+	)
+}

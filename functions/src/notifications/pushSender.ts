@@ -1,0 +1,6 @@
+export type PushSender = {
+	send: (userId: string, title: string, body: string, deepLink: string) => Promise<"sent" | "unavailable">
+}
+
+/** The sender of a deployment that has no push vendor. The feed and in-app banners do not depend on it. */
+export const unavailablePushSender: PushSender = { send: () => Promise.resolve("unavailable") }

@@ -1,0 +1,3 @@
+import type { LifecycleHooks } from "../core/lifecycleHooks"
+
+export const rewardsLifecycle: LifecycleHooks = {}

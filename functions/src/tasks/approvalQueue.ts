@@ -1,0 +1,39 @@
+import { type Approval, type ApprovalKind, approvalsCollection, childrenCollection } from "@najma/domain"
+import type { Transaction } from "../core/transaction"
+
+type ApprovalSubject = Pick<Approval, "kind" | "refId" | "childId">
+
+function getApprovalId({ kind, refId }: ApprovalSubject): string {
+	return `${kind}_${refId}`
+}
+
+async function changeApprovalCount(
+	transaction: Transaction,
+	childId: string,
+	kind: ApprovalKind,
+	delta: 1 | -1,
+): Promise<void> {
+	const { approvalCounts } = await transaction.get(childrenCollection, childId)
+	transaction.update(childrenCollection, childId, {
+		approvalCounts: { ...approvalCounts, [kind]: approvalCounts[kind] + delta },
+	})
+}
+
+/** Adds a row to the family's queue. Call it in the transaction in which the subject starts to wait. */
+export async function enqueueApproval(
+	transaction: Transaction,
+	approval: Omit<Approval, "id" | "createdAt">,
+): Promise<void> {
+	transaction.set(approvalsCollection, {
+		...approval,
+		id: getApprovalId(approval),
+		createdAt: transaction.now.toISOString(),
+	})
+	await changeApprovalCount(transaction, approval.childId, approval.kind, 1)
+}
+
+/** Removes a row. Call it once, in the transaction in which the subject stops waiting. */
+export async function dequeueApproval(transaction: Transaction, subject: ApprovalSubject): Promise<void> {
+	transaction.delete(approvalsCollection, getApprovalId(subject))
+	await changeApprovalCount(transaction, subject.childId, subject.kind, -1)
+}

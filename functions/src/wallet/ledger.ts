@@ -1,0 +1,82 @@
+// The only code that changes a money balance. Each function writes the balance and its entry in the caller's transaction.
+import { randomUUID } from "node:crypto"
+import {
+	AppError,
+	childrenCollection,
+	getParentWalletId,
+	type LedgerEntryField,
+	type ParentWallet,
+	parentWalletsCollection,
+	type WalletTransaction,
+	walletTransactionsCollection,
+} from "@najma/domain"
+import type { Transaction } from "../core/transaction"
+
+export type MoneyEntry = Pick<WalletTransaction, LedgerEntryField | "amountMinor">
+
+/** Credits or debits a parent wallet; pass a child as `wallet` for that child's school. Throws "insufficient-balance". */
+export async function postParentWalletEntry(
+	transaction: Transaction,
+	wallet: Pick<ParentWallet, "familyId" | "schoolId" | "currency">,
+	entry: MoneyEntry,
+): Promise<void> {
+	const { familyId, schoolId, currency } = wallet
+	const walletId = getParentWalletId(familyId, schoolId)
+	const balanceMinor = (await transaction.find(parentWalletsCollection, walletId))?.balanceMinor ?? 0
+	const nextBalanceMinor = balanceMinor + entry.amountMinor
+	if (nextBalanceMinor < 0) {
+		throw new AppError(
+			"insufficient-balance",
+			`walletId=${walletId}: balanceMinor=${balanceMinor} cannot cover amountMinor=${entry.amountMinor}`,
+			{ shortfallMinor: -nextBalanceMinor, requiredMinor: -entry.amountMinor, currency, schoolId },
+		)
+	}
+	transaction.set(parentWalletsCollection, {
+		id: walletId,
+		familyId,
+		schoolId,
+		currency,
+		balanceMinor: nextBalanceMinor,
+	})
+	transaction.set(walletTransactionsCollection, {
+		...entry,
+		id: randomUUID(),
+		account: "parent",
+		ownerId: walletId,
+		familyId,
+		schoolId,
+		currency,
+		createdAt: transaction.now.toISOString(),
+	})
+}
+
+/** Credits or debits a child's spendable money or savings. Throws "insufficient-child-balance". */
+export async function postChildWalletEntry(
+	transaction: Transaction,
+	childId: string,
+	entry: MoneyEntry,
+	account: "child" | "savings" = "child",
+): Promise<void> {
+	const child = await transaction.get(childrenCollection, childId)
+	const { familyId, schoolId, currency } = child
+	const balanceField = account === "savings" ? "savingsMinor" : "walletMinor"
+	const nextBalanceMinor = child[balanceField] + entry.amountMinor
+	if (nextBalanceMinor < 0) {
+		throw new AppError(
+			"insufficient-child-balance",
+			`childId=${childId}: ${balanceField}=${child[balanceField]} cannot cover amountMinor=${entry.amountMinor}`,
+			{ shortfallMinor: -nextBalanceMinor, requiredMinor: -entry.amountMinor, currency, childId },
+		)
+	}
+	transaction.update(childrenCollection, childId, { [balanceField]: nextBalanceMinor })
+	transaction.set(walletTransactionsCollection, {
+		...entry,
+		id: randomUUID(),
+		account,
+		ownerId: childId,
+		familyId,
+		schoolId,
+		currency,
+		createdAt: transaction.now.toISOString(),
+	})
+}

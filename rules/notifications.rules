@@ -1,0 +1,8 @@
+		// Notifications
+
+		match /notifications/{notificationId} {
+			allow read: if isUser(resource.data.userId);
+			allow update: if isUser(resource.data.userId)
+				&& request.resource.data.diff(resource.data).affectedKeys().hasOnly(["readAt"])
+				&& request.resource.data.readAt.matches("\\d{4}-\\d{2}-\\d{2}T\\d{2}:\\d{2}:\\d{2}\\.\\d{3}Z");
+		}
