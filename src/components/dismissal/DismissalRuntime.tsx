@@ -1,0 +1,3 @@
+export function DismissalRuntime(): null {
+	return null
+}

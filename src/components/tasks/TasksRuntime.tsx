@@ -1,0 +1,3 @@
+export function TasksRuntime(): null {
+	return null
+}

@@ -1,0 +1,51 @@
+import { type Direction, hasArabicLetters, type Language } from "@najma/domain"
+import { Children, type ReactElement, type ReactNode } from "react"
+import { Text, type TextProps, type TextStyle } from "react-native"
+import { type ColorName, getColor, theme } from "../../helpers/theme"
+import { useLanguage } from "../../hooks/useLocale"
+
+type Props = TextProps & {
+	size?: keyof typeof theme.fontSize
+	bold?: boolean
+	color?: ColorName
+	align?: "start" | "center" | "end"
+}
+
+// On native Text, "left" is the start of the layout direction.
+const TEXT_ALIGNMENTS = { start: "left", center: "center", end: "right" } as const
+
+function getPlainText(children: ReactNode): string {
+	return Children.toArray(children)
+		.filter((child) => typeof child !== "object")
+		.join("")
+}
+
+/** Text follows the app's language unless it has no letter of that language's script. */
+function getWritingDirection(text: string, language: Language): Direction {
+	if (language === "ar") return text === "" || hasArabicLetters(text) ? "rtl" : "ltr"
+	return hasArabicLetters(text) && !/[a-z]/i.test(text) ? "rtl" : "ltr"
+}
+
+export function AppText({
+	size = "body",
+	bold = false,
+	color = "text",
+	align = "start",
+	style,
+	...textProps
+}: Props): ReactElement {
+	const language = useLanguage()
+	const plainText = getPlainText(textProps.children)
+	// Nunito has no Arabic letters, while Baloo Bhaijaan has both scripts.
+	const font = language === "ar" || hasArabicLetters(plainText) ? theme.fonts.arabic : theme.fonts.latin
+	const textStyle: TextStyle = {
+		color: getColor(color),
+		fontFamily: bold ? font.bold : font.regular,
+		fontSize: theme.fontSize[size],
+		lineHeight: Math.round(theme.fontSize[size] * font.lineHeight),
+		textAlign: TEXT_ALIGNMENTS[align],
+		writingDirection: getWritingDirection(plainText, language),
+		flexShrink: 1,
+	}
+	return <Text maxFontSizeMultiplier={theme.maxFontScale} {...textProps} style={[textStyle, style]} />
+}

@@ -1,0 +1,37 @@
+import { getLanguageDirection, translator } from "@najma/domain"
+import { StatusBar } from "expo-status-bar"
+import type { ReactElement, ReactNode } from "react"
+import { I18nextProvider } from "react-i18next"
+import { StyleSheet } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { MD3LightTheme, PaperProvider } from "react-native-paper"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { theme } from "../../helpers/theme"
+import { useLanguage } from "../../hooks/useLocale"
+import { ToastHost } from "./ToastHost"
+
+const paperTheme = {
+	...MD3LightTheme,
+	colors: { ...MD3LightTheme.colors, primary: theme.colors.primary, backdrop: theme.colors.backdrop },
+}
+
+/** Supplies translations, layout direction, safe areas, gestures, the keyboard and toasts. */
+export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+	const direction = getLanguageDirection(useLanguage())
+	return (
+		<GestureHandlerRootView testID="app-root" style={[styles.root, { direction }]}>
+			<I18nextProvider i18n={translator}>
+				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+					<KeyboardProvider>
+						<PaperProvider theme={paperTheme}>{children}</PaperProvider>
+						<ToastHost />
+						<StatusBar style="dark" />
+					</KeyboardProvider>
+				</SafeAreaProvider>
+			</I18nextProvider>
+		</GestureHandlerRootView>
+	)
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: theme.colors.background } })

@@ -1,0 +1,3 @@
+export function WalletRuntime(): null {
+	return null
+}
