@@ -1,0 +1,3 @@
+import type { CertificatesServices } from "../../services/certificates"
+
+export const certificatesAdapters: CertificatesServices = {}

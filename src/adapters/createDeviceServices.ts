@@ -1,0 +1,33 @@
+import { systemClock } from "@najma/domain"
+import type { Auth } from "firebase/auth"
+import type { Backend } from "../services/backend"
+import { createMediaStore } from "../services/mediaStore"
+import type { Services } from "../services/services"
+import { certificatesAdapters } from "./certificates"
+import { DatePicker } from "./DatePicker"
+import { dismissalAdapters } from "./dismissal"
+import { networkMonitor } from "./networkMonitor"
+import { photoPicker } from "./photoPicker"
+import { purchasesAdapters } from "./purchases"
+import { pushGateway } from "./pushGateway"
+import { readFileBase64 } from "./readFileBase64"
+import { subscriptionAdapters } from "./subscription"
+import { walletAdapters } from "./wallet"
+
+export function createDeviceServices(auth: Auth, backend: Backend): Services {
+	return {
+		auth,
+		backend,
+		clock: systemClock,
+		DatePicker,
+		mediaStore: createMediaStore(backend, readFileBase64),
+		networkMonitor,
+		photoPicker,
+		pushGateway,
+		...certificatesAdapters,
+		...dismissalAdapters,
+		...purchasesAdapters,
+		...subscriptionAdapters,
+		...walletAdapters,
+	}
+}

@@ -1,0 +1,3 @@
+import type { DismissalServices } from "../../services/dismissal"
+
+export const dismissalAdapters: DismissalServices = {}

@@ -1,0 +1,3 @@
+import type { PurchasesServices } from "../../services/purchases"
+
+export const purchasesAdapters: PurchasesServices = {}

@@ -1,0 +1,3 @@
+import type { SubscriptionServices } from "../../services/subscription"
+
+export const subscriptionAdapters: SubscriptionServices = {}

@@ -1,0 +1,3 @@
+import type { WalletServices } from "../../services/wallet"
+
+export const walletAdapters: WalletServices = {}

@@ -1,0 +1,12 @@
+import { type Context, createContext, useContext } from "react"
+
+/** Returns a context and a hook that reads it, throwing when no provider is above. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+	const context = createContext<Value | null>(null)
+	function useContextValue(): Value {
+		const value = useContext(context)
+		if (value === null) throw new Error(`${name} has no provider above this component`)
+		return value
+	}
+	return [context, useContextValue]
+}

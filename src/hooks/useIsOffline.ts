@@ -1,0 +1,5 @@
+import { isOffline, useConnectivityStore } from "../stores/connectivity"
+
+export function useIsOffline(): boolean {
+	return useConnectivityStore(isOffline)
+}

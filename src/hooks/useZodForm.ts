@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { AppError, type ErrorCode, getValidationMessage } from "@najma/domain"
+import { useState } from "react"
+import {
+	type DefaultValues,
+	type FieldPath,
+	type FieldValues,
+	useForm,
+	type UseFormReturn,
+} from "react-hook-form"
+import type * as z from "zod"
+import { useAction } from "./useAction"
+
+type Options<Input extends FieldValues, Output> = {
+	schema: z.ZodType<Output, Input>
+	defaultValues: DefaultValues<NoInfer<Input>>
+	onSubmit: (values: NoInfer<Output>) => Promise<void> | void
+	/** Server errors to show beside a field. Their translations must take no parameter. */
+	fieldsByErrorCode?: Partial<Record<ErrorCode, FieldPath<NoInfer<Input>>>>
+}
+
+export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+	/** Validates, then runs `onSubmit`. A failure keeps the input. */
+	submitForm: () => Promise<void>
+	isSubmitting: boolean
+	/** What `onSubmit` threw, for `<ErrorNotice>`. */
+	submitError: unknown
+}
+
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+	options: Options<Input, Output>,
+): ZodForm<Input, Output> {
+	const { schema, defaultValues, onSubmit, fieldsByErrorCode = {} } = options
+	const form = useForm<Input, unknown, Output>({
+		defaultValues,
+		resolver: zodResolver(schema, { error: getValidationMessage }),
+	})
+	const [submitError, setSubmitError] = useState<unknown>(null)
+
+	async function submitValues(values: Output): Promise<void> {
+		try {
+			await onSubmit(values)
+		} catch (error) {
+			const field = error instanceof AppError && fieldsByErrorCode[error.code]
+			if (field) form.setError(field, { message: `errors.${error.code}` }, { shouldFocus: true })
+			else setSubmitError(error)
+		}
+	}
+
+	const { runAction, isPending } = useAction(() => {
+		setSubmitError(null)
+		return form.handleSubmit(submitValues)()
+	})
+
+	return { ...form, submitForm: runAction, isSubmitting: isPending, submitError }
+}

@@ -1,0 +1,82 @@
+import "./routeTypes"
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { Portal } from "react-native-paper"
+import { theme } from "../helpers/theme"
+import { showErrorToast } from "../helpers/toasts"
+import { useLocale } from "../hooks/useLocale"
+import { useDeepLinkStore } from "../stores/deepLink"
+import { selectChild } from "../stores/session"
+import { resolveDeepLink } from "./deepLinks"
+import type { RouteTable, TabRoute } from "./routeTable"
+import { TabBar } from "./TabBar"
+
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+const navigationTheme = {
+	...DefaultTheme,
+	colors: { ...DefaultTheme.colors, background: theme.colors.background },
+}
+
+function TabNavigator({ tabRoutes }: { tabRoutes: TabRoute[] }): ReactElement {
+	return (
+		<Tab.Navigator
+			initialRouteName={tabRoutes.find(({ tab }) => tab.position === "home")?.name}
+			backBehavior="initialRoute"
+			screenOptions={{ headerShown: false }}
+			tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} />}
+		>
+			{tabRoutes.map(({ name, component }) => (
+				<Tab.Screen key={name} name={name} component={component} />
+			))}
+		</Tab.Navigator>
+	)
+}
+
+type Props = {
+	routeTable: RouteTable
+	/** Components that stay mounted on every screen. */
+	children?: ReactNode
+}
+
+export function AppNavigator({ routeTable, children }: Props): ReactElement {
+	const { t, direction } = useLocale()
+	const navigationRef = useNavigationContainerRef()
+	const [isReady, setIsReady] = useState(false)
+	const pendingLink = useDeepLinkStore((state) => state.pendingLink)
+	const { tabRoutes, stackRoutes } = routeTable
+	const hasTabs = tabRoutes.length > 0
+
+	useEffect(() => {
+		if (!isReady || !pendingLink) return
+		const resolvedLink = resolveDeepLink(pendingLink, routeTable)
+		// Before sign-in, the link waits for the navigator that may have its screen.
+		if (!resolvedLink && !hasTabs) return
+
+		useDeepLinkStore.setState({ pendingLink: null })
+		if (!resolvedLink) return showErrorToast(t("errors.not-found"))
+		if (resolvedLink.childId) selectChild(resolvedLink.childId)
+		navigationRef.dispatch(resolvedLink.action)
+	}, [isReady, pendingLink, routeTable, hasTabs, navigationRef, t])
+
+	return (
+		<NavigationContainer
+			ref={navigationRef}
+			direction={direction}
+			theme={navigationTheme}
+			onReady={() => setIsReady(true)}
+		>
+			<Portal.Host>
+				<Stack.Navigator screenOptions={{ headerShown: false }}>
+					{hasTabs && <Stack.Screen name="Tabs">{() => <TabNavigator tabRoutes={tabRoutes} />}</Stack.Screen>}
+					{stackRoutes.map(({ name, component, options }) => (
+						<Stack.Screen key={name} name={name} component={component} options={options} />
+					))}
+				</Stack.Navigator>
+				{isReady && children}
+			</Portal.Host>
+		</NavigationContainer>
+	)
+}

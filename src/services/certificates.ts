@@ -1,0 +1,1 @@
+export type CertificatesServices = object
