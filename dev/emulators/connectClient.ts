@@ -1,0 +1,31 @@
+import { FUNCTIONS_REGION } from "@najma/domain"
+import { type FirebaseApp, initializeApp } from "firebase/app"
+import { type Auth, connectAuthEmulator } from "firebase/auth"
+import { connectFirestoreEmulator, type Firestore, getFirestore } from "firebase/firestore"
+import { connectFunctionsEmulator, getFunctions } from "firebase/functions"
+import type { Backend } from "../../src/services/backend"
+import { createFirebaseBackend } from "../../src/services/firebaseBackend"
+import { type EmulatorAddress, getFunctionsUrl, getHostAndPort, getPort, PROJECT_ID } from "./ports"
+
+export type EmulatorClient = { app: FirebaseApp; auth: Auth; firestore: Firestore; backend: Backend }
+
+/** Creates a Firebase client whose Auth, Firestore and Functions are the emulators at `address`. */
+export function connectClient(
+	address: EmulatorAddress,
+	createAuth: (app: FirebaseApp) => Auth,
+	appName?: string,
+): EmulatorClient {
+	const app = initializeApp({ projectId: PROJECT_ID, apiKey: "demo-api-key" }, appName)
+	const auth = createAuth(app)
+	const firestore = getFirestore(app)
+	const functions = getFunctions(app, FUNCTIONS_REGION)
+	connectAuthEmulator(auth, `http://${getHostAndPort(address, "auth")}`, { disableWarnings: true })
+	connectFirestoreEmulator(firestore, address.host, getPort(address, "firestore"))
+	connectFunctionsEmulator(functions, address.host, getPort(address, "functions"))
+	return {
+		app,
+		auth,
+		firestore,
+		backend: createFirebaseBackend(firestore, functions, getFunctionsUrl(address)),
+	}
+}

@@ -1,0 +1,25 @@
+import { registerRootComponent } from "expo"
+import { browserLocalPersistence, initializeAuth } from "firebase/auth"
+import { setLanguage } from "../../src/stores/locale"
+import { switchAccount } from "../controls/switchAccount"
+import { connectClient } from "../emulators/connectClient"
+import { DEFAULT_PORTS, LOOPBACK_HOST } from "../emulators/ports"
+import { createFakeServices } from "../fakes/createFakeServices"
+import { browserPhotoPicker } from "./browserPhotoPicker"
+import type { PreviewApi } from "./previewApi"
+import { PreviewPage } from "./PreviewPage"
+
+const address = {
+	host: location.hostname === "localhost" ? LOOPBACK_HOST : location.hostname,
+	portOffset: Number(location.port) - DEFAULT_PORTS.preview,
+}
+const client = connectClient(address, (app) => initializeAuth(app, { persistence: browserLocalPersistence }))
+const services = { ...createFakeServices(client), photoPicker: browserPhotoPicker }
+
+globalThis.najmaPreview = {
+	services,
+	setLanguage,
+	switchAccount: (userId) => switchAccount(services, userId),
+} satisfies PreviewApi
+
+registerRootComponent(() => <PreviewPage services={services} />)

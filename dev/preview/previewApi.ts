@@ -1,0 +1,13 @@
+import type { Language } from "@najma/domain"
+import type { FakeServices } from "../fakes/createFakeServices"
+
+/** What the preview exposes to the screenshot script and the browser tests. */
+export type PreviewApi = {
+	services: FakeServices
+	setLanguage: (language: Language) => void
+	switchAccount: (userId: string) => Promise<void>
+}
+
+declare global {
+	var najmaPreview: PreviewApi
+}

@@ -1,0 +1,6 @@
+import type { Scenario } from "../scenario"
+
+export const scenarios: Scenario[] = [
+	{ name: "dashboard", account: "parent", variants: ["offline"] },
+	{ name: "first-run", account: "newParent" },
+]

@@ -1,0 +1,70 @@
+import { networkInterfaces } from "node:os"
+import { parseArgs } from "node:util"
+import { usersCollection } from "@najma/domain"
+import concurrently from "concurrently"
+import { createLocalContext } from "../emulators/localServer"
+import { getEnvironmentAddress, getHostAndPort, getPort } from "../emulators/ports"
+import { startEmulators } from "../emulators/startEmulators"
+import { describeTestLogins } from "../seed/accounts"
+import { seedDatabase } from "../seed/seedDatabase"
+import { startAccountAutomation } from "./accountAutomation"
+import { startScheduledJobs } from "./scheduledJobs"
+
+function getLanAddress(): string {
+	const address = Object.values(networkInterfaces())
+		.flat()
+		.find((entry) => entry?.family === "IPv4" && !entry.internal)?.address
+	if (!address) throw new Error("--lan requires a network interface with an IPv4 address")
+	return address
+}
+
+async function startDevelopment(): Promise<void> {
+	const { lan, empty } = parseArgs({
+		options: { lan: { type: "boolean" }, empty: { type: "boolean" } },
+	}).values
+	if (lan) process.env.EMULATOR_HOST = getLanAddress()
+	const address = getEnvironmentAddress()
+
+	console.log("Starting the Firebase emulators…")
+	const stopEmulators = await startEmulators(empty ? undefined : "dev/.data/emulators")
+	const context = createLocalContext()
+	const existingUsers = await context.database.list({ collection: usersCollection, where: [], limit: 1 })
+	if (!empty && existingUsers.length === 0) {
+		console.log("Seeding a sample school…")
+		await seedDatabase()
+	}
+	startScheduledJobs(context)
+	startAccountAutomation(context)
+
+	const hostOption = lan ? "--lan" : "--localhost"
+	const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", BROWSER: "none" }
+	const { result } = concurrently(
+		[
+			{
+				name: "phone",
+				env,
+				command: `expo start dev/phone --dev-client ${hostOption} --port ${getPort(address, "metro")}`,
+			},
+			{
+				name: "preview",
+				env,
+				command: `expo start dev/preview ${hostOption} --port ${getPort(address, "preview")}`,
+			},
+		],
+		{ killOthersOn: ["failure", "success"] },
+	)
+
+	console.log(
+		`\nPreview: http://localhost:${getPort(address, "preview")}\nMetro for a development build: http://${getHostAndPort(address, "metro")}\n`,
+	)
+	if (!empty) console.log(`${describeTestLogins()}\n`)
+
+	const exitCode = await result.then(
+		() => 0,
+		() => 1,
+	)
+	await stopEmulators()
+	process.exit(exitCode)
+}
+
+void startDevelopment()
