@@ -1,3 +1,4 @@
 import type { DismissalServices } from "../../services/dismissal"
+import { locationProvider } from "./locationProvider"
 
-export const dismissalAdapters: DismissalServices = {}
+export const dismissalAdapters: DismissalServices = { locationProvider }
