@@ -1,2 +1,3 @@
+export * from "./attemptCounter"
 export * from "./operations"
 export * from "./user"
