@@ -1,1 +1,5 @@
+export * from "./achievements"
+export * from "./certificate"
+export * from "./content"
 export * from "./operations"
+export * from "./progressReport"
