@@ -1,3 +1,5 @@
+export * from "./announcement"
+export * from "./device"
 export * from "./notification"
 export * from "./operations"
 export * from "./queries"

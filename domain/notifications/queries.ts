@@ -1,4 +1,6 @@
 import type { Query } from "../common/collections"
+import { type Student, studentsCollection } from "../school/student"
+import { type Announcement, announcementsCollection, WHOLE_SCHOOL } from "./announcement"
 import { type Notification, notificationsCollection } from "./notification"
 
 export function queryNotifications(userId: string): Query<Notification> {
@@ -7,5 +9,37 @@ export function queryNotifications(userId: string): Query<Notification> {
 		where: [["userId", "==", userId]],
 		orderBy: [["createdAt", "desc"]],
 		limit: 20,
+	}
+}
+
+/** Ten rows are enough for a badge that reads "9+". */
+export function queryUnreadNotifications(userId: string): Query<Notification> {
+	return {
+		...queryNotifications(userId),
+		where: [
+			["userId", "==", userId],
+			["readAt", "==", null],
+		],
+		limit: 10,
+	}
+}
+
+/** Returns what one grade sees, or every announcement of the school when `grade` is null. */
+export function queryAnnouncements(schoolId: string, grade: string | null): Query<Announcement> {
+	return {
+		collection: announcementsCollection,
+		where: [["schoolId", "==", schoolId]],
+		optionalWhere: [["audience", "in", grade === null ? null : [WHOLE_SCHOOL, grade]]],
+		orderBy: [["createdAt", "desc"]],
+		limit: 20,
+	}
+}
+
+export function queryAudienceStudents(schoolId: string, audience: string): Query<Student> {
+	return {
+		collection: studentsCollection,
+		where: [["schoolId", "==", schoolId]],
+		optionalWhere: [["grade", "==", audience === WHOLE_SCHOOL ? null : audience]],
+		limit: 100,
 	}
 }

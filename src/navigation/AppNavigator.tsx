@@ -9,7 +9,7 @@ import { showErrorToast } from "../helpers/toasts"
 import { useLocale } from "../hooks/useLocale"
 import { useDeepLinkStore } from "../stores/deepLink"
 import { selectChild } from "../stores/session"
-import { resolveDeepLink } from "./deepLinks"
+import { getRecordLink, resolveDeepLink } from "./deepLinks"
 import type { RouteTable, TabRoute } from "./routeTable"
 import { TabBar } from "./TabBar"
 
@@ -49,6 +49,8 @@ export function AppNavigator({ routeTable, children }: Props): ReactElement {
 	const { tabRoutes, stackRoutes } = routeTable
 	const hasTabs = tabRoutes.length > 0
 
+	useEffect(() => () => useDeepLinkStore.setState({ openRecordLink: null }), [])
+
 	useEffect(() => {
 		if (!isReady || !pendingLink) return
 		const resolvedLink = resolveDeepLink(pendingLink, routeTable)
@@ -67,6 +69,11 @@ export function AppNavigator({ routeTable, children }: Props): ReactElement {
 			direction={direction}
 			theme={navigationTheme}
 			onReady={() => setIsReady(true)}
+			onStateChange={() =>
+				useDeepLinkStore.setState({
+					openRecordLink: getRecordLink(navigationRef.getCurrentRoute(), routeTable),
+				})
+			}
 		>
 			<Portal.Host>
 				<Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,4 +1,4 @@
-import { DEEP_LINK_PREFIX } from "@najma/domain"
+import { buildDeepLink, DEEP_LINK_PREFIX } from "@najma/domain"
 import { getStateFromPath, type NavigationAction, StackActions } from "@react-navigation/native"
 import type { RouteTable } from "./routeTable"
 
@@ -17,4 +17,14 @@ export function resolveDeepLink(link: string, { tabRoutes, stackRoutes }: RouteT
 		? StackActions.popTo("Tabs", { screen: target.name, params: target.params })
 		: StackActions.push(target.name, target.params)
 	return { action, childId }
+}
+
+/** Returns the link of a screen whose path names a record, such as one chat thread; null for any other screen. */
+export function getRecordLink(
+	screen: { name: string; params?: object } | undefined,
+	{ stackRoutes }: RouteTable,
+): string | null {
+	const path = stackRoutes.find(({ name }) => name === screen?.name)?.path
+	if (!path?.includes(":") || path.includes("?")) return null
+	return buildDeepLink(path, { ...screen?.params })
 }

@@ -1,7 +1,9 @@
 export type PushMessage = { title: string; body: string; deepLink: string }
 
+export type PushPermission = "granted" | "denied" | "undetermined"
+
 export type PushGateway = {
-	getPermission: () => Promise<"granted" | "denied" | "undetermined">
+	getPermission: () => Promise<PushPermission>
 	/** Asks for permission if needed. Returns this device's push token, or null when permission is denied. */
 	register: (userId: string) => Promise<string | null>
 	/** Invalidates the device's token and clears delivered pushes. */

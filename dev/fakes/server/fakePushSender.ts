@@ -6,6 +6,7 @@ export type FakePushSender = PushSender & { sentPushes: SentPush[] }
 export function createFakePushSender(): FakePushSender {
 	const sentPushes: SentPush[] = []
 	return {
+		isAvailable: true,
 		sentPushes,
 		async send(userId, title, body, deepLink) {
 			sentPushes.push({ userId, title, body, deepLink })

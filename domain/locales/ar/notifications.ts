@@ -1,3 +1,39 @@
-export const notifications = {}
+export const notifications = {
+	title: "الإشعارات",
+	markAllRead: "تحديد الكل كمقروء",
+	markedAllRead: "لم يفتك شيء",
+	unread: "غير مقروء",
+	emptyTitle: "لا جديد حتى الآن",
+	emptyMessage: "ستظهر هنا أخبار البيت والمدرسة أولًا بأول.",
+	push: {
+		title: "إشعارات الهاتف",
+		promptTitle: "كل جديد في لحظته",
+		promptMessage: "تصلك الأخبار على هذا الهاتف حتى والتطبيق مغلق.",
+		turnOn: "تفعيل",
+		turnedOn: "تم تفعيل الإشعارات",
+		granted: "مفعّلة",
+		unavailable: "غير متاحة حاليًا. تظهر الأخبار في صفحة الإشعارات.",
+		undetermined: "غير مفعّلة",
+		denied: "متوقفة من إعدادات الهاتف",
+	},
+	announcements: {
+		title: "الإعلانات",
+		detailTitle: "إعلان",
+		new: "إعلان جديد",
+		audience: "إرسال إلى",
+		wholeSchool: "المدرسة كلها",
+		titleLabel: "العنوان",
+		bodyLabel: "نص الإعلان",
+		post: "نشر",
+		posted: "تم نشر الإعلان",
+		formerAuthor: "فريق المدرسة",
+		emptyTitle: "لا إعلانات بعد",
+		emptyFamilyMessage: "ستظهر هنا أخبار المدرسة فور نشرها.",
+		emptyStaffMessage: "من هنا تصل أخبار الرحلات والإجازات والتذكيرات إلى الأهالي.",
+		deleteTitle: "حذف هذا الإعلان؟",
+		deleteMessage: "لن يتمكن الأهالي من فتحه بعد ذلك.",
+		deleted: "تم حذف الإعلان",
+	},
+}
 
 export const notificationsErrors = {}

@@ -1,3 +1,39 @@
-export const notifications = {}
+export const notifications = {
+	title: "Notifications",
+	markAllRead: "Mark all read",
+	markedAllRead: "You’re all caught up",
+	unread: "Unread",
+	emptyTitle: "Nothing new yet",
+	emptyMessage: "Updates from home and school will appear here as they happen.",
+	push: {
+		title: "Phone notifications",
+		promptTitle: "Hear about it right away",
+		promptMessage: "Get updates on this phone, even when Najma is closed.",
+		turnOn: "Turn on",
+		turnedOn: "Notifications are on",
+		granted: "On",
+		unavailable: "Not available yet. Updates appear under the bell.",
+		undetermined: "Off",
+		denied: "Off in your phone’s Settings",
+	},
+	announcements: {
+		title: "Announcements",
+		detailTitle: "Announcement",
+		new: "New announcement",
+		audience: "Send to",
+		wholeSchool: "Whole school",
+		titleLabel: "Title",
+		bodyLabel: "Message",
+		post: "Post",
+		posted: "Announcement posted",
+		formerAuthor: "School staff",
+		emptyTitle: "No announcements yet",
+		emptyFamilyMessage: "News from the school will appear here once staff post it.",
+		emptyStaffMessage: "Tell families about trips, holidays and reminders.",
+		deleteTitle: "Delete this announcement?",
+		deleteMessage: "Families will no longer be able to open it.",
+		deleted: "Announcement deleted",
+	},
+}
 
 export const notificationsErrors = {}

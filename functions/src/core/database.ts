@@ -58,15 +58,22 @@ export class Database extends DocumentReader {
 		return this.listPages({ collection, where: [[field, "==", value]], limit: BULK_PAGE_SIZE })
 	}
 
-	/** Deletes every document whose `field` equals `value`. Not atomic, and safe to run again. */
-	async deleteWhere<T extends StoredDocument>(
+	/** Deletes every match of `query`. Not atomic, and safe to run again. */
+	async deleteMatches<T extends StoredDocument>(query: Query<T>): Promise<void> {
+		for await (const page of this.listPages(query)) {
+			await this.runTransaction((transaction) =>
+				page.forEach(({ id }) => transaction.delete(query.collection, id)),
+			)
+		}
+	}
+
+	/** Like `deleteMatches`, for every document whose `field` equals `value`. */
+	deleteWhere<T extends StoredDocument>(
 		collection: Collection<T>,
 		field: keyof T & string,
 		value: string,
 	): Promise<void> {
-		for await (const page of this.listPagesWhere(collection, field, value)) {
-			await this.runTransaction((transaction) => page.forEach(({ id }) => transaction.delete(collection, id)))
-		}
+		return this.deleteMatches({ collection, where: [[field, "==", value]], limit: BULK_PAGE_SIZE })
 	}
 
 	/** Sets `fields` on every document whose `field` equals `value`. Not atomic, and safe to run again. */

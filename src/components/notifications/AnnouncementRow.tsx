@@ -1,0 +1,23 @@
+import type { Announcement } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { ListRow } from "../ui/ListRow"
+import { IllustrationTile } from "../ui/Tile"
+
+export function AnnouncementRow({ announcement }: { announcement: Announcement }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { formatInstantDay } = useDateFormat()
+	const authorName = announcement.authorName ?? t("notifications.announcements.formerAuthor")
+
+	return (
+		<ListRow
+			title={announcement.title}
+			subtitle={`${formatInstantDay(announcement.createdAt)} · ${authorName}`}
+			leading={<IllustrationTile name="megaphone" />}
+			onPress={() => navigation.navigate("Announcement", { announcementId: announcement.id })}
+		/>
+	)
+}
