@@ -1,2 +1,4 @@
+export * from "./exchangeRates"
 export * from "./ledger"
 export * from "./operations"
+export * from "./shortfall"

@@ -1,8 +1,11 @@
-import { type CurrencyCode, formatMoney } from "@najma/domain"
+import { type CurrencyCode, formatDisplayMoney } from "@najma/domain"
+import { useCurrentUser } from "../useCurrentUser"
 import { useLanguage } from "../useLocale"
 
 /** Returns a function that formats a settlement amount in the user's display currency. */
 export function useMoneyFormat(): (amountMinor: number, currency: CurrencyCode) => string {
 	const language = useLanguage()
-	return (amountMinor, currency) => formatMoney(amountMinor, currency, language)
+	const displayCurrency = useCurrentUser().currency
+	return (amountMinor, currency) =>
+		formatDisplayMoney(amountMinor, currency, displayCurrency ?? currency, language)
 }
