@@ -1,2 +1,5 @@
+export * from "./gift"
+export * from "./goal"
 export * from "./operations"
+export * from "./queries"
 export * from "./starLedger"

@@ -8,16 +8,18 @@ import {
 	starTransactionsCollection,
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
+import { reachMetGoals } from "./goalProgress"
 
 type StarEntry = Pick<StarTransaction, LedgerEntryField | "starCount">
 
-/** Credits or debits a child's stars. Throws "insufficient-stars". */
+/** Credits or debits a child's stars. A credit reaches the goals that it meets. Throws "insufficient-stars". */
 export async function postStarEntry(
 	transaction: Transaction,
 	childId: string,
 	entry: StarEntry,
 ): Promise<void> {
-	const { familyId, starBalance } = await transaction.get(childrenCollection, childId)
+	const child = await transaction.get(childrenCollection, childId)
+	const { familyId, starBalance } = child
 	const nextStarBalance = starBalance + entry.starCount
 	if (nextStarBalance < 0) {
 		throw new AppError(
@@ -34,4 +36,5 @@ export async function postStarEntry(
 		childId,
 		createdAt: transaction.now.toISOString(),
 	})
+	await reachMetGoals(transaction, { ...child, starBalance: nextStarBalance })
 }
