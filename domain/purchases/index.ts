@@ -1,1 +1,8 @@
+export * from "./catalogue"
+export * from "./mealOrder"
+export type { OrderNotificationKind } from "./notificationKinds"
 export * from "./operations"
+export * from "./orderLines"
+export * from "./purchase"
+export * from "./queries"
+export * from "./storeAccount"

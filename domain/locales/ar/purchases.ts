@@ -1,3 +1,47 @@
-export const purchases = {}
+export const purchases = {
+	itemsAndMore_zero: "{{items}}",
+	itemsAndMore_one: "{{items}} وصنف آخر",
+	itemsAndMore_two: "{{items}} وصنفان آخران",
+	itemsAndMore_few: "{{items}} و{{count}} أصناف أخرى",
+	itemsAndMore_many: "{{items}} و{{count}} صنفًا آخر",
+	itemsAndMore_other: "{{items}} و{{count}} صنف آخر",
+	source: { nfc: "بطاقة المدرسة", app: "متجر المدرسة", meal: "المقصف", refund: "مبلغ مسترد" },
+	notifications: {
+		orderBody: "{{items}} · {{total}}",
+		purchaseMade: "عملية شراء في المدرسة من محفظة {{name}}",
+		purchaseAwaiting: "طلب شراء من {{name}} ينتظر موافقتك خلال 30 دقيقة",
+		purchaseApproved: "تمت الموافقة! طلبك بانتظارك في متجر المدرسة",
+		purchaseDeclined: "لم تتم الموافقة على طلبك هذه المرة",
+		purchaseExpired: "انتهت مهلة طلب الشراء من {{name}}",
+		purchaseRefunded: "أُعيد المبلغ إلى محفظة {{name}}",
+		mealRefunded: "ألغى المقصف غداء {{name}} وأعاد المبلغ",
+		lowBalanceTitle: "رصيد {{name}} أوشك على النفاد",
+		lowBalanceBody: "بقي {{balance}} للمصروف في المدرسة",
+	},
+	validation: {
+		name: "يلزم إدخال الاسم بلغة واحدة على الأقل",
+		cardNumber: "رقم البطاقة من 4 إلى 32 رقمًا أو حرفًا إنجليزيًا",
+	},
+}
 
-export const purchasesErrors = {}
+export const purchasesErrors = {
+	"card-unknown": "هذه البطاقة غير مسجّلة في هذه المدرسة. يمكن البحث بالاسم بدلًا منها.",
+	"card-frozen": "أوقف وليّ الأمر هذه البطاقة، فلا يمكن استخدامها.",
+	"card-already-assigned": "هذه البطاقة مسجّلة باسم {{name}}.",
+	"nfc-unsupported": "هذا الهاتف لا يقرأ البطاقات. يمكن استخدام قارئ بطاقات بدلًا منه.",
+	"nfc-disabled": "خاصية NFC متوقفة. يُرجى تشغيلها من إعدادات الهاتف ثم إعادة المحاولة.",
+	"nfc-read-failed": "لم تُقرأ البطاقة. يُرجى تثبيتها وإعادة المحاولة.",
+	"item-unavailable": "أحد هذه الأصناف لم يعد متوفرًا. يُرجى مراجعة الطلب وإعادة المحاولة.",
+	"catalogue-full": "يتسع المتجر وقائمة الطعام لـ {{limit}} صنف على الأكثر. يلزم حذف صنف أولًا.",
+	"too-many-purchase-requests": "هناك {{limit}} طلبات ما زالت تنتظر وليّ الأمر.",
+	"purchase-expired": "انتهت مهلة هذا الطلب بعد 30 دقيقة، ولم يُخصم أي مبلغ.",
+	"purchase-already-decided": "هذا الطلب لم يعد بانتظار الموافقة.",
+	"order-not-collectable": "هذا الطلب غير مدفوع، فلا يمكن تسليمه.",
+	"purchase-not-refundable": "يمكن ردّ المبلغ في يوم الدفع فقط.",
+	"refund-student-left": "انتهى تسجيل صاحب الطلب في المدرسة، فلا يمكن ردّ المبلغ إلى محفظته.",
+	"meal-not-school-day": "المدرسة مغلقة في ذلك اليوم. يُرجى اختيار يوم دراسي.",
+	"meal-cutoff-passed": "يُغلق طلب الغداء وإلغاؤه عند 8:00 صباحًا من اليوم نفسه.",
+	"meal-too-far-ahead": "يمكن طلب الغداء قبل موعده بـ {{limit}} يومًا على الأكثر.",
+	"meal-already-served": "تم تقديم هذا الغداء.",
+	"meal-not-due": "هذا الغداء ليوم لاحق.",
+}

@@ -1,3 +1,43 @@
-export const purchases = {}
+export const purchases = {
+	itemsAndMore_one: "{{items}} and {{count}} more",
+	itemsAndMore_other: "{{items}} and {{count}} more",
+	source: { nfc: "School card", app: "School store", meal: "Cafeteria", refund: "Refund" },
+	notifications: {
+		orderBody: "{{items}} · {{total}}",
+		purchaseMade: "{{name}} made a purchase at school",
+		purchaseAwaiting: "{{name}} needs your approval within 30 minutes",
+		purchaseApproved: "Approved! Collect it at the school store",
+		purchaseDeclined: "Your purchase wasn’t approved this time",
+		purchaseExpired: "{{name}}’s purchase request expired",
+		purchaseRefunded: "Refunded to {{name}}’s wallet",
+		mealRefunded: "The cafeteria cancelled and refunded {{name}}’s lunch",
+		lowBalanceTitle: "{{name}}’s wallet is running low",
+		lowBalanceBody: "{{balance}} left to spend at school",
+	},
+	validation: {
+		name: "Enter the name in at least one language",
+		cardNumber: "A card number has 4 to 32 English letters or digits",
+	},
+}
 
-export const purchasesErrors = {}
+export const purchasesErrors = {
+	"card-unknown": "This card isn’t registered at this school. Find the student by name instead.",
+	"card-frozen": "A parent froze this card, so it can’t be used.",
+	"card-already-assigned": "This card already belongs to {{name}}.",
+	"nfc-unsupported": "This phone can’t read cards. Use a card reader instead.",
+	"nfc-disabled": "NFC is turned off. Turn it on in your phone’s settings, then try again.",
+	"nfc-read-failed": "The card wasn’t read. Hold it still and try again.",
+	"item-unavailable": "One of these items isn’t available any more. Check the order and try again.",
+	"catalogue-full": "The store and menu hold at most {{limit}} items. Remove one first.",
+	"too-many-purchase-requests": "{{limit}} requests are already waiting for a parent.",
+	"purchase-expired": "This request expired after 30 minutes. Nothing was charged.",
+	"purchase-already-decided": "This request isn’t waiting any more.",
+	"order-not-collectable": "This order isn’t paid for, so it can’t be handed over.",
+	"purchase-not-refundable": "A sale can be refunded only on the day it was paid.",
+	"refund-student-left": "This student has left the school, so the refund can’t go to their wallet.",
+	"meal-not-school-day": "The school is closed that day. Choose a school day.",
+	"meal-cutoff-passed": "Lunch orders and cancellations close at 8:00 am on the day.",
+	"meal-too-far-ahead": "Lunch can be ordered up to {{limit}} days ahead.",
+	"meal-already-served": "This lunch was already served.",
+	"meal-not-due": "This lunch is for a later day.",
+}

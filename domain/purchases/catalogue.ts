@@ -1,0 +1,72 @@
+import * as z from "zod"
+import { defineCollection } from "../common/collections"
+import { getWeekday } from "../common/dates"
+import { localizedTextSchema, MAX_NAME_LENGTH } from "../common/fields"
+import { illustrationSchema } from "../common/illustrations"
+import { stripBidiControls } from "../common/text"
+import { type Allergen, ALLERGENS, allergenSchema } from "../family/child"
+
+export const MAX_CATALOGUE_ITEMS = 200
+
+/** "store" items sell at the counter and in the child's store; "meal" items make up the weekly menu. */
+const catalogueItemKindSchema = z.enum(["store", "meal"])
+export type CatalogueItemKind = z.infer<typeof catalogueItemKindSchema>
+
+export const catalogueItemSchema = z.object({
+	id: z.string(),
+	kind: catalogueItemKindSchema,
+	name: localizedTextSchema,
+	priceMinor: z.int(),
+	illustration: illustrationSchema,
+	allergens: z.array(allergenSchema),
+	/** The days on which a meal is served; 0 is Sunday. Store items ignore it. */
+	weekdays: z.array(z.int()),
+	isAvailable: z.boolean(),
+})
+export type CatalogueItem = z.infer<typeof catalogueItemSchema>
+
+/** One document per school, with the school's id, so that a sale prices all its lines with one read. */
+const catalogueSchema = z.object({ id: z.string(), items: z.array(catalogueItemSchema) })
+export const cataloguesCollection = defineCollection("catalogues", catalogueSchema)
+
+export const allergenListSchema = z
+	.array(allergenSchema)
+	.max(ALLERGENS.length)
+	.overwrite((allergens) => [...new Set(allergens)])
+
+const optionalNameSchema = z
+	.string()
+	.overwrite((text) => stripBidiControls(text).replace(/\s+/g, " ").trim())
+	.max(MAX_NAME_LENGTH)
+
+/** The fields of an item that a clerk enters, except its price. A missing name falls back to the other language. */
+export const catalogueItemFieldsSchema = z.object({
+	kind: catalogueItemKindSchema,
+	name: z
+		.object({ en: optionalNameSchema, ar: optionalNameSchema })
+		.refine(({ en, ar }) => en !== "" || ar !== "", { path: ["en"], error: "purchases.validation.name" })
+		.overwrite(({ en, ar }) => ({ en: en || ar, ar: ar || en })),
+	illustration: illustrationSchema,
+	allergens: allergenListSchema,
+	weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+	isAvailable: z.boolean(),
+})
+
+export function getStoreItems(items: CatalogueItem[]): CatalogueItem[] {
+	return items.filter(({ kind, isAvailable }) => kind === "store" && isAvailable)
+}
+
+export function getMenuItems(items: CatalogueItem[], localDate: string): CatalogueItem[] {
+	const weekday = getWeekday(localDate)
+	return items.filter(
+		({ kind, isAvailable, weekdays }) => kind === "meal" && isAvailable && weekdays.includes(weekday),
+	)
+}
+
+/** Returns those of `childAllergens` that any of `items` contains. */
+export function getMatchingAllergens(
+	items: { allergens: Allergen[] }[],
+	childAllergens: Allergen[],
+): Allergen[] {
+	return childAllergens.filter((allergen) => items.some((item) => item.allergens.includes(allergen)))
+}

@@ -1,0 +1,25 @@
+import {
+	childrenCollection,
+	getRequestDocumentId,
+	type HandlerInput,
+	type OperationOutput,
+	purchasesCollection,
+} from "@najma/domain"
+import type { FamilyContext } from "../core/context"
+import { createPurchase, getPurchaseResult } from "./createPurchase"
+
+export function buyStoreItems(
+	{ requestId, items }: HandlerInput<"buyStoreItems">,
+	{ database, caller }: FamilyContext,
+): Promise<OperationOutput<"buyStoreItems">> {
+	const purchaseId = getRequestDocumentId(caller.id, requestId)
+	return database.runTransaction(async (transaction) => {
+		const [existingPurchase, child] = await Promise.all([
+			transaction.find(purchasesCollection, purchaseId),
+			transaction.get(childrenCollection, caller.id),
+		])
+		return getPurchaseResult(
+			existingPurchase ?? (await createPurchase(transaction, { purchaseId, child, channel: "app", items })),
+		)
+	})
+}

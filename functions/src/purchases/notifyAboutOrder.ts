@@ -1,0 +1,39 @@
+import {
+	childrenCollection,
+	familiesCollection,
+	formatMoney,
+	getFirstName,
+	notificationKinds,
+	type OrderNotificationKind,
+	type StoreOrder,
+	summarizeOrderLines,
+} from "@najma/domain"
+import type { Transaction } from "../core/transaction"
+import { notifyUsers } from "../notifications/notifyUsers"
+
+/** Notifies the recipients of `kind`: the family's owner, the child, or both. */
+export async function notifyAboutOrder(
+	transaction: Transaction,
+	kind: OrderNotificationKind,
+	order: StoreOrder,
+): Promise<void> {
+	const [child, family] = await Promise.all([
+		transaction.get(childrenCollection, order.childId),
+		transaction.get(familiesCollection, order.familyId),
+	])
+	const userIds = notificationKinds[kind].recipients.map((role) =>
+		role === "child" ? child.id : family.ownerId,
+	)
+	notifyUsers(transaction, userIds, {
+		kind,
+		childId: child.id,
+		linkParams: { purchaseId: order.id, mealOrderId: order.id },
+		renderText: (t, language) => ({
+			title: t(`purchases.notifications.${kind}`, { name: getFirstName(child.name) }),
+			body: t("purchases.notifications.orderBody", {
+				items: summarizeOrderLines(order.items, language),
+				total: formatMoney(order.totalMinor, order.currency, language),
+			}),
+		}),
+	})
+}
