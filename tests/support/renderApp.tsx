@@ -1,5 +1,6 @@
 import { type Clock, DEEP_LINK_PREFIX, type Language } from "@najma/domain"
 import { act, cleanupAsync, renderAsync, screen } from "@testing-library/react-native"
+import { CheckoutOverlays } from "../../dev/controls/CheckoutOverlays"
 import type { EmulatorClient } from "../../dev/emulators/connectClient"
 import { createFakeServices, type FakeServices } from "../../dev/fakes/createFakeServices"
 import { App } from "../../src/App"
@@ -47,7 +48,12 @@ export async function renderApp({
 	if (isOffline) await services.networkMonitor.setConnected(false)
 	prepareServices?.(services)
 
-	await renderAsync(<App services={services} />)
+	await renderAsync(
+		<>
+			<App services={services} />
+			<CheckoutOverlays services={services} />
+		</>,
+	)
 	await screen.findAllByRole("heading")
 	return {
 		services,

@@ -17,7 +17,6 @@ import { walletScreens } from "./wallet"
 
 export const screenDefinitions = {
 	...academicsScreens,
-	...authScreens,
 	...certificatesScreens,
 	...chatScreens,
 	...dismissalScreens,
@@ -32,4 +31,6 @@ export const screenDefinitions = {
 	...subscriptionScreens,
 	...tasksScreens,
 	...walletScreens,
+	// Last, because a stage opens on its first screen and these serve several stages.
+	...authScreens,
 }
