@@ -4,6 +4,8 @@ import { getFirestore } from "firebase-admin/firestore"
 import { createFunctions } from "./createFunctions"
 import { createFirestoreMediaStore } from "./media/firestoreMediaStore"
 import { unavailablePushSender } from "./notifications/pushSender"
+import { unavailableReceiptVerifier } from "./subscription/receiptVerifier"
+import { unavailablePaymentVerifier } from "./wallet/paymentVerifier"
 
 const app = initializeApp()
 const mediaBaseUrl = `https://${FUNCTIONS_REGION}-${process.env.GCLOUD_PROJECT}.cloudfunctions.net/serveMedia`
@@ -11,5 +13,7 @@ const mediaBaseUrl = `https://${FUNCTIONS_REGION}-${process.env.GCLOUD_PROJECT}.
 module.exports = createFunctions(app, {
 	clock: systemClock,
 	mediaStore: createFirestoreMediaStore(getFirestore(app), mediaBaseUrl),
+	paymentVerifier: unavailablePaymentVerifier,
 	pushSender: unavailablePushSender,
+	receiptVerifier: unavailableReceiptVerifier,
 })

@@ -4,8 +4,9 @@ import type { Dependencies } from "../../../functions/src/dependencies"
 import { getEnvironmentAddress, getFunctionsUrl } from "../../emulators/ports"
 import { createDirectoryMediaStore } from "./directoryMediaStore"
 import { createFakePushSender, type FakePushSender } from "./fakePushSender"
+import { createFakeVerifiers, type FakeVerifiers } from "./fakeVerifiers"
 
-export type FakeDependencies = Dependencies & { pushSender: FakePushSender }
+export type FakeDependencies = Dependencies & FakeVerifiers & { pushSender: FakePushSender }
 
 export function getMediaDirectory(rootDirectory: string): string {
 	return path.join(rootDirectory, `dev/.data/media-${getEnvironmentAddress().portOffset}`)
@@ -19,5 +20,8 @@ export function createFakeDependencies(rootDirectory: string): FakeDependencies 
 			`${getFunctionsUrl(getEnvironmentAddress())}/serveMedia`,
 		),
 		pushSender: createFakePushSender(),
+		...createFakeVerifiers(
+			path.join(rootDirectory, `dev/.data/payments-${getEnvironmentAddress().portOffset}`),
+		),
 	}
 }

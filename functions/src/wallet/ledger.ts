@@ -2,22 +2,24 @@
 import { randomUUID } from "node:crypto"
 import {
 	AppError,
+	type Child,
 	childrenCollection,
 	getParentWalletId,
 	type LedgerEntryField,
-	type ParentWallet,
 	parentWalletsCollection,
+	type ParentWalletScope,
 	type WalletTransaction,
 	walletTransactionsCollection,
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 
-export type MoneyEntry = Pick<WalletTransaction, LedgerEntryField | "amountMinor">
+/** `id` is random unless given. A request that creates no other document passes its own id to detect a retry. */
+export type MoneyEntry = Pick<WalletTransaction, LedgerEntryField | "amountMinor"> & { id?: string }
 
-/** Credits or debits a parent wallet; pass a child as `wallet` for that child's school. Throws "insufficient-balance". */
+/** Credits or debits a parent wallet; pass a child as `wallet` for an entry about that child. Throws "insufficient-balance". */
 export async function postParentWalletEntry(
 	transaction: Transaction,
-	wallet: Pick<ParentWallet, "familyId" | "schoolId" | "currency">,
+	wallet: ParentWalletScope | Child,
 	entry: MoneyEntry,
 ): Promise<void> {
 	const { familyId, schoolId, currency } = wallet
@@ -40,9 +42,10 @@ export async function postParentWalletEntry(
 	})
 	transaction.set(walletTransactionsCollection, {
 		...entry,
-		id: randomUUID(),
+		id: entry.id ?? randomUUID(),
 		account: "parent",
 		ownerId: walletId,
+		childId: "birthDate" in wallet ? wallet.id : null,
 		familyId,
 		schoolId,
 		currency,
@@ -71,9 +74,10 @@ export async function postChildWalletEntry(
 	transaction.update(childrenCollection, childId, { [balanceField]: nextBalanceMinor })
 	transaction.set(walletTransactionsCollection, {
 		...entry,
-		id: randomUUID(),
+		id: entry.id ?? randomUUID(),
 		account,
 		ownerId: childId,
+		childId,
 		familyId,
 		schoolId,
 		currency,

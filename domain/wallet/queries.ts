@@ -1,0 +1,98 @@
+import type { Query } from "../common/collections"
+import { type CashTransaction, cashTransactionsCollection } from "./cashTransaction"
+import {
+	type ParentWallet,
+	parentWalletsCollection,
+	type WalletTransaction,
+	walletTransactionsCollection,
+} from "./ledger"
+import { type SavingsGoal, savingsGoalsCollection } from "./savingsGoal"
+import { type TopUp, topUpsCollection } from "./topUp"
+
+const PAGE_SIZE = 20
+
+/** A family has one wallet for each school that it has ever paid into. */
+export function queryParentWallets(familyId: string): Query<ParentWallet> {
+	return { collection: parentWalletsCollection, where: [["familyId", "==", familyId]], limit: 100 }
+}
+
+export function queryWalletHistory(
+	familyId: string,
+	account: WalletTransaction["account"],
+	ownerId: string,
+): Query<WalletTransaction> {
+	return {
+		collection: walletTransactionsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["account", "==", account],
+			["ownerId", "==", ownerId],
+		],
+		orderBy: [["createdAt", "desc"]],
+		limit: PAGE_SIZE,
+	}
+}
+
+export function querySavingsGoal(familyId: string, childId: string): Query<SavingsGoal> {
+	return {
+		collection: savingsGoalsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["childId", "==", childId],
+		],
+		limit: 1,
+	}
+}
+
+export function queryPendingTopUps(familyId: string, schoolId: string): Query<TopUp> {
+	return {
+		collection: topUpsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["schoolId", "==", schoolId],
+			["status", "==", "pending"],
+		],
+		limit: PAGE_SIZE,
+	}
+}
+
+export function queryUnsettledTopUps(): Query<TopUp> {
+	return { collection: topUpsCollection, where: [["status", "in", ["created", "pending"]]], limit: 100 }
+}
+
+/** A wallet has at most one open payout request. */
+export function queryWalletPayoutRequest(familyId: string, schoolId: string): Query<CashTransaction> {
+	return {
+		collection: cashTransactionsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["schoolId", "==", schoolId],
+			["status", "==", "requested"],
+		],
+		limit: 1,
+	}
+}
+
+export function querySchoolPayoutRequests(schoolId: string): Query<CashTransaction> {
+	return {
+		collection: cashTransactionsCollection,
+		where: [
+			["schoolId", "==", schoolId],
+			["status", "==", "requested"],
+		],
+		orderBy: [["updatedAt", "asc"]],
+		limit: PAGE_SIZE,
+	}
+}
+
+export function querySchoolCashHistory(schoolId: string): Query<CashTransaction> {
+	return {
+		collection: cashTransactionsCollection,
+		where: [
+			["schoolId", "==", schoolId],
+			["status", "in", ["completed", "cancelled", "declined"]],
+		],
+		orderBy: [["updatedAt", "desc"]],
+		limit: PAGE_SIZE,
+	}
+}
