@@ -1,1 +1,5 @@
 		// Auth
+
+		match /loginCodes/{childId} {
+			allow read: if isFamilyOwner(resource.data.familyId);
+		}

@@ -1,3 +1,7 @@
 export * from "./attemptCounter"
+export * from "./credentials"
+export * from "./legalDocument"
+export * from "./loginCode"
 export * from "./operations"
+export * from "./queries"
 export * from "./user"

@@ -1,20 +1,20 @@
 import * as z from "zod"
-import { languageSchema, mediaUrlSchema, nameSchema, phoneSchema } from "../common/fields"
+import { idSchema, languageSchema, mediaUrlSchema } from "../common/fields"
 import type { OperationContracts } from "../common/operation"
-
-export const signUpRoleSchema = z.enum(["parent", "staff"])
-export type SignUpRole = z.infer<typeof signUpRoleSchema>
-
-export const contactDetailsSchema = z.object({ name: nameSchema, phone: phoneSchema })
+import { contactDetailsSchema, signUpDraftSchema } from "./credentials"
 
 export const authOperations = {
-	createProfile: {
-		access: ["signedIn"],
-		input: contactDetailsSchema.extend({ role: signUpRoleSchema, locale: languageSchema }),
-	},
+	createProfile: { access: ["signedIn"], input: signUpDraftSchema.extend({ locale: languageSchema }) },
 	updateProfile: {
 		access: ["parent", "guardian", "staff"],
 		input: contactDetailsSchema.extend({ photoUrl: mediaUrlSchema.nullable() }),
 	},
 	refreshClaims: { access: ["signedIn"], input: z.object({}) },
+	issueLoginCode: {
+		access: ["parent"],
+		input: z.object({ childId: idSchema }),
+		output: z.object({ loginCode: z.string() }),
+	},
+	decideChildLogin: { access: ["parent"], input: z.object({ childId: idSchema, isAllowed: z.boolean() }) },
+	revokeChildSessions: { access: ["parent"], input: z.object({ childId: idSchema }) },
 } as const satisfies OperationContracts

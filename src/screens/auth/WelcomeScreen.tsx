@@ -1,36 +1,63 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { StyleSheet, useWindowDimensions } from "react-native"
+import { FormHeading } from "../../components/auth/FormHeading"
+import { LanguageButton } from "../../components/auth/LanguageButton"
 import { Button } from "../../components/ui/Button"
-import { Column } from "../../components/ui/Layout"
+import { Column, Row } from "../../components/ui/Layout"
 import { Logo } from "../../components/ui/Logo"
 import { OrbitIllustration } from "../../components/ui/OrbitIllustration"
 import { Screen } from "../../components/ui/Screen"
 import { useLocale } from "../../hooks/useLocale"
-import { setLanguage } from "../../stores/locale"
+
+const SHORT_WINDOW_HEIGHT = 780
 
 export function WelcomeScreen(): ReactElement {
-	const { t, language } = useLocale()
-	const otherLanguage = language === "ar" ? "en" : "ar"
-	return (
-		<Screen
-			title={t("common.appName")}
-			headerActions={
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const illustrationSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 190 : 320
+
+	const footer = (
+		<>
+			<Button
+				label={t("auth.welcome.createAccount")}
+				onPress={() => navigation.navigate("SignUp", { role: "parent" })}
+			/>
+			<Button
+				label={t("auth.welcome.child")}
+				variant="surface"
+				onPress={() => navigation.navigate("ChildSignIn")}
+			/>
+			<Row wrap gap="xs" justify="space-between">
 				<Button
-					label={t("common.languageName", { lng: otherLanguage })}
-					icon="language"
-					variant="surface"
+					label={t("auth.signIn.submit")}
+					variant="link"
 					size="small"
-					onPress={() => setLanguage(otherLanguage)}
+					onPress={() => navigation.navigate("SignIn")}
 				/>
-			}
-		>
-			<Column align="center">
+				<Button
+					label={t("auth.welcome.staff")}
+					variant="link"
+					size="small"
+					onPress={() => navigation.navigate("SignUp", { role: "staff" })}
+				/>
+			</Row>
+		</>
+	)
+
+	return (
+		<Screen title={t("common.appName")} headerActions={<LanguageButton />} footer={footer}>
+			<Column align="center" justify="center" gap="md" style={styles.content}>
 				<OrbitIllustration
-					size={320}
+					size={illustrationSize}
 					satellites={["trophy", "books", "automobile", "sandwich", "wrappedGift"]}
 				>
-					<Logo size={116} />
+					<Logo size={illustrationSize * 0.36} />
 				</OrbitIllustration>
+				<FormHeading title={t("auth.welcome.title")} message={t("auth.welcome.message")} align="center" />
 			</Column>
 		</Screen>
 	)
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, maxWidth: 320, alignSelf: "center" } })
