@@ -6,7 +6,9 @@ export type StoredDocument = { id: string }
 export type Collection<T extends StoredDocument> = { name: string; schema: z.ZodType<T> }
 
 export type FilterOperator = "==" | "<" | "<=" | ">" | ">=" | "in" | "array-contains" | "array-contains-any"
-export type Filter<T> = [field: keyof T & string, operator: FilterOperator, value: unknown]
+/** A top-level field, or "field.key" for an entry of a map. */
+type FieldPath<T> = (keyof T & string) | `${keyof T & string}.${string}`
+export type Filter<T> = [field: FieldPath<T>, operator: FilterOperator, value: unknown]
 
 /** A query as data: the app and the server run it, the cache keys on it, and the indexes derive from it. */
 export type Query<T extends StoredDocument> = {

@@ -24,3 +24,11 @@ export function getQueryPrefix(searchText: string): string | null {
 		.sort((first, second) => second.length - first.length)
 	return longestWord ? longestWord.slice(0, MAX_PREFIX_LENGTH) : null
 }
+
+/** Returns one prefix per word of typed text, without the Arabic article, for a query that matches all of them. */
+export function getQueryPrefixes(searchText: string): string[] {
+	const prefixes = normalizeSearchText(searchText)
+		.split(" ")
+		.map((word) => word.replace(ARABIC_ARTICLE, "").slice(0, MAX_PREFIX_LENGTH))
+	return [...new Set(prefixes)].filter((prefix) => prefix !== "")
+}

@@ -1,1 +1,5 @@
+export * from "./book"
+export * from "./loan"
+export type { LoanNotificationKind } from "./notificationKinds"
 export * from "./operations"
+export * from "./queries"
