@@ -11,5 +11,9 @@ export const tasksNotificationKinds = {
 	taskApproved: { illustration: "glowingStar", path: TASK_PATH, recipients: ["child"] },
 	taskRejected: { illustration: "memo", path: TASK_PATH, recipients: ["child"] },
 	taskApprovalUndone: { illustration: "hourglassNotDone", path: TASK_PATH, recipients: ["child"] },
-	assignmentPosted: { illustration: "notebook", path: TASK_PATH, recipients: ["parent", "guardian", "child"] },
+	assignmentPosted: {
+		illustration: "notebook",
+		path: TASK_PATH,
+		recipients: ["parent", "guardian", "child"],
+	},
 } satisfies NotificationKindDefinitions

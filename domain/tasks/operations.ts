@@ -1,6 +1,15 @@
 import * as z from "zod"
 import type { ErrorCode, ErrorDetails } from "../common/appError"
-import { childIdsSchema, gradeNameSchema, idSchema, instantSchema, localDateSchema, noteSchema, requestIdSchema, titleSchema } from "../common/fields"
+import {
+	childIdsSchema,
+	gradeNameSchema,
+	idSchema,
+	instantSchema,
+	localDateSchema,
+	noteSchema,
+	requestIdSchema,
+	titleSchema,
+} from "../common/fields"
 import { illustrationSchema } from "../common/illustrations"
 import type { OperationContracts } from "../common/operation"
 import { MAX_BONUS_STARS, rewardChoiceSchema } from "./reward"
@@ -41,13 +50,20 @@ export const tasksOperations = {
 		/** In the order of `childIds`. For a repeating task, each is the first occurrence. */
 		output: z.object({ taskIds: z.array(z.string()) }),
 	},
-	updateTask: { access: ADULTS, input: taskFieldsSchema.extend({ taskId: idSchema, reward: rewardChoiceSchema }) },
+	updateTask: {
+		access: ADULTS,
+		input: taskFieldsSchema.extend({ taskId: idSchema, reward: rewardChoiceSchema }),
+	},
 	setTaskReward: { access: ADULTS, input: z.object({ taskId: idSchema, reward: rewardChoiceSchema }) },
 	deleteTask: { access: ADULTS, input: z.object({ taskId: idSchema }) },
 
 	updateTaskSeries: {
 		access: ADULTS,
-		input: taskFieldsSchema.extend({ seriesId: idSchema, reward: rewardChoiceSchema, repeat: taskRepeatSchema }),
+		input: taskFieldsSchema.extend({
+			seriesId: idSchema,
+			reward: rewardChoiceSchema,
+			repeat: taskRepeatSchema,
+		}),
 	},
 	setTaskSeriesPaused: { access: ADULTS, input: z.object({ seriesId: idSchema, isPaused: z.boolean() }) },
 	endTaskSeries: { access: ADULTS, input: z.object({ seriesId: idSchema }) },
@@ -58,7 +74,10 @@ export const tasksOperations = {
 		input: taskReferenceSchema.extend({ doneAt: instantSchema.nullable().default(null) }),
 	},
 	/** `revision` is that of the attempt's "submitted" event, whether or not that event exists yet. */
-	attachTaskProof: { access: ["child"], input: taskReferenceSchema.extend({ proofUrl: z.string().max(500) }) },
+	attachTaskProof: {
+		access: ["child"],
+		input: taskReferenceSchema.extend({ proofUrl: z.string().max(500) }),
+	},
 	withdrawTask: { access: ["child"], input: taskReferenceSchema },
 	markTasksCelebrated: { access: ["child"], input: taskReferencesSchema },
 
@@ -67,7 +86,9 @@ export const tasksOperations = {
 		access: ADULTS,
 		input: taskReferencesSchema,
 		output: z.object({
-			failures: z.array(z.object({ taskId: z.string(), code: z.custom<ErrorCode>(), details: z.custom<ErrorDetails>() })),
+			failures: z.array(
+				z.object({ taskId: z.string(), code: z.custom<ErrorCode>(), details: z.custom<ErrorDetails>() }),
+			),
 		}),
 	},
 	markTaskDone: { access: ADULTS, input: approvalInputSchema },

@@ -52,7 +52,12 @@ export function queryUpcomingTasks(familyId: string, childId: string, today: str
 	}
 }
 
-export function queryPastTasks(familyId: string, childId: string, today: string, statuses: TaskStatus[] | null): Query<Task> {
+export function queryPastTasks(
+	familyId: string,
+	childId: string,
+	today: string,
+	statuses: TaskStatus[] | null,
+): Query<Task> {
 	return {
 		collection: tasksCollection,
 		where: [...getChildFilters(familyId, childId), ["dueDate", "<", today]],
@@ -65,7 +70,11 @@ export function queryPastTasks(familyId: string, childId: string, today: string,
 export function queryOpenSchoolTasks(familyId: string, childId: string): Query<Task> {
 	return {
 		collection: tasksCollection,
-		where: [...getChildFilters(familyId, childId), ["source", "==", "school"], ["status", "in", OPEN_TASK_STATUSES]],
+		where: [
+			...getChildFilters(familyId, childId),
+			["source", "==", "school"],
+			["status", "in", OPEN_TASK_STATUSES],
+		],
 		orderBy: [["dueDate", "desc"]],
 		limit: PAGE_SIZE,
 	}
@@ -74,7 +83,11 @@ export function queryOpenSchoolTasks(familyId: string, childId: string): Query<T
 export function queryUncelebratedTasks(familyId: string, childId: string, sinceDate: string): Query<Task> {
 	return {
 		collection: tasksCollection,
-		where: [...getChildFilters(familyId, childId), ["isCelebrationPending", "==", true], ["decidedAt", ">=", sinceDate]],
+		where: [
+			...getChildFilters(familyId, childId),
+			["isCelebrationPending", "==", true],
+			["decidedAt", ">=", sinceDate],
+		],
 		orderBy: [["decidedAt", "desc"]],
 		limit: MAX_TASKS_PER_CALL,
 	}
@@ -104,7 +117,11 @@ export function queryPendingSeriesTasks(seriesId: string, fromDate: string): Que
 }
 
 export function queryTasksByActor(userId: string): Query<Task> {
-	return { collection: tasksCollection, where: [["actorIds", "array-contains", userId]], limit: JOB_PAGE_SIZE }
+	return {
+		collection: tasksCollection,
+		where: [["actorIds", "array-contains", userId]],
+		limit: JOB_PAGE_SIZE,
+	}
 }
 
 export function queryTaskMonth(familyId: string, childId: string, month: string): Query<TaskMonth> {
@@ -125,11 +142,21 @@ export function queryTaskSeries(familyId: string, childId: string): Query<TaskSe
 }
 
 export function queryDueTaskSeries(now: string): Query<TaskSeries> {
-	return { collection: taskSeriesCollection, where: [["nextRunAt", "<=", now]], orderBy: [["nextRunAt", "asc"]], limit: JOB_PAGE_SIZE }
+	return {
+		collection: taskSeriesCollection,
+		where: [["nextRunAt", "<=", now]],
+		orderBy: [["nextRunAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
 }
 
 export function queryDueStreakRefreshes(now: string): Query<StreakRefresh> {
-	return { collection: streakRefreshesCollection, where: [["nextRunAt", "<=", now]], orderBy: [["nextRunAt", "asc"]], limit: JOB_PAGE_SIZE }
+	return {
+		collection: streakRefreshesCollection,
+		where: [["nextRunAt", "<=", now]],
+		orderBy: [["nextRunAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
 }
 
 /** Rows that expire come first, then the longest waiting. */

@@ -29,7 +29,12 @@ export type RewardChoice = z.infer<typeof rewardChoiceSchema>
 
 export const NO_REWARD = { rewardType: "points", rewardValue: 0, giftId: null, giftName: null } as const
 
-export type RewardAmounts = { starCount: number; amountMinor: number; currency: CurrencyCode; giftName: string | null }
+export type RewardAmounts = {
+	starCount: number
+	amountMinor: number
+	currency: CurrencyCode
+	giftName: string | null
+}
 
 export function getRewardAmounts(reward: TaskReward & { bonusStars?: number }): RewardAmounts {
 	const { rewardType, rewardValue, currency, giftName, bonusStars = 0 } = reward

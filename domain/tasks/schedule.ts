@@ -45,7 +45,11 @@ export function getNextScheduledDate(schedule: TaskSchedule, fromDate: string): 
 	return localDate
 }
 
-export function formatTaskWeekday(weekday: number, language: Language, style: "weekday" | "shortWeekday"): string {
+export function formatTaskWeekday(
+	weekday: number,
+	language: Language,
+	style: "weekday" | "shortWeekday",
+): string {
 	return formatDate(addDays(REFERENCE_SUNDAY, weekday), language, style)
 }
 

@@ -71,7 +71,9 @@ const taskSchema = z.object({
 export type Task = z.infer<typeof taskSchema>
 export const tasksCollection = defineCollection("tasks", taskSchema)
 
-type RequiredTaskFields = Pick<Task, "id" | "familyId" | "childId" | "dueDate" | "createdAt"> & TaskContent & TaskReward
+type RequiredTaskFields = Pick<Task, "id" | "familyId" | "childId" | "dueDate" | "createdAt"> &
+	TaskContent &
+	TaskReward
 
 /** Returns a pending task with no history. */
 export function buildTask(fields: RequiredTaskFields & Partial<Task>): Task {
@@ -118,7 +120,9 @@ export function getAttemptRevision(task: Task): number | null {
 }
 
 export function canUndoApproval({ status, decidedAt }: Task, now: Date): boolean {
-	return status === "approved" && decidedAt !== null && now.getTime() - Date.parse(decidedAt) <= UNDO_WINDOW_MS
+	return (
+		status === "approved" && decidedAt !== null && now.getTime() - Date.parse(decidedAt) <= UNDO_WINDOW_MS
+	)
 }
 
 /** Only the owner may promise, change or directly pay a money or gift reward. */
@@ -141,7 +145,10 @@ const TRANSITIONS: Record<TaskEvent["type"], { from: TaskStatus[]; to: TaskStatu
 	undone: { from: ["approved"], to: "submitted" },
 }
 
-export function canApplyTaskEvent(task: Task, { type, revision }: Pick<TaskEvent, "type" | "revision">): boolean {
+export function canApplyTaskEvent(
+	task: Task,
+	{ type, revision }: Pick<TaskEvent, "type" | "revision">,
+): boolean {
 	return revision === task.revision + 1 && TRANSITIONS[type].from.includes(task.status)
 }
 

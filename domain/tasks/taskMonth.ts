@@ -27,7 +27,11 @@ export function getTaskMonthId(childId: string, month: string): string {
 }
 
 /** Returns the counts of a task's due date with the task added (`delta` 1) or removed (`delta` -1). */
-export function changeTaskDayCounts(counts: TaskDayCounts | undefined, task: Task, delta: 1 | -1): TaskDayCounts {
+export function changeTaskDayCounts(
+	counts: TaskDayCounts | undefined,
+	task: Task,
+	delta: 1 | -1,
+): TaskDayCounts {
 	const isDone = !isTaskOpen(task)
 	const isOnTime = isDone && task.workDate !== null && task.workDate <= task.dueDate
 	return {

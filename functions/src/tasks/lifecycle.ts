@@ -1,3 +1,97 @@
+import {
+	approvalsCollection,
+	assignmentsCollection,
+	type Child,
+	mediaRecordsCollection,
+	NO_REWARD,
+	queryTasksByActor,
+	queryTaskSeries,
+	queryUnapprovedTasks,
+	streakRefreshesCollection,
+	type Task,
+	taskMonthsCollection,
+	tasksCollection,
+	taskSeriesCollection,
+	type User,
+} from "@najma/domain"
+import type { ServerContext } from "../core/context"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
+import type { Transaction } from "../core/transaction"
+import { deleteMedia } from "../media/mediaFiles"
+import { unlinkAssignment } from "./assignmentTasks"
+import { removeTask, saveTask } from "./taskStore"
 
-export const tasksLifecycle: LifecycleHooks = {}
+async function removeFromAssignment(
+	transaction: Transaction,
+	assignmentId: string,
+	childId: string,
+): Promise<void> {
+	const { childIds, doneChildIds } = await transaction.get(assignmentsCollection, assignmentId)
+	transaction.update(assignmentsCollection, assignmentId, {
+		childIds: childIds.filter((id) => id !== childId),
+		doneChildIds: doneChildIds.filter((id) => id !== childId),
+	})
+}
+
+/** Deletes pending homework, hands attempted homework to the family, and cancels a money reward. */
+async function detachTaskFromSchool(transaction: Transaction, task: Task): Promise<void> {
+	if (task.assignmentId) await removeFromAssignment(transaction, task.assignmentId, task.childId)
+
+	if (task.assignmentId && task.status === "pending") await removeTask(transaction, task)
+	else if (task.rewardType === "wallet")
+		await saveTask(transaction, { ...unlinkAssignment(task), ...NO_REWARD })
+	else if (task.assignmentId) await saveTask(transaction, unlinkAssignment(task))
+}
+
+async function detachChildFromSchool(transaction: Transaction, child: Child): Promise<void> {
+	const [tasks, childSeries] = await Promise.all([
+		transaction.list(queryUnapprovedTasks(child.id)),
+		transaction.list(queryTaskSeries(child.familyId, child.id)),
+	])
+	for (const task of tasks) await detachTaskFromSchool(transaction, task)
+	for (const { id, reward } of childSeries) {
+		if (reward.rewardType === "wallet")
+			transaction.update(taskSeriesCollection, id, { reward: { ...reward, ...NO_REWARD } })
+	}
+}
+
+async function deleteChildTasks(context: ServerContext, child: Child): Promise<void> {
+	const { database } = context
+	// The series go first, so that the generator creates no task after the others are deleted.
+	await database.deleteWhere(taskSeriesCollection, "childId", child.id)
+	await database.deleteWhere(streakRefreshesCollection, "id", child.id)
+	await database.deleteWhere(approvalsCollection, "childId", child.id)
+	await database.deleteWhere(tasksCollection, "childId", child.id)
+	await database.deleteWhere(taskMonthsCollection, "childId", child.id)
+	for await (const records of database.listPagesWhere(mediaRecordsCollection, "ownerId", child.id)) {
+		await Promise.all(
+			records.filter(({ kind }) => kind === "taskProof").map(({ url }) => deleteMedia(context, url)),
+		)
+	}
+}
+
+async function anonymizeTaskActor(transaction: Transaction, taskId: string, userId: string): Promise<void> {
+	const task = await transaction.find(tasksCollection, taskId)
+	if (!task) return
+	transaction.update(tasksCollection, taskId, {
+		events: task.events.map((event) =>
+			event.actorId === userId ? { ...event, actorName: null, note: "" } : event,
+		),
+		actorIds: task.actorIds.filter((actorId) => actorId !== userId),
+		note: task.decidedBy === userId ? "" : task.note,
+	})
+}
+
+async function anonymizeTaskHistory({ database }: ServerContext, user: User): Promise<void> {
+	for await (const tasks of database.listPages(queryTasksByActor(user.id))) {
+		await database.runTransaction((transaction) =>
+			Promise.all(tasks.map(({ id }) => anonymizeTaskActor(transaction, id, user.id))),
+		)
+	}
+}
+
+export const tasksLifecycle: LifecycleHooks = {
+	onChildLeaveSchool: detachChildFromSchool,
+	onChildDelete: deleteChildTasks,
+	onUserDelete: anonymizeTaskHistory,
+}

@@ -1,0 +1,120 @@
+import {
+	AppError,
+	buildTask,
+	type Child,
+	type FamilyUser,
+	getFirstName,
+	getLocalDate,
+	getNextScheduledDate,
+	getRequestDocumentId,
+	type HandlerInput,
+	MAX_SERIES_PER_CHILD,
+	type OperationOutput,
+	queryTaskSeries,
+	type TaskSchedule,
+	tasksCollection,
+} from "@najma/domain"
+import type { FamilyContext } from "../core/context"
+import { getFamilyChild } from "../core/guards"
+import type { Transaction } from "../core/transaction"
+import { getSeriesTaskId, startSeries } from "./seriesTasks"
+import { requireAvailableDueDate, requireDueDateInRange } from "./taskGuards"
+import { notifyAboutTask } from "./taskNotifications"
+import { promiseReward, requireReusableReward } from "./taskRewards"
+import { saveTask } from "./taskStore"
+
+type Input = HandlerInput<"createTask">
+
+/** One child's part of a request. `id` names the task or series to create. */
+type ChildRequest = { id: string; caller: FamilyUser; child: Child; input: Input }
+
+async function createSingleTask(
+	transaction: Transaction,
+	{ id, caller, child, input }: ChildRequest,
+): Promise<string> {
+	if (await transaction.find(tasksCollection, id)) return id
+
+	const { title, instructions, illustration, dueDate } = input
+	await requireAvailableDueDate(transaction, child, dueDate)
+	const task = buildTask({
+		id,
+		familyId: child.familyId,
+		childId: child.id,
+		title,
+		instructions,
+		illustration,
+		dueDate,
+		...(await promiseReward(transaction, caller, child, input.reward)),
+		createdAt: transaction.now.toISOString(),
+	})
+	await saveTask(transaction, task)
+	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, person: caller })
+	return id
+}
+
+async function createSeries(
+	transaction: Transaction,
+	{ id, caller, child, input }: ChildRequest,
+	schedule: TaskSchedule,
+): Promise<string> {
+	const firstTaskId = getSeriesTaskId(id, getNextScheduledDate(schedule, schedule.startDate))
+	const existingSeries = await transaction.list(queryTaskSeries(child.familyId, child.id))
+	if (existingSeries.some((series) => series.id === id)) return firstTaskId
+
+	requireDueDateInRange(schedule.startDate, getLocalDate(transaction.now, child.timeZone))
+	if (existingSeries.length >= MAX_SERIES_PER_CHILD) {
+		throw new AppError(
+			"task-series-limit",
+			`childId=${child.id} already has ${MAX_SERIES_PER_CHILD} series`,
+			{
+				name: getFirstName(child.name),
+				limit: MAX_SERIES_PER_CHILD,
+			},
+		)
+	}
+	const { title, instructions, illustration } = input
+	await startSeries(transaction, child, {
+		id,
+		familyId: child.familyId,
+		childId: child.id,
+		content: { title, instructions, illustration },
+		reward: await promiseReward(transaction, caller, child, input.reward),
+		schedule,
+		createdAt: transaction.now.toISOString(),
+	})
+	const task = await transaction.get(tasksCollection, firstTaskId)
+	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, person: caller })
+	return firstTaskId
+}
+
+/** Creates a task, or a series when `repeat` is set, for each child. */
+export function createTask(
+	input: Input,
+	{ database, caller }: FamilyContext,
+): Promise<OperationOutput<"createTask">> {
+	const { requestId, childIds, reward, repeat, dueDate } = input
+	return database.runTransaction(async (transaction) => {
+		const children = await Promise.all(
+			childIds.map((childId) => getFamilyChild(transaction, caller, childId)),
+		)
+		if (repeat || children.length > 1) requireReusableReward(reward)
+		if (reward.type === "wallet" && new Set(children.map(({ currency }) => currency)).size > 1) {
+			throw new AppError("task-currency-mismatch", `childIds=${childIds.join(",")} do not share one currency`)
+		}
+
+		const taskIds = await Promise.all(
+			children.map((child) => {
+				const request = {
+					id: `${getRequestDocumentId(caller.id, requestId)}_${child.id}`,
+					caller,
+					child,
+					input,
+				}
+				return repeat
+					? createSeries(transaction, request, { repeat, startDate: dueDate })
+					: createSingleTask(transaction, request)
+			}),
+		)
+		return { taskIds }
+	})
+}

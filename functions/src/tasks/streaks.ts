@@ -1,0 +1,47 @@
+import {
+	addDays,
+	type Child,
+	childrenCollection,
+	countStreakDays,
+	getInstant,
+	getLocalDate,
+	getTaskMonthId,
+	streakRefreshesCollection,
+	taskMonthsCollection,
+} from "@najma/domain"
+import { awardAchievement } from "../certificates/awardAchievement"
+import type { Transaction } from "../core/transaction"
+
+function getPreviousMonth(month: string): string {
+	return addDays(`${month}-01`, -1).slice(0, 7)
+}
+
+/** Reads one summary for each month that the streak spans, newest first. */
+async function countStreak(transaction: Transaction, child: Child, today: string): Promise<number> {
+	const firstMonth = getLocalDate(new Date(child.createdAt), child.timeZone).slice(0, 7)
+	let streakDayCount = 0
+	for (let month = today.slice(0, 7); month >= firstMonth; month = getPreviousMonth(month)) {
+		const taskMonth = await transaction.find(taskMonthsCollection, getTaskMonthId(child.id, month))
+		const { dayCount, hasMissedDate } = countStreakDays(taskMonth?.countsByDate ?? {}, today)
+		streakDayCount += dayCount
+		if (hasMissedDate) break
+	}
+	return streakDayCount
+}
+
+/** Recounts a child's streak, and schedules the next count for the child's midnight. */
+export async function refreshStreak(transaction: Transaction, childId: string): Promise<void> {
+	const child = await transaction.get(childrenCollection, childId)
+	const today = getLocalDate(transaction.now, child.timeZone)
+	const streakDayCount = await countStreak(transaction, child, today)
+	transaction.update(childrenCollection, childId, { streakDayCount })
+	transaction.set(streakRefreshesCollection, {
+		id: childId,
+		nextRunAt: getInstant(addDays(today, 1), "00:00", child.timeZone).toISOString(),
+	})
+	await awardAchievement(transaction, child, {
+		type: "streak",
+		previousCount: child.streakDayCount,
+		count: streakDayCount,
+	})
+}
