@@ -1,5 +1,7 @@
+export * from "./forms"
 export * from "./gift"
 export * from "./goal"
 export * from "./operations"
 export * from "./queries"
 export * from "./starLedger"
+export * from "./suggestions"

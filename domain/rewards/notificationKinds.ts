@@ -4,12 +4,12 @@ export const rewardsNotificationKinds = {
 	giftOffered: { illustration: "wrappedGift", path: "rewards", recipients: ["child"] },
 	giftRequested: { illustration: "wrappedGift", path: "rewards", recipients: ["parent"] },
 	giftRequestCancelled: { illustration: "wrappedGift", path: "rewards", recipients: ["parent"] },
-	giftGranted: { illustration: "partyPopper", path: "rewards/history/:tab", recipients: ["child"] },
+	giftGranted: { illustration: "partyPopper", path: "rewards/gifts", recipients: ["child"] },
 	giftDeclined: { illustration: "star", path: "rewards", recipients: ["child"] },
 	goalSet: { illustration: "bullseye", path: "rewards", recipients: ["child"] },
 	goalReached: {
 		illustration: "trophy",
-		path: "rewards/history/:tab",
+		path: "rewards/goals",
 		recipients: ["parent", "guardian", "child"],
 	},
 	goalRewardAwaiting: {
@@ -17,5 +17,5 @@ export const rewardsNotificationKinds = {
 		path: "rewards",
 		recipients: ["parent", "guardian", "child"],
 	},
-	goalRewardDecided: { illustration: "trophy", path: "rewards/history/:tab", recipients: ["child"] },
+	goalRewardDecided: { illustration: "trophy", path: "rewards/goals", recipients: ["child"] },
 } satisfies NotificationKindDefinitions

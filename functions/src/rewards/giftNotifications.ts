@@ -33,7 +33,6 @@ export function notifyGiftGranted(transaction: Transaction, childId: string, gif
 	notifyUsers(transaction, [childId], {
 		kind: "giftGranted",
 		childId,
-		linkParams: { tab: "gifts" },
 		renderText: (t) => ({ title: t("rewards.notifications.giftGranted"), body: gift.name }),
 	})
 }

@@ -9,8 +9,6 @@ import {
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
 
-const GOALS_TAB = { tab: "goals" }
-
 function formatGoalWithTarget(goal: Goal, t: Translate): string {
 	return `${goal.title} · ${t("common.stars", { count: goal.targetStars })}`
 }
@@ -37,7 +35,6 @@ export function notifyGoalReached(
 		notifyUsers(transaction, [...userIds], {
 			kind: goal.reward ? "goalRewardAwaiting" : "goalReached",
 			childId: child.id,
-			linkParams: GOALS_TAB,
 			renderText: (t) => ({
 				title: t(titleKey, { name: getFirstName(child.name) }),
 				body: goal.reward
@@ -57,7 +54,6 @@ export function notifyGoalRewardDecided(
 	notifyUsers(transaction, [goal.childId], {
 		kind: "goalRewardDecided",
 		childId: goal.childId,
-		linkParams: GOALS_TAB,
 		renderText: (t, language) =>
 			grantedReward
 				? {

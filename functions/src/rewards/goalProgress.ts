@@ -9,6 +9,7 @@ import {
 	localizeText,
 	queryOpenGoals,
 } from "@najma/domain"
+import { awardAchievement } from "../certificates/awardAchievement"
 import type { Transaction } from "../core/transaction"
 import { enqueueApproval } from "../tasks/approvalQueue"
 import { notifyGoalReached } from "./goalNotifications"
@@ -57,6 +58,12 @@ export async function reachMetGoals(transaction: Transaction, child: Child): Pro
 
 	for (const goal of metGoals) {
 		await markGoalReached(transaction, goal)
+		await awardAchievement(transaction, child, {
+			type: "goal",
+			goalId: goal.id,
+			title: goal.title,
+			targetStars: goal.targetStars,
+		})
 		notifyGoalReached(transaction, goal, child, getAdultIds(family))
 	}
 	updateNextGoalStars(

@@ -1,0 +1,113 @@
+import {
+	getFirstName,
+	type Gift,
+	GIFT_ILLUSTRATIONS,
+	GIFT_SUGGESTIONS,
+	type GiftFields,
+	giftFormSchema,
+} from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useChildren } from "../../hooks/family/useChildren"
+import { useAction } from "../../hooks/useAction"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { useRequestId } from "../../hooks/useRequestId"
+import { useZodForm } from "../../hooks/useZodForm"
+import { ChipField } from "../form/ChipField"
+import { FormScreen } from "../form/FormScreen"
+import { IllustrationField } from "../form/IllustrationField"
+import { TextField } from "../form/TextField"
+import { Avatar } from "../ui/Avatar"
+import { DeleteRewardButton } from "./DeleteRewardButton"
+import { type Suggestion, SuggestionRow } from "./SuggestionRow"
+
+/** Edits `gift`, or creates one when it is null. */
+export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const { requestId } = useRequestId()
+	const { data: children = [] } = useChildren()
+	const deletion = useAction(deleteGift)
+	const form = useZodForm({
+		schema: giftFormSchema,
+		defaultValues: {
+			name: gift?.name ?? "",
+			illustration: gift?.illustration ?? "wrappedGift",
+			starCost: gift ? String(gift.starCost) : "",
+			childId: gift?.childId ?? null,
+		},
+		onSubmit: saveGift,
+	})
+
+	async function saveGift(fields: GiftFields): Promise<void> {
+		if (gift) await callFunction("updateGift", { ...fields, giftId: gift.id })
+		else await callFunction("createGift", { ...fields, requestId })
+		showSuccessToast(t(gift ? "rewards.gifts.saved" : "rewards.gifts.added"))
+		navigation.goBack()
+	}
+
+	async function deleteGift(giftId: string): Promise<void> {
+		await callFunction("deleteGift", { giftId })
+		showSuccessToast(t("rewards.gifts.deleted"))
+		navigation.goBack()
+	}
+
+	function applySuggestion({ name, illustration, starCount }: Suggestion): void {
+		form.reset(
+			{ ...form.getValues(), name, illustration, starCost: String(starCount) },
+			{ keepDefaultValues: true },
+		)
+	}
+
+	return (
+		<FormScreen
+			form={form}
+			title={t(gift ? "rewards.gifts.edit" : "rewards.gifts.new")}
+			submitLabel={t(gift ? "common.save" : "rewards.gifts.add")}
+			confirmsDiscard={!deletion.isPending}
+			headerActions={
+				gift && (
+					<DeleteRewardButton
+						label={t("rewards.gifts.delete")}
+						title={gift.name}
+						message={t("rewards.gifts.deleteMessage")}
+						onDelete={() => deletion.runAction(gift.id)}
+					/>
+				)
+			}
+		>
+			{!gift && (
+				<SuggestionRow
+					suggestions={GIFT_SUGGESTIONS.map(({ illustration, starCost }) => ({
+						illustration,
+						name: t(`rewards.giftIdeas.${illustration}`),
+						starCount: starCost,
+					}))}
+					onSelect={applySuggestion}
+				/>
+			)}
+			<TextField control={form.control} name="name" label={t("rewards.gifts.name")} />
+			<TextField control={form.control} name="starCost" kind="integer" label={t("rewards.gifts.starCost")} />
+			<IllustrationField control={form.control} name="illustration" options={GIFT_ILLUSTRATIONS} />
+			{children.length > 1 && (
+				<ChipField
+					control={form.control}
+					name="childId"
+					label={t("rewards.gifts.audience")}
+					hint={t("rewards.gifts.audienceHint")}
+					options={[
+						{ value: null, label: t("rewards.gifts.anyChild") },
+						...children.map((child) => ({
+							value: child.id,
+							label: getFirstName(child.name),
+							leading: <Avatar person={child} size={32} />,
+						})),
+					]}
+				/>
+			)}
+		</FormScreen>
+	)
+}

@@ -1,0 +1,105 @@
+import {
+	type Child,
+	createGoalFormSchema,
+	getFirstName,
+	getGoalFormValues,
+	getSuggestedTarget,
+	type Goal,
+	GOAL_ILLUSTRATIONS,
+	GOAL_SUGGESTIONS,
+	type GoalFields,
+} from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useAction } from "../../hooks/useAction"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { useRequestId } from "../../hooks/useRequestId"
+import { useZodForm } from "../../hooks/useZodForm"
+import { FormScreen } from "../form/FormScreen"
+import { IllustrationField } from "../form/IllustrationField"
+import { TextField } from "../form/TextField"
+import { DeleteRewardButton } from "./DeleteRewardButton"
+import { GoalRewardFields } from "./GoalRewardFields"
+import { type Suggestion, SuggestionRow } from "./SuggestionRow"
+
+/** Edits `goal`, or creates one for `child` when it is null. */
+export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const { requestId } = useRequestId()
+	const deletion = useAction(deleteGoal)
+	const form = useZodForm({
+		schema: createGoalFormSchema(child.currency),
+		defaultValues: getGoalFormValues(goal),
+		fieldsByErrorCode: { "goal-target-too-low": "targetStars", "gift-unavailable": "reward.giftId" },
+		onSubmit: saveGoal,
+	})
+	const name = getFirstName(child.name)
+
+	async function saveGoal(fields: GoalFields): Promise<void> {
+		if (goal) await callFunction("updateGoal", { ...fields, goalId: goal.id })
+		else await callFunction("createGoal", { ...fields, requestId, childId: child.id })
+		showSuccessToast(t(goal ? "rewards.goals.saved" : "rewards.goals.added"))
+		navigation.goBack()
+	}
+
+	async function deleteGoal(goalId: string): Promise<void> {
+		await callFunction("deleteGoal", { goalId })
+		showSuccessToast(t("rewards.goals.deleted"))
+		navigation.goBack()
+	}
+
+	function applySuggestion({ name: title, illustration, starCount }: Suggestion): void {
+		form.reset(
+			{ ...form.getValues(), title, illustration, targetStars: String(starCount) },
+			{ keepDefaultValues: true },
+		)
+	}
+
+	return (
+		<FormScreen
+			form={form}
+			title={goal ? t("rewards.goals.edit") : t("rewards.goals.newFor", { name })}
+			submitLabel={t(goal ? "common.save" : "rewards.goals.add")}
+			confirmsDiscard={!deletion.isPending}
+			headerActions={
+				goal && (
+					<DeleteRewardButton
+						label={t("rewards.goals.delete")}
+						title={goal.title}
+						message={t("rewards.goals.deleteMessage")}
+						onDelete={() => deletion.runAction(goal.id)}
+					/>
+				)
+			}
+		>
+			{!goal && (
+				<SuggestionRow
+					suggestions={GOAL_SUGGESTIONS.map(({ illustration, extraStars }) => ({
+						illustration,
+						name: t(`rewards.goalIdeas.${illustration}`),
+						starCount: getSuggestedTarget(child.starBalance, extraStars),
+					}))}
+					onSelect={applySuggestion}
+				/>
+			)}
+			<TextField control={form.control} name="title" label={t("rewards.goals.name")} />
+			<TextField
+				control={form.control}
+				name="targetStars"
+				kind="integer"
+				label={t("rewards.goals.targetStars")}
+				hint={t("rewards.goals.targetHint", { name, stars: t("common.stars", { count: child.starBalance }) })}
+			/>
+			<IllustrationField control={form.control} name="illustration" options={GOAL_ILLUSTRATIONS} />
+			<GoalRewardFields
+				control={form.control}
+				child={child}
+				reservedGiftId={goal?.reward?.type === "gift" ? goal.reward.giftId : null}
+			/>
+		</FormScreen>
+	)
+}
