@@ -1,7 +1,75 @@
-import { addDays, buildUser, schoolsCollection, type User, usersCollection } from "@najma/domain"
+import {
+	addDays,
+	buildDefaultSubjects,
+	buildDefaultTerms,
+	buildUser,
+	joinCodesCollection,
+	type Permission,
+	type User,
+	usersCollection,
+} from "@najma/domain"
 import { getSeedEmail, SEED_ACCOUNTS, SEED_PASSWORD, SEED_SCHOOL_ID } from "./accounts"
 import { type AvatarStyle, drawAvatar } from "./avatars"
+import { seedAdult as signUpAdult } from "./seedAdult"
 import { SEED_TIME_ZONE, type SeedContext } from "./seedContext"
+
+type SeedStaff = {
+	account: { id: string; name: string }
+	style: AvatarStyle
+	/** Without one, the request stays waiting. */
+	permission?: Permission
+	grades?: string[]
+}
+
+const MAN: AvatarStyle = { top: "shortFlat", hasBeard: true, backgroundColor: "c7f0e4" }
+const WOMAN: AvatarStyle = { top: "hijab", backgroundColor: "cfe0ff" }
+
+const STAFF: SeedStaff[] = [
+	{ account: SEED_ACCOUNTS.teacher, style: WOMAN, permission: "teacher", grades: ["4B", "2A"] },
+	{ account: SEED_ACCOUNTS.clerk, style: MAN, permission: "clerk" },
+	{ account: SEED_ACCOUNTS.librarian, style: WOMAN, permission: "librarian" },
+	{ account: SEED_ACCOUNTS.officer, style: MAN, permission: "dismissal" },
+	{ account: { id: "reem", name: "Reem Al Qahtani" }, style: WOMAN },
+]
+
+export async function getSeedJoinCode({ database }: Pick<SeedContext, "database">): Promise<string> {
+	return (await database.get(joinCodesCollection, SEED_SCHOOL_ID)).code
+}
+
+async function seedStaff(context: SeedContext, { account, style, permission, grades = [] }: SeedStaff): Promise<void> {
+	await signUpAdult(context, account, style, "staff")
+	await context.callFunction(account, "requestStaffAccess", { joinCode: await getSeedJoinCode(context) })
+	if (!permission) return
+	await context.callFunction(SEED_ACCOUNTS.admin, "setStaffAccess", {
+		userId: account.id,
+		permissions: [permission],
+		grades,
+	})
+}
+
+export async function seedSchool(context: SeedContext): Promise<void> {
+	const { today } = context
+	const [firstTerm, secondTerm] = buildDefaultTerms(today)
+	context.setTime(-140, "09:00")
+	await signUpAdult(context, SEED_ACCOUNTS.admin, MAN, "staff")
+	await context.callFunction(SEED_ACCOUNTS.admin, "registerSchool", {
+		requestId: "school",
+		name: { en: "Al Nakheel International School", ar: "مدرسة النخيل العالمية" },
+		country: "SA",
+		currency: "SAR",
+		timeZone: SEED_TIME_ZONE,
+		weekendDays: [5, 6],
+		location: { latitude: 24.7136, longitude: 46.6753 },
+		dismissalTime: "13:30",
+		grades: ["1A", "2A", "3A", "4B", "5A", "6A"],
+		subjects: buildDefaultSubjects(),
+		terms: [
+			{ ...firstTerm, startDate: addDays(today, -130), endDate: addDays(today, -31) },
+			{ ...secondTerm, startDate: addDays(today, -30), endDate: addDays(today, 70) },
+		],
+	})
+	for (const member of STAFF) await seedStaff(context, member)
+}
 
 export async function seedAdult(
 	context: SeedContext,
@@ -23,57 +91,4 @@ export async function seedAdult(
 		...fields,
 	})
 	await context.database.runTransaction((transaction) => transaction.set(usersCollection, user))
-}
-
-export async function seedSchool(context: SeedContext): Promise<void> {
-	const { today } = context
-	context.setTime(-140, "09:00")
-	await context.database.runTransaction((transaction) =>
-		transaction.set(schoolsCollection, {
-			id: SEED_SCHOOL_ID,
-			name: { en: "Al Nakheel International School", ar: "مدرسة النخيل العالمية" },
-			country: "SA",
-			currency: "SAR",
-			timeZone: SEED_TIME_ZONE,
-			weekendDays: [5, 6],
-			location: { latitude: 24.7136, longitude: 46.6753 },
-			dismissalTime: "13:30",
-			grades: ["1A", "2A", "3A", "4B", "5A", "6A"],
-			subjects: [
-				{ id: "arabic", name: { en: "Arabic", ar: "اللغة العربية" } },
-				{ id: "maths", name: { en: "Maths", ar: "الرياضيات" } },
-				{ id: "science", name: { en: "Science", ar: "العلوم" } },
-				{ id: "english", name: { en: "English", ar: "اللغة الإنجليزية" } },
-				{ id: "art", name: { en: "Art", ar: "الفنون" } },
-			],
-			terms: [
-				{
-					id: "term1",
-					name: { en: "Term 1", ar: "الفصل الأول" },
-					startDate: addDays(today, -130),
-					endDate: addDays(today, -31),
-				},
-				{
-					id: "term2",
-					name: { en: "Term 2", ar: "الفصل الثاني" },
-					startDate: addDays(today, -30),
-					endDate: addDays(today, 70),
-				},
-			],
-			defaultDailyLimitMinor: 5000,
-			createdAt: transaction.now.toISOString(),
-		}),
-	)
-	const staff = { role: "staff", schoolId: SEED_SCHOOL_ID } as const
-	const man = { top: "shortFlat", hasBeard: true, backgroundColor: "c7f0e4" } as const
-	const woman = { top: "hijab", backgroundColor: "cfe0ff" } as const
-	await seedAdult(context, SEED_ACCOUNTS.admin, man, { ...staff, permissions: ["admin"] })
-	await seedAdult(context, SEED_ACCOUNTS.teacher, woman, {
-		...staff,
-		permissions: ["teacher"],
-		grades: ["4B", "2A"],
-	})
-	await seedAdult(context, SEED_ACCOUNTS.clerk, man, { ...staff, permissions: ["clerk"] })
-	await seedAdult(context, SEED_ACCOUNTS.librarian, woman, { ...staff, permissions: ["librarian"] })
-	await seedAdult(context, SEED_ACCOUNTS.officer, man, { ...staff, permissions: ["dismissal"] })
 }

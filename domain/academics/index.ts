@@ -1,1 +1,7 @@
+export * from "./absenceNote"
+export * from "./attendance"
+export * from "./averages"
+export * from "./behaviour"
+export * from "./marks"
 export * from "./operations"
+export * from "./queries"

@@ -1,3 +1,49 @@
+import * as z from "zod"
+import {
+	gradeNameSchema,
+	idSchema,
+	localDateSchema,
+	MAX_CHILDREN_PER_CALL,
+	requestIdSchema,
+} from "../common/fields"
 import type { OperationContracts } from "../common/operation"
+import { absenceNoteInputSchema } from "./absenceNote"
+import { attendanceStatusSchema } from "./attendance"
+import { behaviourNoteInputSchema } from "./behaviour"
+import { assessmentInputSchema } from "./marks"
 
-export const academicsOperations = {} as const satisfies OperationContracts
+export const academicsOperations = {
+	saveAttendance: {
+		access: ["admin", "teacher"],
+		input: z.object({
+			grade: gradeNameSchema,
+			date: localDateSchema,
+			entries: z
+				.array(z.object({ childId: idSchema, status: attendanceStatusSchema }))
+				.min(1)
+				.max(MAX_CHILDREN_PER_CALL),
+		}),
+	},
+	saveAssessment: {
+		access: ["admin", "teacher"],
+		input: assessmentInputSchema.safeExtend({
+			requestId: requestIdSchema,
+			/** Null creates an assessment. */
+			assessmentId: idSchema.nullable(),
+			grade: gradeNameSchema,
+			subjectId: idSchema,
+			termId: idSchema,
+		}),
+	},
+	deleteAssessment: { access: ["admin", "teacher"], input: z.object({ assessmentId: idSchema }) },
+	addBehaviourNotes: {
+		access: ["admin", "teacher"],
+		input: behaviourNoteInputSchema.safeExtend({ requestId: requestIdSchema, grade: gradeNameSchema }),
+	},
+	deleteBehaviourNote: { access: ["admin", "teacher"], input: z.object({ noteId: idSchema }) },
+	sendAbsenceNote: {
+		access: ["parent", "guardian"],
+		input: absenceNoteInputSchema.safeExtend({ requestId: requestIdSchema, childId: idSchema }),
+	},
+	deleteAbsenceNote: { access: ["parent", "guardian"], input: z.object({ noteId: idSchema }) },
+} as const satisfies OperationContracts

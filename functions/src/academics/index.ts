@@ -1,5 +1,20 @@
 import type { ServerArea } from "../core/area"
+import { addBehaviourNotes } from "./addBehaviourNotes"
+import { deleteAbsenceNote } from "./deleteAbsenceNote"
+import { deleteAssessment } from "./deleteAssessment"
+import { deleteBehaviourNote } from "./deleteBehaviourNote"
+import { saveAssessment } from "./saveAssessment"
+import { saveAttendance } from "./saveAttendance"
+import { sendAbsenceNote } from "./sendAbsenceNote"
 
 export const academicsArea: ServerArea<"academics"> = {
-	handlers: {},
+	handlers: {
+		addBehaviourNotes,
+		deleteAbsenceNote,
+		deleteAssessment,
+		deleteBehaviourNote,
+		saveAssessment,
+		saveAttendance,
+		sendAbsenceNote,
+	},
 }

@@ -1,3 +1,36 @@
+import {
+	absenceNotesCollection,
+	attendanceCollection,
+	behaviourNotesCollection,
+	getChildScope,
+	marksCollection,
+	queryChildAbsenceNotes,
+} from "@najma/domain"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
 
-export const academicsLifecycle: LifecycleHooks = {}
+export const academicsLifecycle: LifecycleHooks = {
+	// Absence notes follow a child to a new grade, so that the new teacher sees them on the roster.
+	async onChildUpdate({ database }, child) {
+		for await (const notes of database.listPages(queryChildAbsenceNotes(getChildScope(child)))) {
+			await database.runTransaction((transaction) => {
+				for (const { id } of notes) transaction.update(absenceNotesCollection, id, { grade: child.grade })
+			})
+		}
+	},
+
+	async onChildDelete({ database }, child) {
+		await Promise.all([
+			database.deleteWhere(absenceNotesCollection, "childId", child.id),
+			database.deleteWhere(attendanceCollection, "childId", child.id),
+			database.deleteWhere(behaviourNotesCollection, "childId", child.id),
+			database.deleteWhere(marksCollection, "childId", child.id),
+		])
+	},
+
+	async onUserDelete({ database }, user) {
+		await Promise.all([
+			database.deleteWhere(absenceNotesCollection, "authorId", user.id),
+			database.updateWhere(behaviourNotesCollection, "staffId", user.id, { staffName: null }),
+		])
+	},
+}

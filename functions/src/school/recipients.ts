@@ -1,0 +1,31 @@
+import {
+	type ChildScope,
+	familiesCollection,
+	getAdultIds,
+	queryGradeTeachers,
+	queryStaffWithPermission,
+} from "@najma/domain"
+import type { DocumentReader } from "../core/documentReader"
+import type { Transaction } from "../core/transaction"
+import { type NotificationContent, notifyUsers } from "../notifications/notifyUsers"
+
+/** Notifies the owner and guardians of a child or student. */
+export async function notifyFamilyAdults(
+	transaction: Transaction,
+	child: { id: string; familyId: string },
+	content: NotificationContent,
+): Promise<void> {
+	const family = await transaction.get(familiesCollection, child.familyId)
+	notifyUsers(transaction, getAdultIds(family), { ...content, childId: child.id })
+}
+
+export async function listGradeStaffIds(
+	reader: DocumentReader,
+	{ schoolId, grade }: Pick<ChildScope, "schoolId" | "grade">,
+): Promise<{ teacherIds: string[]; adminIds: string[] }> {
+	const [teachers, admins] = await Promise.all([
+		reader.list(queryGradeTeachers(schoolId, grade)),
+		reader.list(queryStaffWithPermission(schoolId, "admin")),
+	])
+	return { teacherIds: teachers.map(({ id }) => id), adminIds: admins.map(({ id }) => id) }
+}

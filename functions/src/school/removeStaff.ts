@@ -1,0 +1,19 @@
+import { type HandlerInput, usersCollection } from "@najma/domain"
+import type { StaffContext } from "../core/context"
+import { getSchoolDocument } from "../core/guards"
+import { runLifecycleHooks } from "../lifecycle"
+import { requireAnotherAdmin } from "./staff"
+
+/** Removes a staff member or declines a request. The account stays, and can join another school. */
+export async function removeStaff(
+	{ userId }: HandlerInput<"removeStaff">,
+	context: StaffContext,
+): Promise<void> {
+	const removedMember = await context.database.runTransaction(async (transaction) => {
+		const member = await getSchoolDocument(transaction, context.caller, usersCollection, userId)
+		await requireAnotherAdmin(transaction, member)
+		transaction.update(usersCollection, userId, { schoolId: null, permissions: [], grades: [] })
+		return member
+	})
+	await runLifecycleHooks("onMemberRemove", context, removedMember)
+}
