@@ -49,6 +49,20 @@ export class Database extends DocumentReader {
 		}
 	}
 
+	/** Runs `processDocument` on every match of `query`, in turn. A failure is logged and does not stop the rest. */
+	async processEach<T extends StoredDocument>(
+		query: Query<T>,
+		processDocument: (document: T) => Promise<unknown>,
+	): Promise<void> {
+		for await (const page of this.listPages(query)) {
+			for (const document of page) {
+				await processDocument(document).catch((error: unknown) =>
+					console.error(`processing ${query.collection.name}/${document.id} failed`, error),
+				)
+			}
+		}
+	}
+
 	/** Yields every document whose `field` equals `value`, in pages. */
 	listPagesWhere<T extends StoredDocument>(
 		collection: Collection<T>,

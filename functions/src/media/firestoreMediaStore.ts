@@ -12,11 +12,16 @@ export function createFirestoreMediaStore(firestore: Firestore, baseUrl: string)
 	return {
 		async upload(bytes, kind) {
 			const fileId = createFileId(kind)
-			const batch = firestore.batch()
-			for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-				batch.set(getChunks(fileId).doc(), { offset, bytes: bytes.subarray(offset, offset + CHUNK_BYTES) })
-			}
-			await batch.commit()
+			const offsets = Array.from(
+				{ length: Math.ceil(bytes.length / CHUNK_BYTES) },
+				(_, index) => index * CHUNK_BYTES,
+			)
+			// One write a chunk: a batch that holds a whole file can exceed the 4 MB gRPC message limit.
+			await Promise.all(
+				offsets.map((offset) =>
+					getChunks(fileId).add({ offset, bytes: bytes.subarray(offset, offset + CHUNK_BYTES) }),
+				),
+			)
 			return `${baseUrl}/${fileId}`
 		},
 		async read(url) {

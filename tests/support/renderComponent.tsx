@@ -1,0 +1,12 @@
+import "intl-pluralrules"
+import type { Language } from "@najma/domain"
+import { render } from "@testing-library/react-native"
+import type { ReactElement } from "react"
+import { UiProvider } from "../../src/components/ui/UiProvider"
+import { setLanguage } from "../../src/stores/locale"
+
+/** Renders a component with the real theme and translations, and no server. */
+export function renderComponent(element: ReactElement, language: Language = "en") {
+	setLanguage(language)
+	return render(element, { wrapper: UiProvider })
+}
