@@ -1,1 +1,7 @@
+export * from "./inboxEntry"
+export * from "./message"
+export * from "./moderation"
 export * from "./operations"
+export * from "./queries"
+export * from "./teacherDirectory"
+export * from "./thread"

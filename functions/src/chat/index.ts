@@ -1,5 +1,18 @@
 import type { ServerArea } from "../core/area"
+import { markThreadRead } from "./markThreadRead"
+import { openStudentThreads } from "./openStudentThreads"
+import { reportThread } from "./reportThread"
+import { resolveChatReport } from "./resolveChatReport"
+import { sendMessage } from "./sendMessage"
+import { setContactBlocked } from "./setContactBlocked"
 
 export const chatArea: ServerArea<"chat"> = {
-	handlers: {},
+	handlers: {
+		markThreadRead,
+		openStudentThreads,
+		reportThread,
+		resolveChatReport,
+		sendMessage,
+		setContactBlocked,
+	},
 }

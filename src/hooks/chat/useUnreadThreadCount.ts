@@ -1,0 +1,11 @@
+import { getChatKey, queryUnreadInboxEntries } from "@najma/domain"
+import { useCurrentUser } from "../useCurrentUser"
+import { useLiveQuery } from "../useLiveQuery"
+import { useTeacherEntries } from "./useTeacherEntries"
+
+/** Returns the number of threads with unread messages, up to MAX_COUNTED_THREADS. */
+export function useUnreadThreadCount(): number {
+	// The tab badge is always mounted, so this saves the teachers for offline use before Chat is first opened.
+	useTeacherEntries()
+	return useLiveQuery(queryUnreadInboxEntries(getChatKey(useCurrentUser()))).data?.length ?? 0
+}

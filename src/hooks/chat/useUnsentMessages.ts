@@ -1,0 +1,7 @@
+import { useOutboxItems } from "../useOutbox"
+import type { MessageItem } from "./pendingMessages"
+
+/** Returns the thread's queued and failed items, oldest first. */
+export function useUnsentMessages(threadId: string): MessageItem[] {
+	return useOutboxItems("sendMessage").filter(({ input }) => input.threadId === threadId)
+}
