@@ -8,3 +8,11 @@
 			allow get: if isUser(childId);
 			allow read: if isFamilyAdult(resource.data.familyId);
 		}
+
+		match /users/{userId} {
+			allow list: if isFamilyOwner(resource.data.familyId) && resource.data.role == "guardian";
+		}
+
+		match /invitations/{invitationId} {
+			allow read: if isFamilyOwner(resource.data.familyId);
+		}

@@ -9,6 +9,7 @@ export const SEED_ACCOUNTS = {
 	omar: { id: "sara_omar", name: "Omar Haddad", description: "child" },
 	noor: { id: "sara_noor", name: "Noor Haddad", description: "child" },
 	newParent: { id: "dina", name: "Dina Farouk", description: "parent, no children" },
+	pendingParent: { id: "lina", name: "Lina Barakat", description: "parent, not enrolled yet" },
 	admin: { id: "faisal", name: "Faisal Al Otaibi", description: "administrator" },
 	teacher: { id: "huda", name: "Huda Mansour", description: "teacher" },
 	clerk: { id: "samir", name: "Samir Nassar", description: "clerk" },

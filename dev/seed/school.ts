@@ -2,15 +2,12 @@ import {
 	addDays,
 	buildDefaultSubjects,
 	buildDefaultTerms,
-	buildUser,
 	joinCodesCollection,
 	type Permission,
-	type User,
-	usersCollection,
 } from "@najma/domain"
-import { getSeedEmail, SEED_ACCOUNTS, SEED_PASSWORD, SEED_SCHOOL_ID } from "./accounts"
-import { type AvatarStyle, drawAvatar } from "./avatars"
-import { seedAdult as signUpAdult } from "./seedAdult"
+import { SEED_ACCOUNTS, SEED_SCHOOL_ID } from "./accounts"
+import type { AvatarStyle } from "./avatars"
+import { seedAdult } from "./seedAdult"
 import { SEED_TIME_ZONE, type SeedContext } from "./seedContext"
 
 type SeedStaff = {
@@ -36,8 +33,11 @@ export async function getSeedJoinCode({ database }: Pick<SeedContext, "database"
 	return (await database.get(joinCodesCollection, SEED_SCHOOL_ID)).code
 }
 
-async function seedStaff(context: SeedContext, { account, style, permission, grades = [] }: SeedStaff): Promise<void> {
-	await signUpAdult(context, account, style, "staff")
+async function seedStaff(
+	context: SeedContext,
+	{ account, style, permission, grades = [] }: SeedStaff,
+): Promise<void> {
+	await seedAdult(context, account, style, "staff")
 	await context.callFunction(account, "requestStaffAccess", { joinCode: await getSeedJoinCode(context) })
 	if (!permission) return
 	await context.callFunction(SEED_ACCOUNTS.admin, "setStaffAccess", {
@@ -51,7 +51,7 @@ export async function seedSchool(context: SeedContext): Promise<void> {
 	const { today } = context
 	const [firstTerm, secondTerm] = buildDefaultTerms(today)
 	context.setTime(-140, "09:00")
-	await signUpAdult(context, SEED_ACCOUNTS.admin, MAN, "staff")
+	await seedAdult(context, SEED_ACCOUNTS.admin, MAN, "staff")
 	await context.callFunction(SEED_ACCOUNTS.admin, "registerSchool", {
 		requestId: "school",
 		name: { en: "Al Nakheel International School", ar: "مدرسة النخيل العالمية" },
@@ -69,26 +69,4 @@ export async function seedSchool(context: SeedContext): Promise<void> {
 		],
 	})
 	for (const member of STAFF) await seedStaff(context, member)
-}
-
-export async function seedAdult(
-	context: SeedContext,
-	{ id, name }: { id: string; name: string },
-	style: AvatarStyle,
-	fields: Partial<User> & Pick<User, "role">,
-): Promise<void> {
-	const email = getSeedEmail(id)
-	await context.auth.createUser({ uid: id, email, password: SEED_PASSWORD, emailVerified: true })
-	const photoUrl = await context.mediaStore.upload(await drawAvatar(name, style), "profilePhoto")
-	const user = buildUser({
-		id,
-		name,
-		email,
-		photoUrl,
-		phone: "+966501234567",
-		locale: "en",
-		createdAt: context.clock.getNow().toISOString(),
-		...fields,
-	})
-	await context.database.runTransaction((transaction) => transaction.set(usersCollection, user))
 }

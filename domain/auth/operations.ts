@@ -10,6 +10,7 @@ export const authOperations = {
 		input: contactDetailsSchema.extend({ photoUrl: mediaUrlSchema.nullable() }),
 	},
 	refreshClaims: { access: ["signedIn"], input: z.object({}) },
+	deleteAccount: { access: ["parent", "guardian", "staff"], input: z.object({}) },
 	issueLoginCode: {
 		access: ["parent"],
 		input: z.object({ childId: idSchema }),

@@ -16,8 +16,3 @@ export const familiesCollection = defineCollection("families", familySchema)
 export function getAdultIds(family: Family): string[] {
 	return [family.ownerId, ...family.guardianIds]
 }
-
-/** Returns the id of the family made at sign-up. It is kept while its owner is a guardian in another family. */
-export function getOwnFamilyId(userId: string): string {
-	return `${userId}_family`
-}

@@ -1,4 +1,7 @@
 export * from "./child"
+export * from "./childDetails"
 export * from "./family"
+export * from "./familyBalances"
+export * from "./invitation"
 export * from "./operations"
 export * from "./queries"

@@ -1,5 +1,6 @@
 import type { SignUpDraft } from "@najma/domain"
 import { create } from "zustand"
+import { useSessionStore } from "./session"
 
 type AccountTransition = { signUpDraft: SignUpDraft | null; isDeleting: boolean }
 
@@ -14,3 +15,8 @@ export const useAccountTransitionStore = create(() => NO_TRANSITION)
 export function endAccountTransition(): void {
 	useAccountTransitionStore.setState(NO_TRANSITION)
 }
+
+// A draft must not reach the next account that signs in on this phone.
+useSessionStore.subscribe((session, previousSession) => {
+	if (session.userId === null && previousSession.userId !== null) endAccountTransition()
+})

@@ -146,5 +146,4 @@ export const authErrors = {
 	"weak-password": "يرجى اختيار كلمة مرور أقوى",
 	"account-disabled": "هذا الحساب موقوف.",
 	"recent-sign-in-required": "يرجى إدخال كلمة المرور مجددًا للمتابعة.",
-	"sole-administrator": "لا أحد غيرك يدير المدرسة. يلزم منح صلاحية الإدارة لشخص آخر أولًا.",
 }

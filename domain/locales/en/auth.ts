@@ -142,5 +142,4 @@ export const authErrors = {
 	"weak-password": "Choose a stronger password",
 	"account-disabled": "This account has been suspended.",
 	"recent-sign-in-required": "Enter your password again to continue.",
-	"sole-administrator": "You’re the school’s only administrator. Make someone else an administrator first.",
 }

@@ -1,12 +1,6 @@
-import {
-	AppError,
-	buildUser,
-	familiesCollection,
-	getOwnFamilyId,
-	type HandlerInput,
-	usersCollection,
-} from "@najma/domain"
+import { AppError, buildUser, type HandlerInput, usersCollection } from "@najma/domain"
 import type { IdentityContext } from "../core/context"
+import { ensureOwnFamily } from "../family/ownFamily"
 
 /** Completes a sign-up: a parent gets an empty family, and staff get no school yet. A second call changes nothing. */
 export async function createProfile(
@@ -19,18 +13,8 @@ export async function createProfile(
 	await database.runTransaction(async (transaction) => {
 		if (await transaction.find(usersCollection, uid)) return
 
-		const createdAt = transaction.now.toISOString()
-		const familyId = input.role === "parent" ? getOwnFamilyId(uid) : null
-		transaction.set(usersCollection, buildUser({ ...input, id: uid, email, familyId, createdAt }))
-		if (familyId === null) return
-		transaction.set(familiesCollection, {
-			id: familyId,
-			ownerId: uid,
-			ownerName: input.name,
-			guardianIds: [],
-			childIds: [],
-			subscriptionId: null,
-			createdAt,
-		})
+		const user = buildUser({ ...input, id: uid, email, createdAt: transaction.now.toISOString() })
+		const familyId = user.role === "parent" ? await ensureOwnFamily(transaction, user) : null
+		transaction.set(usersCollection, { ...user, familyId })
 	})
 }

@@ -3,6 +3,7 @@ import type { ServerArea } from "../core/area"
 import { createChildLoginCallable } from "./childLogin"
 import { createProfile } from "./createProfile"
 import { decideChildLogin } from "./decideChildLogin"
+import { deleteAccount } from "./deleteAccount"
 import { deleteExpiredCodes } from "./deleteExpiredCodes"
 import { issueLoginCode } from "./issueLoginCode"
 import { createLegalEndpoint } from "./legal/serveLegalDocument"
@@ -14,6 +15,7 @@ export const authArea: ServerArea<"auth"> = {
 	handlers: {
 		createProfile,
 		decideChildLogin,
+		deleteAccount,
 		issueLoginCode,
 		refreshClaims,
 		revokeChildSessions,

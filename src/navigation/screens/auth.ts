@@ -1,6 +1,9 @@
 import { ChangePasswordScreen } from "../../screens/auth/ChangePasswordScreen"
 import { ChildSignInScreen } from "../../screens/auth/ChildSignInScreen"
+import { DeleteAccountScreen } from "../../screens/auth/DeleteAccountScreen"
+import { EditProfileScreen } from "../../screens/auth/EditProfileScreen"
 import { FinishSignUpScreen } from "../../screens/auth/FinishSignUpScreen"
+import { LicencesScreen } from "../../screens/auth/LicencesScreen"
 import { ResetPasswordScreen } from "../../screens/auth/ResetPasswordScreen"
 import { SignInScreen } from "../../screens/auth/SignInScreen"
 import { SignUpScreen } from "../../screens/auth/SignUpScreen"
@@ -17,4 +20,11 @@ export const authScreens = {
 	ChildSignIn: { component: ChildSignInScreen, access: ["signedOut"], path: "child-sign-in" },
 	FinishSignUp: { component: FinishSignUpScreen, access: ["noProfile"] },
 	ChangePassword: { component: ChangePasswordScreen, access: ADULTS, path: "settings/password" },
+	EditProfile: { component: EditProfileScreen, access: ADULTS, path: "settings/profile" },
+	Licences: { component: LicencesScreen, access: ADULTS, path: "settings/licences" },
+	DeleteAccount: {
+		component: DeleteAccountScreen,
+		access: [...ADULTS, "pendingStaff"],
+		path: "settings/delete-account",
+	},
 } satisfies ScreenDefinitions

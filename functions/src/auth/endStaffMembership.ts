@@ -1,0 +1,32 @@
+import {
+	joinCodesCollection,
+	queryPendingEnrollments,
+	querySchoolStaff,
+	queryStudentsByName,
+	type StaffUser,
+	usersCollection,
+} from "@najma/domain"
+import type { ServerContext } from "../core/context"
+import type { Transaction } from "../core/transaction"
+import { runLifecycleHooks } from "../lifecycle"
+import { requireAnotherAdmin } from "../school/staff"
+
+async function isOnlyMember(transaction: Transaction, { schoolId }: StaffUser): Promise<boolean> {
+	const [staff, students, pendingEnrollments] = await Promise.all([
+		transaction.list({ ...querySchoolStaff(schoolId), limit: 2 }),
+		transaction.list({ ...queryStudentsByName(schoolId, null), limit: 1 }),
+		transaction.list({ ...queryPendingEnrollments(schoolId, null), limit: 1 }),
+	])
+	return staff.length === 1 && students.length === 0 && pendingEnrollments.length === 0
+}
+
+/** The last administrator can leave only a school that has nobody else. Its join code then ends, so it stays empty. */
+export async function endStaffMembership(context: ServerContext, member: StaffUser): Promise<void> {
+	await context.database.runTransaction(async (transaction) => {
+		if (await isOnlyMember(transaction, member)) transaction.delete(joinCodesCollection, member.schoolId)
+		else await requireAnotherAdmin(transaction, member)
+		// The profile keeps its schoolId, so that an interrupted deletion runs the hooks for that school again.
+		transaction.update(usersCollection, member.id, { permissions: [] })
+	})
+	await runLifecycleHooks("onMemberRemove", context, member)
+}

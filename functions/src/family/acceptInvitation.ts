@@ -1,0 +1,48 @@
+import {
+	AppError,
+	familiesCollection,
+	type FamilyUser,
+	type HandlerInput,
+	hasCodeExpired,
+	invitationsCollection,
+	queryFamilyInvitations,
+	queryInvitationByCode,
+} from "@najma/domain"
+import { runLimitedAttempt } from "../auth/attemptLimiter"
+import type { FamilyContext } from "../core/context"
+import type { Transaction } from "../core/transaction"
+import { attachGuardian } from "./guardianMembership"
+
+/** Checks that nobody depends on the owner's family, and cancels its invitations so that nobody comes to. */
+async function deactivateOwnFamily(transaction: Transaction, { familyId }: FamilyUser): Promise<void> {
+	const [family, invitations] = await Promise.all([
+		transaction.get(familiesCollection, familyId),
+		transaction.list(queryFamilyInvitations(familyId)),
+	])
+	if (family.childIds.length > 0 || family.guardianIds.length > 0) {
+		throw new AppError("family-not-empty", `familyId=${familyId} has children or guardians`)
+	}
+	for (const { id } of invitations) transaction.delete(invitationsCollection, id)
+}
+
+export async function acceptInvitation(
+	{ code }: HandlerInput<"acceptInvitation">,
+	{ caller, database }: FamilyContext,
+): Promise<void> {
+	const acceptedInvitation = await runLimitedAttempt(
+		database,
+		`invitation:${caller.id}`,
+		async (transaction) => {
+			const [invitation] = await transaction.list(queryInvitationByCode(caller.email ?? "", code))
+			if (!invitation || hasCodeExpired(invitation, transaction.now)) return null
+
+			await deactivateOwnFamily(transaction, caller)
+			await attachGuardian(transaction, invitation.familyId, caller)
+			transaction.delete(invitationsCollection, invitation.id)
+			return invitation
+		},
+	)
+	if (!acceptedInvitation) {
+		throw new AppError("invitation-invalid", `userId=${caller.id} has no open invitation with the given code`)
+	}
+}

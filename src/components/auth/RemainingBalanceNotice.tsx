@@ -1,0 +1,33 @@
+import { formatMoney, getFamilyBalances } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useChildren } from "../../hooks/family/useChildren"
+import { useLocale } from "../../hooks/useLocale"
+import { Button } from "../ui/Button"
+import { Notice } from "../ui/Notice"
+
+/** Tells the owner how much money the whole family still holds. It draws nothing when that is zero. */
+export function RemainingBalanceNotice(): ReactElement | null {
+	const { t, language } = useLocale()
+	const navigation = useNavigation()
+	const { data: children = [] } = useChildren()
+	const amounts = [...getFamilyBalances([], children)].map(([currency, amountMinor]) =>
+		formatMoney(amountMinor, currency, language),
+	)
+
+	if (amounts.length === 0) return null
+	return (
+		<Notice
+			tone="orange"
+			icon="wallet"
+			message={t("auth.deleteAccount.balance", { amounts: amounts.join(t("common.listSeparator")) })}
+		>
+			<Button
+				label={t("auth.deleteAccount.openWallet")}
+				variant="surface"
+				size="small"
+				onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
+			/>
+		</Notice>
+	)
+}
