@@ -4,6 +4,7 @@ import { createServerContext } from "../../functions/src/core/createServerContex
 import { createFunctions } from "../../functions/src/createFunctions"
 import { createFakeDependencies } from "../fakes/server/createFakeDependencies"
 import { createDevCallables } from "./devCallables"
+import { createProviderCallables } from "./providerCallables"
 
 const app = initializeApp()
 // The bundle runs from dev/functions/lib.
@@ -11,5 +12,6 @@ const dependencies = createFakeDependencies(path.resolve(__dirname, "../../.."))
 
 module.exports = {
 	...createFunctions(app, dependencies),
+	...createProviderCallables(dependencies),
 	...createDevCallables({ ...createServerContext(app, dependencies), ...dependencies }),
 }

@@ -1,2 +1,4 @@
+export * from "./allowance"
 export * from "./operations"
+export * from "./queries"
 export * from "./subscription"

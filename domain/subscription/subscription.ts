@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { defineCollection } from "../common/collections"
-import { DAY_MS } from "../common/dates"
+import { addDays, DAY_MS, HOUR_MS } from "../common/dates"
 
 export const plusPlanSchema = z.enum(["monthly", "yearly"])
 export type PlusPlan = z.infer<typeof plusPlanSchema>
@@ -34,4 +34,22 @@ const RENEWAL_GRACE_MS = DAY_MS
 export function hasPlusEntitlement(subscription: Subscription | null, now: Date): boolean {
 	if (subscription?.status !== "active" || subscription.expiresAt === null) return false
 	return now.getTime() < Date.parse(subscription.expiresAt) + RENEWAL_GRACE_MS
+}
+
+/** What the app store returns for a purchase. The server trusts none of it until the receipt is verified. */
+export const billingOrderSchema = z.object({
+	orderId: z.string().min(1).max(200),
+	plan: plusPlanSchema,
+	receipt: z.string().min(1).max(100_000),
+})
+export type BillingOrder = z.infer<typeof billingOrderSchema>
+
+export function getBillingOrder({ providerOrderId, plan, receipt }: Subscription): BillingOrder {
+	return { orderId: providerOrderId, plan, receipt }
+}
+
+/** Returns the latest month, as "YYYY-MM", that has ended in every time zone. The last zone is UTC−12. */
+export function getLastEndedMonth(now: Date): string {
+	const currentMonth = new Date(now.getTime() - 12 * HOUR_MS).toISOString().slice(0, 7)
+	return addDays(`${currentMonth}-01`, -1).slice(0, 7)
 }

@@ -16,3 +16,7 @@ const savingsGoalSchema = z.object({
 })
 export type SavingsGoal = z.infer<typeof savingsGoalSchema>
 export const savingsGoalsCollection = defineCollection("savingsGoals", savingsGoalSchema)
+
+export function isSavingsGoalFunded(goal: SavingsGoal, child: { savingsMinor: number }): boolean {
+	return child.savingsMinor >= goal.targetMinor
+}

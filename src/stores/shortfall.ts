@@ -8,6 +8,15 @@ export const useShortfallStore = create<{ blockedAction: BlockedAction | null }>
 	blockedAction: null,
 }))
 
-export function setBlockedAction(blockedAction: BlockedAction | null): void {
+export function setBlockedAction(blockedAction: BlockedAction): void {
 	useShortfallStore.setState({ blockedAction })
+}
+
+export function clearBlockedAction(): void {
+	useShortfallStore.setState({ blockedAction: null })
+}
+
+export function resumeBlockedAction({ retryAction }: BlockedAction): Promise<void> {
+	clearBlockedAction()
+	return retryAction()
 }

@@ -1,3 +1,4 @@
+import { queryUnsettledTopUps } from "@najma/domain"
 import type { ServerArea } from "../core/area"
 import { cancelPayout } from "./cancelPayout"
 import { closeSavingsGoal } from "./closeSavingsGoal"
@@ -9,6 +10,7 @@ import { requestOwnerTopUp } from "./requestOwnerTopUp"
 import { requestPayout } from "./requestPayout"
 import { reverseCashDeposit } from "./reverseCashDeposit"
 import { setSavingsGoal } from "./setSavingsGoal"
+import { settleTopUp } from "./settleTopUp"
 import { startTopUp } from "./startTopUp"
 import { transferMoney } from "./transferMoney"
 
@@ -27,5 +29,12 @@ export const walletArea: ServerArea<"wallet"> = {
 		setSavingsGoal,
 		moveSavings,
 		closeSavingsGoal,
+	},
+	jobs: {
+		settleTopUps: {
+			schedule: "every 5 minutes",
+			run: (context) =>
+				context.database.processEach(queryUnsettledTopUps(), ({ id }) => settleTopUp(context, id)),
+		},
 	},
 }

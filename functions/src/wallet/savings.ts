@@ -1,4 +1,10 @@
-import { childrenCollection, localizeText, type SavingsGoal, savingsGoalsCollection } from "@najma/domain"
+import {
+	childrenCollection,
+	isSavingsGoalFunded,
+	localizeText,
+	type SavingsGoal,
+	savingsGoalsCollection,
+} from "@najma/domain"
 import { awardAchievement } from "../certificates/awardAchievement"
 import type { Transaction } from "../core/transaction"
 import { postChildWalletEntry } from "./ledger"
@@ -26,7 +32,7 @@ export async function postSavingsEntries(
 /** Sets `reachedAt` and issues the achievement the first time that the savings meet the target. */
 export async function markSavingsGoalIfReached(transaction: Transaction, goal: SavingsGoal): Promise<void> {
 	const child = await transaction.get(childrenCollection, goal.childId)
-	if (goal.reachedAt !== null || child.savingsMinor < goal.targetMinor) return
+	if (goal.reachedAt !== null || !isSavingsGoalFunded(goal, child)) return
 
 	transaction.update(savingsGoalsCollection, goal.id, { reachedAt: transaction.now.toISOString() })
 	// Successive goals of a child share one document id, so the creation time tells them apart.

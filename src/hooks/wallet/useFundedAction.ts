@@ -1,4 +1,5 @@
 import { parseShortfall, type Role, type Shortfall } from "@najma/domain"
+import { Keyboard } from "react-native"
 import { setBlockedAction } from "../../stores/shortfall"
 import { useCurrentUser } from "../useCurrentUser"
 
@@ -23,6 +24,7 @@ export function useFundedAction(): RunFundedAction {
 		} catch (error) {
 			const shortfall = parseShortfall(error)
 			if (!shortfall || !ROLES_WITH_SHEET[shortfall.code].includes(role)) throw error
+			Keyboard.dismiss()
 			setBlockedAction({ shortfall, costLabel, retryAction: () => runFundedAction(action, costLabel) })
 		}
 	}

@@ -2,6 +2,11 @@ import { type CurrencyCode, formatDisplayMoney } from "@najma/domain"
 import { useCurrentUser } from "../useCurrentUser"
 import { useLanguage } from "../useLocale"
 
+/** Returns the currency in which the user sees amounts of `settlementCurrency`. */
+export function useDisplayCurrency(settlementCurrency: CurrencyCode): CurrencyCode {
+	return useCurrentUser().currency ?? settlementCurrency
+}
+
 /** Returns a function that formats a settlement amount in the user's display currency. */
 export function useMoneyFormat(): (amountMinor: number, currency: CurrencyCode) => string {
 	const language = useLanguage()

@@ -1,0 +1,98 @@
+import type { Filter, Query } from "../common/collections"
+import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
+import { type StarTransaction, starTransactionsCollection } from "../rewards/starLedger"
+import { type Task, tasksCollection } from "../tasks/task"
+import { type WalletTransaction, walletTransactionsCollection } from "../wallet/ledger"
+import { type Allowance, allowancesCollection } from "./allowance"
+import { type Subscription, subscriptionsCollection } from "./subscription"
+
+const JOB_PAGE_SIZE = 200
+
+export function queryFamilyAllowances(familyId: string): Query<Allowance> {
+	return {
+		collection: allowancesCollection,
+		where: [["familyId", "==", familyId]],
+		limit: MAX_CHILDREN_PER_FAMILY,
+	}
+}
+
+export function queryDueAllowances(now: string): Query<Allowance> {
+	return {
+		collection: allowancesCollection,
+		where: [["nextPaymentAt", "<=", now]],
+		orderBy: [["nextPaymentAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}
+
+export function querySubscriptionsToVerify(now: string): Query<Subscription> {
+	return {
+		collection: subscriptionsCollection,
+		where: [["nextCheckAt", "<=", now]],
+		orderBy: [["nextCheckAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}
+
+export function querySubscriptionsWithDueReports(lastEndedMonth: string): Query<Subscription> {
+	return {
+		collection: subscriptionsCollection,
+		where: [
+			["status", "==", "active"],
+			["nextReportMonth", "<=", lastEndedMonth],
+		],
+		orderBy: [["nextReportMonth", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}
+
+export function queryChildTasksDueBetween(childId: string, firstDate: string, lastDate: string): Query<Task> {
+	return {
+		collection: tasksCollection,
+		where: [
+			["childId", "==", childId],
+			["dueDate", ">=", firstDate],
+			["dueDate", "<=", lastDate],
+		],
+		orderBy: [["dueDate", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}
+
+function getPeriodFilters(
+	childId: string,
+	startAt: string,
+	endAt: string,
+): Filter<{ childId: string; createdAt: string }>[] {
+	return [
+		["childId", "==", childId],
+		["createdAt", ">=", startAt],
+		["createdAt", "<", endAt],
+	]
+}
+
+export function queryChildStarEntriesBetween(
+	childId: string,
+	startAt: string,
+	endAt: string,
+): Query<StarTransaction> {
+	return {
+		collection: starTransactionsCollection,
+		where: getPeriodFilters(childId, startAt, endAt),
+		orderBy: [["createdAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}
+
+export function queryChildMoneyEntriesBetween(
+	childId: string,
+	startAt: string,
+	endAt: string,
+): Query<WalletTransaction> {
+	return {
+		collection: walletTransactionsCollection,
+		where: getPeriodFilters(childId, startAt, endAt),
+		orderBy: [["createdAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
+	}
+}

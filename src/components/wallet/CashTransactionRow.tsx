@@ -1,0 +1,45 @@
+import { type CashTransaction, formatMoney, isReversibleDeposit } from "@najma/domain"
+import type { ReactElement } from "react"
+import type { Tone } from "../../helpers/theme"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { Column } from "../ui/Layout"
+import { ListRow } from "../ui/ListRow"
+import { Pill } from "../ui/Pill"
+import { IconTile } from "../ui/Tile"
+
+type Props = { cashTransaction: CashTransaction; timeText: string; now: Date; onPress: () => void }
+
+const STATUS_TONES = {
+	requested: "orange",
+	completed: "blue",
+	cancelled: "neutral",
+	declined: "red",
+	paidIn: "green",
+	reversed: "neutral",
+} satisfies Record<string, Tone>
+
+export function CashTransactionRow({ cashTransaction, timeText, now, onPress }: Props): ReactElement {
+	const { t, language } = useLocale()
+	const { kind, status, ownerName, amountMinor, currency } = cashTransaction
+	const depositStatus = status === "completed" ? "paidIn" : "reversed"
+	const displayStatus = kind === "deposit" ? depositStatus : status
+	const hasAction = status === "requested" || isReversibleDeposit(cashTransaction, now)
+
+	return (
+		<ListRow
+			title={ownerName ?? t("wallet.office.deletedAccount")}
+			subtitle={timeText}
+			leading={
+				<IconTile name={kind === "deposit" ? "arrow-down" : "arrow-up"} tone={STATUS_TONES[displayStatus]} />
+			}
+			trailing={
+				<Column align="flex-end" gap="xs">
+					<AppText bold>{formatMoney(amountMinor, currency, language)}</AppText>
+					<Pill label={t(`wallet.office.statuses.${displayStatus}`)} tone={STATUS_TONES[displayStatus]} />
+				</Column>
+			}
+			onPress={hasAction ? onPress : undefined}
+		/>
+	)
+}

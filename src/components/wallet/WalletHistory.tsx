@@ -1,0 +1,50 @@
+import { queryWalletHistory, type WalletTransaction } from "@najma/domain"
+import type { ReactElement, ReactNode } from "react"
+import { useFamilyUser } from "../../hooks/useCurrentUser"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { usePagedQuery } from "../../hooks/usePagedQuery"
+import { EmptyState } from "../ui/EmptyState"
+import { ListRow } from "../ui/ListRow"
+import { PagedList } from "../ui/PagedList"
+import { IllustrationTile } from "../ui/Tile"
+import { SignedAmount } from "./SignedAmount"
+
+type Props = { account: "parent" | "child"; ownerId: string; timeZone: string | undefined; header: ReactNode }
+
+/** A wallet's ledger by day, newest first, below `header`. */
+export function WalletHistory({ account, ownerId, timeZone, header }: Props): ReactElement {
+	const { t, language } = useLocale()
+	const { formatInstantDay, formatInstantTime } = useDateFormat(timeZone)
+	const entries = usePagedQuery(queryWalletHistory(useFamilyUser().familyId, account, ownerId))
+
+	function renderEntry(entry: WalletTransaction): ReactElement {
+		return (
+			<ListRow
+				title={entry.title[language]}
+				subtitle={[entry.subtitle[language], formatInstantTime(entry.createdAt)]
+					.filter(Boolean)
+					.join(t("wallet.separator"))}
+				leading={<IllustrationTile name={entry.illustration} />}
+				trailing={<SignedAmount amountMinor={entry.amountMinor} currency={entry.currency} />}
+			/>
+		)
+	}
+
+	return (
+		<PagedList
+			result={entries}
+			header={header}
+			getSectionTitle={({ createdAt }) => formatInstantDay(createdAt)}
+			renderRow={renderEntry}
+			empty={
+				<EmptyState
+					isCompact
+					illustration="receipt"
+					title={t("wallet.history.emptyTitle")}
+					message={t(account === "parent" ? "wallet.history.emptyParent" : "wallet.history.emptyChild")}
+				/>
+			}
+		/>
+	)
+}

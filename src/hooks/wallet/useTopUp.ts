@@ -1,0 +1,52 @@
+import { formatMoney, type ParentWallet } from "@najma/domain"
+import { randomUUID } from "expo-crypto"
+import { useState } from "react"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useCallFunction } from "../useCallFunction"
+import { useLocale } from "../useLocale"
+import { useServices } from "../useServices"
+import { usePaymentPolling } from "./usePaymentPolling"
+
+export type TopUpState = "idle" | "checkout" | "verifying" | "delayed" | "verified" | "refused" | "cancelled"
+
+type TopUpRequest = Pick<ParentWallet, "schoolId" | "currency"> & { amountMinor: number }
+
+/** Takes a card top-up through the provider's checkout and the server's verification, then calls `onVerified`. */
+export function useTopUp(onVerified: () => unknown): {
+	state: TopUpState
+	runTopUp: (request: TopUpRequest) => Promise<void>
+} {
+	const { t, language } = useLocale()
+	const { paymentGateway } = useServices()
+	const callFunction = useCallFunction()
+	const pollPayment = usePaymentPolling()
+	const [state, setState] = useState<TopUpState>("idle")
+
+	async function collectPayment({ schoolId, currency, amountMinor }: TopUpRequest): Promise<TopUpState> {
+		// Each attempt is a payment of its own. One that is never paid moves nothing and expires.
+		const { topUpId } = await callFunction("startTopUp", { requestId: randomUUID(), schoolId, amountMinor })
+		setState("checkout")
+		const checkoutResult = await paymentGateway.openCheckout({ reference: topUpId, amountMinor, currency })
+
+		setState("verifying")
+		const finalStatus = await pollPayment(async () => {
+			const { status } = await callFunction("confirmTopUp", { topUpId })
+			if (status === "created") return checkoutResult === "dismissed" ? "cancelled" : null
+			return status === "pending" ? null : status
+		})
+		return finalStatus ?? "delayed"
+	}
+
+	async function runTopUp(request: TopUpRequest): Promise<void> {
+		const finalState = await collectPayment(request).finally(() => setState("idle"))
+		setState(finalState)
+		if (finalState !== "verified") return
+
+		showSuccessToast(
+			t("wallet.topUp.success", { amount: formatMoney(request.amountMinor, request.currency, language) }),
+		)
+		await onVerified()
+	}
+
+	return { state, runTopUp }
+}

@@ -1,0 +1,59 @@
+import { type Child, getFirstName } from "@najma/domain"
+import type { ReactElement } from "react"
+import { ChildPicker } from "../../components/family/ChildPicker"
+import { SelectedChildGate } from "../../components/family/SelectedChildGate"
+import { AllowanceRow } from "../../components/subscription/AllowanceRow"
+import { Row } from "../../components/ui/Layout"
+import { RowGroup } from "../../components/ui/RowGroup"
+import { Screen } from "../../components/ui/Screen"
+import { IllustrationTile } from "../../components/ui/Tile"
+import { ChildBalanceCard } from "../../components/wallet/ChildBalanceCard"
+import { SavingsSection } from "../../components/wallet/SavingsSection"
+import { TransferButton } from "../../components/wallet/TransferButton"
+import { WalletHistory } from "../../components/wallet/WalletHistory"
+import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
+import { useLocale } from "../../hooks/useLocale"
+
+/** The selected child's wallet, as the child, a guardian or the owner sees it. */
+export function ChildWalletScreen(): ReactElement {
+	const { t } = useLocale()
+	const isOwner = useCurrentUser().role === "parent"
+
+	function renderWallet(child: Child): ReactElement {
+		const header = (
+			<>
+				<ChildPicker />
+				<ChildBalanceCard child={child} />
+				<SavingsSection child={child} />
+				{isOwner && (
+					<RowGroup>
+						<AllowanceRow
+							child={child}
+							title={t("subscription.allowance.title")}
+							leading={<IllustrationTile name="spiralCalendar" />}
+						/>
+					</RowGroup>
+				)}
+			</>
+		)
+		const footer = isOwner && (
+			<Row>
+				{child.walletMinor > 0 && <TransferButton child={child} direction="fromChild" variant="surface" />}
+				<TransferButton fill child={child} direction="toChild" icon="send" />
+			</Row>
+		)
+		const title = isOwner ? t("wallet.childWallet", { name: getFirstName(child.name) }) : t("wallet.title")
+		return (
+			<Screen title={title} isScrollable={false} footer={footer}>
+				<WalletHistory account="child" ownerId={child.id} timeZone={child.timeZone} header={header} />
+			</Screen>
+		)
+	}
+
+	return (
+		<SelectedChildGate title={t("wallet.title")} skeleton={<WalletSkeleton />}>
+			{renderWallet}
+		</SelectedChildGate>
+	)
+}

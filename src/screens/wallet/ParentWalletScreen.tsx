@@ -1,0 +1,81 @@
+import type { ParentWallet } from "@najma/domain"
+import { type ReactElement, useState } from "react"
+import { NoChildrenState } from "../../components/family/NoChildrenState"
+import { Chip, ScrollRow } from "../../components/ui/Chip"
+import { QueryView } from "../../components/ui/QueryView"
+import { RowGroup } from "../../components/ui/RowGroup"
+import { Screen } from "../../components/ui/Screen"
+import { ChildBalanceRow } from "../../components/wallet/ChildBalanceRow"
+import { ParentWalletCard } from "../../components/wallet/ParentWalletCard"
+import { PendingMoneyNotices } from "../../components/wallet/PendingMoneyNotices"
+import { WalletHistory } from "../../components/wallet/WalletHistory"
+import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
+import { useChildren } from "../../hooks/family/useChildren"
+import { useSchool } from "../../hooks/school/useSchool"
+import { useLocale } from "../../hooks/useLocale"
+import { useParentWallets } from "../../hooks/wallet/useParentWallets"
+
+type SchoolChipProps = { wallet: ParentWallet; isSelected: boolean; onPress: () => void }
+
+function SchoolChip({ wallet, ...chipProps }: SchoolChipProps): ReactElement {
+	const { language } = useLocale()
+	const { data: school } = useSchool(wallet.schoolId)
+	return <Chip {...chipProps} role="radio" label={school?.name[language] ?? wallet.currency} />
+}
+
+/** The owner's Wallet tab: the wallet at one school, the children there, and its history. */
+export function ParentWalletScreen(): ReactElement {
+	const { t } = useLocale()
+	const walletsResult = useParentWallets()
+	const { data: children = [] } = useChildren()
+	const [selectedWalletId, setSelectedWalletId] = useState<string | null>(null)
+	const wallets = walletsResult.data ?? []
+	const wallet = wallets.find(({ id }) => id === selectedWalletId) ?? wallets[0]
+
+	if (!wallet || walletsResult.error) {
+		return (
+			<Screen title={t("wallet.title")}>
+				<QueryView result={walletsResult} skeleton={<WalletSkeleton />}>
+					{() => <NoChildrenState />}
+				</QueryView>
+			</Screen>
+		)
+	}
+
+	const schoolChildren = children.filter(({ schoolId }) => schoolId === wallet.schoolId)
+	const header = (
+		<>
+			{wallets.length > 1 && (
+				<ScrollRow>
+					{wallets.map((option) => (
+						<SchoolChip
+							key={option.id}
+							wallet={option}
+							isSelected={option.id === wallet.id}
+							onPress={() => setSelectedWalletId(option.id)}
+						/>
+					))}
+				</ScrollRow>
+			)}
+			<ParentWalletCard wallet={wallet} canTopUp={schoolChildren.length > 0} />
+			<PendingMoneyNotices wallet={wallet} />
+			{schoolChildren.length > 0 && (
+				<RowGroup>
+					{schoolChildren.map((child) => (
+						<ChildBalanceRow key={child.id} child={child} />
+					))}
+				</RowGroup>
+			)}
+		</>
+	)
+	return (
+		<Screen title={t("wallet.title")} isScrollable={false}>
+			<WalletHistory
+				account="parent"
+				ownerId={wallet.id}
+				timeZone={schoolChildren[0]?.timeZone}
+				header={header}
+			/>
+		</Screen>
+	)
+}

@@ -1,0 +1,100 @@
+import {
+	type Child,
+	createMoneyTextSchema,
+	formatAmount,
+	type IllustrationName,
+	type SavingsGoal,
+	savingsGoalFieldsSchema,
+} from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { SelectedChildGate } from "../../components/family/SelectedChildGate"
+import { FormScreen } from "../../components/form/FormScreen"
+import { IllustrationField } from "../../components/form/IllustrationField"
+import { MoneyField } from "../../components/form/MoneyField"
+import { TextField } from "../../components/form/TextField"
+import { Notice } from "../../components/ui/Notice"
+import { QueryView } from "../../components/ui/QueryView"
+import { Screen } from "../../components/ui/Screen"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { useZodForm } from "../../hooks/useZodForm"
+import { useSavingsGoal } from "../../hooks/wallet/useSavingsGoal"
+
+const GOAL_ILLUSTRATIONS: IllustrationName[] = [
+	"moneyBag",
+	"bicycle",
+	"rollerSkate",
+	"soccerBall",
+	"teddyBear",
+	"books",
+	"artistPalette",
+	"headphone",
+	"telescope",
+	"laptop",
+	"airplane",
+	"wrappedGift",
+]
+
+function SavingsGoalForm({ child, goal }: { child: Child; goal: SavingsGoal | null }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const form = useZodForm({
+		schema: savingsGoalFieldsSchema.extend({ targetMinor: createMoneyTextSchema(child.currency) }),
+		defaultValues: {
+			title: goal?.title ?? "",
+			illustration: goal?.illustration ?? "moneyBag",
+			targetMinor: goal ? formatAmount(goal.targetMinor, child.currency) : "",
+		},
+		async onSubmit(fields) {
+			await callFunction("setSavingsGoal", { ...fields, childId: child.id })
+			showSuccessToast(t("wallet.savings.saved"))
+			navigation.goBack()
+		},
+	})
+
+	return (
+		<FormScreen
+			form={form}
+			title={t(goal ? "wallet.savings.title" : "wallet.savings.newTitle")}
+			submitLabel={t(goal ? "common.save" : "wallet.savings.create")}
+		>
+			<TextField
+				control={form.control}
+				name="title"
+				label={t("wallet.savings.name")}
+				placeholder={t("wallet.savings.namePlaceholder")}
+			/>
+			<MoneyField
+				control={form.control}
+				name="targetMinor"
+				label={t("wallet.savings.target")}
+				currency={child.currency}
+			/>
+			<IllustrationField control={form.control} name="illustration" options={GOAL_ILLUSTRATIONS} />
+			<Notice tone="green" icon="lock-closed" message={t("wallet.savings.hint")} />
+		</FormScreen>
+	)
+}
+
+function SavingsGoalLoader({ child }: { child: Child }): ReactElement {
+	const { t } = useLocale()
+	const goal = useSavingsGoal(child)
+	if (goal.data !== undefined) return <SavingsGoalForm child={child} goal={goal.data} />
+	return (
+		<Screen title={t("wallet.savings.title")}>
+			<QueryView result={goal}>{() => null}</QueryView>
+		</Screen>
+	)
+}
+
+export function SavingsGoalScreen(): ReactElement {
+	const { t } = useLocale()
+	return (
+		<SelectedChildGate title={t("wallet.savings.title")}>
+			{(child) => <SavingsGoalLoader child={child} />}
+		</SelectedChildGate>
+	)
+}
