@@ -1,1 +1,5 @@
+export * from "./handoverCode"
 export * from "./operations"
+export * from "./pickupGroup"
+export * from "./position"
+export * from "./queries"

@@ -1,0 +1,73 @@
+import type { Query } from "../common/collections"
+import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
+import { type PickupGroup, pickupGroupsCollection } from "./pickupGroup"
+
+const HISTORY_PAGE_SIZE = 20
+
+/** A child is in at most one active group, so the limit hides none. */
+export function queryActivePickups(familyId: string): Query<PickupGroup> {
+	return {
+		collection: pickupGroupsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["isActive", "==", true],
+		],
+		limit: MAX_CHILDREN_PER_FAMILY,
+	}
+}
+
+export function queryPickupHistory(familyId: string): Query<PickupGroup> {
+	return {
+		collection: pickupGroupsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["isActive", "==", false],
+		],
+		orderBy: [["updatedAt", "desc"]],
+		limit: HISTORY_PAGE_SIZE,
+	}
+}
+
+/** The statuses sort alphabetically as arrived, nearby, started, which is the order of service. */
+export function queryDismissalQueue(schoolId: string): Query<PickupGroup> {
+	return {
+		collection: pickupGroupsCollection,
+		where: [
+			["schoolId", "==", schoolId],
+			["isActive", "==", true],
+		],
+		orderBy: [
+			["status", "asc"],
+			["updatedAt", "asc"],
+		],
+		limit: 500,
+	}
+}
+
+export function querySchoolHandovers(schoolId: string): Query<PickupGroup> {
+	return {
+		collection: pickupGroupsCollection,
+		where: [
+			["schoolId", "==", schoolId],
+			["status", "==", "handed_over"],
+		],
+		orderBy: [["updatedAt", "desc"]],
+		limit: HISTORY_PAGE_SIZE,
+	}
+}
+
+export function queryExpiredPickups(now: string): Query<PickupGroup> {
+	return {
+		collection: pickupGroupsCollection,
+		where: [
+			["isActive", "==", true],
+			["expiresAt", "<=", now],
+		],
+		orderBy: [["expiresAt", "asc"]],
+		limit: 100,
+	}
+}
+
+export function queryChildPickups(childId: string): Query<PickupGroup> {
+	return { collection: pickupGroupsCollection, where: [["childIds", "array-contains", childId]], limit: 100 }
+}
