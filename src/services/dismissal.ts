@@ -1,7 +1,5 @@
-import type { Coordinates } from "@najma/domain"
-
-/** `accuracyMeters` is the radius within which the phone really is. */
-export type DevicePosition = Coordinates & { accuracyMeters: number }
+import type { Coordinates, DevicePosition } from "@najma/domain"
+import type { ComponentType, ReactNode } from "react"
 
 export type LocationErrorCode = "location-denied" | "location-unavailable"
 
@@ -19,4 +17,26 @@ export type LocationProvider = {
 	watchPosition: (observer: PositionObserver) => () => void
 }
 
-export type DismissalServices = { locationProvider: LocationProvider }
+/** A map that fills its parent and shows the school, both geofences and the picker. */
+export type PickupMapProps = {
+	schoolLocation: Coordinates
+	pickerLocation: Coordinates | null
+	/** Covers a map that fails to load. */
+	fallback: ReactNode
+}
+
+/** A camera view that fills its parent. */
+export type QrScannerProps = {
+	/** Called for every frame that holds a QR code. */
+	onScan: (text: string) => void
+	/** Replaces the camera when it is denied or fails to start. */
+	fallback: ReactNode
+	/** Drawn over the camera. */
+	children: ReactNode
+}
+
+export type DismissalServices = {
+	locationProvider: LocationProvider
+	PickupMap: ComponentType<PickupMapProps>
+	QrScanner: ComponentType<QrScannerProps>
+}

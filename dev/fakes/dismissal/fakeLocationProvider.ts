@@ -1,13 +1,9 @@
-import { AppError, type Coordinates } from "@najma/domain"
-import type {
-	DevicePosition,
-	LocationErrorCode,
-	LocationProvider,
-	PositionObserver,
-} from "../../../src/services/dismissal"
+import { AppError, type Coordinates, type DevicePosition } from "@najma/domain"
+import type { LocationErrorCode, LocationProvider, PositionObserver } from "../../../src/services/dismissal"
 import { createEmitter } from "../createEmitter"
 
-const CENTRAL_RIYADH: Coordinates = { latitude: 24.7, longitude: 46.66 }
+/** About 2 km from the seeded school. */
+export const HOME_LOCATION: Coordinates = { latitude: 24.7, longitude: 46.66 }
 const GPS_ACCURACY_METERS = 10
 
 export type FakeLocationProvider = LocationProvider & {
@@ -18,7 +14,7 @@ export type FakeLocationProvider = LocationProvider & {
 
 export function createFakeLocationProvider(): FakeLocationProvider {
 	const stateChanges = createEmitter<void>()
-	let position: DevicePosition = { ...CENTRAL_RIYADH, accuracyMeters: GPS_ACCURACY_METERS }
+	let position: DevicePosition = { ...HOME_LOCATION, accuracyMeters: GPS_ACCURACY_METERS }
 	let errorCode: LocationErrorCode | null = null
 
 	function reportState(observer: PositionObserver): void {

@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect, useState } from "react"
+import { StyleSheet } from "react-native"
+import MapView, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps"
+import { GEOFENCES, PickerMarker, SchoolMarker } from "../../components/dismissal/MapOverlays"
+import { getMapRegion } from "../../helpers/mapRegion"
+import type { PickupMapProps } from "../../services/dismissal"
+
+// The map has no error event: with a rejected key or no connection it only never reports that it loaded.
+const LOAD_TIMEOUT_MS = 15_000
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 }
+
+export function PickupMap({ schoolLocation, pickerLocation, fallback }: PickupMapProps): ReactElement {
+	const [isLoaded, setIsLoaded] = useState(false)
+	const [hasTimedOut, setHasTimedOut] = useState(false)
+
+	useEffect(() => {
+		const timer = setTimeout(() => setHasTimedOut(true), LOAD_TIMEOUT_MS)
+		return () => clearTimeout(timer)
+	}, [])
+
+	return (
+		<>
+			<MapView
+				provider={PROVIDER_GOOGLE}
+				region={getMapRegion(schoolLocation, pickerLocation)}
+				onMapLoaded={() => setIsLoaded(true)}
+				style={StyleSheet.absoluteFill}
+			>
+				{GEOFENCES.map(({ radiusMeters, strokeColor, fillColor }) => (
+					<Circle
+						key={radiusMeters}
+						center={schoolLocation}
+						radius={radiusMeters}
+						strokeWidth={2}
+						strokeColor={strokeColor}
+						fillColor={fillColor}
+					/>
+				))}
+				<Marker coordinate={schoolLocation} anchor={CENTER_ANCHOR}>
+					<SchoolMarker />
+				</Marker>
+				{pickerLocation && (
+					<Marker coordinate={pickerLocation} anchor={CENTER_ANCHOR} zIndex={1}>
+						<PickerMarker />
+					</Marker>
+				)}
+			</MapView>
+			{hasTimedOut && !isLoaded && fallback}
+		</>
+	)
+}

@@ -1,0 +1,36 @@
+import { type Child, formatTime, getLocalDate } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useOpenPickups, useRecentPickups } from "../../hooks/dismissal/usePickups"
+import { useSchool } from "../../hooks/school/useSchool"
+import { useLocale } from "../../hooks/useLocale"
+import { useToday } from "../../hooks/useNow"
+import { StatTile } from "../ui/StatTile"
+import { PICKUP_STATUS_STYLES } from "./pickupStatus"
+
+/** Shows the status of the child's pickup today, or else the school's dismissal time. */
+export function PickupTile({ child }: { child: Child }): ReactElement {
+	const { t, language } = useLocale()
+	const navigation = useNavigation()
+	const today = useToday(child.timeZone)
+	const { data: school } = useSchool(child.schoolId)
+	const { data: openGroups = [] } = useOpenPickups()
+	const { data: recentGroups = [] } = useRecentPickups()
+
+	const todayHandovers = recentGroups.filter(
+		({ status, updatedAt }) =>
+			status === "handed_over" && getLocalDate(new Date(updatedAt), child.timeZone) === today,
+	)
+	const group = [...openGroups, ...todayHandovers].find(({ childIds }) => childIds.includes(child.id))
+	const tileProps = { label: t("dismissal.title"), onPress: () => navigation.navigate("Pickup") }
+
+	if (group) {
+		const { labelKey, tone, icon } = PICKUP_STATUS_STYLES[group.status]
+		return <StatTile {...tileProps} value={t(labelKey)} tone={tone} icon={icon} />
+	}
+	const value =
+		school && child.enrollmentStatus === "confirmed"
+			? t("dismissal.atTime", { time: formatTime(school.dismissalTime, language) })
+			: t("dismissal.notAvailable")
+	return <StatTile {...tileProps} value={value} tone="blue" icon="car" />
+}

@@ -1,0 +1,36 @@
+import { formatTime } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useSchool } from "../../hooks/school/useSchool"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { HeroCard } from "../ui/Card"
+import { Column, Row } from "../ui/Layout"
+import { QueryView } from "../ui/QueryView"
+import { SkeletonBlock } from "../ui/Skeleton"
+import { IllustrationTile } from "../ui/Tile"
+
+export function SchoolDismissalCard({ schoolId }: { schoolId: string }): ReactElement {
+	const { t, language } = useLocale()
+	return (
+		<QueryView result={useSchool(schoolId)} isCompact skeleton={<SkeletonBlock height={140} />}>
+			{(school) => (
+				<HeroCard>
+					<Row>
+						<IllustrationTile name="school" size={56} />
+						<Column fill>
+							<AppText size="small" color="textInverseSecondary">
+								{school.name[language]}
+							</AppText>
+							<AppText bold size="title" color="textInverse">
+								{t("dismissal.start.dismissalTime", { time: formatTime(school.dismissalTime, language) })}
+							</AppText>
+						</Column>
+					</Row>
+					<AppText size="caption" color="textInverseSecondary">
+						{t("dismissal.start.privacy")}
+					</AppText>
+				</HeroCard>
+			)}
+		</QueryView>
+	)
+}
