@@ -1,1 +1,5 @@
 export * from "./operations"
+export * from "./queries"
+export * from "./schoolEvent"
+export * from "./timeSlot"
+export * from "./virtualClass"

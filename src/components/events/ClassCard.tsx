@@ -1,0 +1,76 @@
+import { getSlotPhase, isClassJoinable, isSlotClosed, type VirtualClass } from "@najma/domain"
+import type { ReactElement, ReactNode } from "react"
+import { formatCountdown } from "../../helpers/countdown"
+import { useSlotText } from "../../hooks/events/useSlotText"
+import { useLocale } from "../../hooks/useLocale"
+import { useNow } from "../../hooks/useNow"
+import { AppText } from "../ui/AppText"
+import { Card, HeroCard } from "../ui/Card"
+import { Column, Row } from "../ui/Layout"
+import { Pill } from "../ui/Pill"
+import { IllustrationTile } from "../ui/Tile"
+import { IconText } from "./IconText"
+import { PhasePill } from "./PhasePill"
+
+type Props = {
+	virtualClass: VirtualClass
+	timeZone: string
+	isFeatured?: boolean
+	avatar?: ReactNode
+	/** Renders the buttons of a class that is neither cancelled nor over. */
+	renderActions: (isJoinable: boolean) => ReactNode
+}
+
+const COUNTDOWN_INTERVAL_MS = 1000
+
+export function ClassCard({
+	virtualClass,
+	timeZone,
+	isFeatured = false,
+	avatar,
+	renderActions,
+}: Props): ReactElement {
+	const { t } = useLocale()
+	const now = useNow(COUNTDOWN_INTERVAL_MS)
+	const slotText = useSlotText(virtualClass, timeZone)
+	const phase = getSlotPhase(virtualClass, now)
+	const isJoinable = isClassJoinable(virtualClass, now)
+	const Container = isFeatured ? HeroCard : Card
+	const detailColor = isFeatured ? "textInverseSecondary" : "textSecondary"
+	const hostText = [virtualClass.teacherName, virtualClass.roomName].filter(Boolean).join(" · ")
+
+	return (
+		<Container>
+			<Row>
+				<IllustrationTile name={virtualClass.illustration} size={52} />
+				<Column fill>
+					<AppText bold size="subtitle" color={isFeatured ? "textInverse" : "text"}>
+						{virtualClass.title}
+					</AppText>
+					<AppText size="small" color={detailColor}>
+						{hostText}
+					</AppText>
+				</Column>
+				{avatar}
+			</Row>
+			<Column gap="xs">
+				<IconText icon="calendar-outline" text={slotText} color={detailColor} />
+				{isFeatured && phase === "upcoming" && !isJoinable && (
+					<IconText icon="lock-closed-outline" text={t("events.classes.joinHint")} color={detailColor} />
+				)}
+			</Column>
+			<Row wrap gap="sm" justify="space-between">
+				{phase === "upcoming" ? (
+					<Pill
+						tone={isJoinable ? "gold" : "blue"}
+						icon="time"
+						label={formatCountdown(virtualClass.startsAt, now, timeZone, t)}
+					/>
+				) : (
+					<PhasePill phase={phase} />
+				)}
+				{!isSlotClosed(virtualClass, now) && <Row gap="sm">{renderActions(isJoinable)}</Row>}
+			</Row>
+		</Container>
+	)
+}
