@@ -1,0 +1,41 @@
+import type { Page } from "playwright-core"
+import { type Scenario, tapButton } from "../scenario"
+
+const THREAD_PATH = "chat/sara_layla__sara__huda"
+
+async function queueMessage(page: Page): Promise<void> {
+	await page.evaluate(() => najmaPreview.services.networkMonitor.setConnected(false))
+	await page.getByRole("textbox", { name: "Message" }).fill("I’ll send it with her tomorrow.")
+	await tapButton(page, "Send")
+}
+
+async function openBlockSheet(page: Page): Promise<void> {
+	await tapButton(page, "Conversation options")
+	await tapButton(page, /^Block/)
+}
+
+export const scenarios: Scenario[] = [
+	{
+		name: "inbox-family",
+		account: "parent",
+		path: "chat",
+		variants: ["loading", "empty", "error", "offline"],
+	},
+	{ name: "inbox-guardian", account: "guardian", path: "chat" },
+	{ name: "inbox-teacher", account: "teacher", path: "chat", variants: ["empty", "narrow"] },
+	{ name: "thread", account: "parent", path: THREAD_PATH, variants: ["loading", "error", "narrow"] },
+	{ name: "thread-queued", account: "parent", path: THREAD_PATH, runSteps: queueMessage },
+	{ name: "thread-new", account: "guardian", path: "chat/sara_layla__karim__huda" },
+	{
+		name: "thread-menu",
+		account: "parent",
+		path: THREAD_PATH,
+		runSteps: (page) => tapButton(page, "Conversation options"),
+	},
+	{ name: "thread-block", account: "parent", path: THREAD_PATH, runSteps: openBlockSheet },
+	{ name: "new-message", account: "teacher", path: "new-message" },
+	{ name: "new-message-recipients", account: "teacher", path: "new-message/sara_layla" },
+	{ name: "report-form", account: "parent", path: `${THREAD_PATH}/report` },
+	{ name: "report-list", account: "admin", path: "chat-reports", variants: ["empty"] },
+	{ name: "report-detail", account: "admin", path: "chat-reports/huda_report" },
+]

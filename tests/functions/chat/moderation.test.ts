@@ -1,0 +1,113 @@
+import { chatReportsCollection, getThreadId, type StaffUser, usersCollection } from "@najma/domain"
+import { createTestChild, createTestSchool, createTestStaff } from "../../support/builders"
+import { createTestServer } from "../../support/server"
+import { type ChatFixture, createChatFixture } from "./chatFixture"
+
+const server = createTestServer()
+let fixture: ChatFixture
+
+beforeEach(async () => {
+	fixture = await createChatFixture(server)
+})
+
+describe("setContactBlocked", () => {
+	beforeEach(() => fixture.setBlocked(fixture.teacher, true))
+
+	it.each(["parent", "teacher"] as const)("stops messages from the %s", async (role) => {
+		await expect(fixture.sendMessage(fixture[role], "Hello")).rejects.toMatchObject({ code: "chat-blocked" })
+	})
+
+	it("covers the thread about a sibling", async () => {
+		const sibling = await createTestChild(server, fixture)
+		const threadId = getThreadId({
+			childId: sibling.id,
+			adultId: fixture.parent.id,
+			teacherId: fixture.teacher.id,
+		})
+
+		await expect(
+			server.callFunction(fixture.parent, "sendMessage", { requestId: "request", threadId, text: "Hello" }),
+		).rejects.toMatchObject({ code: "chat-blocked" })
+	})
+
+	it("cannot be removed by the blocked user", async () => {
+		await fixture.setBlocked(fixture.parent, false)
+
+		await expect(fixture.sendMessage(fixture.parent, "Hello")).rejects.toMatchObject({ code: "chat-blocked" })
+	})
+
+	it("allows messages after the blocker removes it", async () => {
+		await fixture.setBlocked(fixture.teacher, false)
+
+		await fixture.sendMessage(fixture.parent, "Hello")
+
+		expect(await fixture.listTexts()).toEqual(["Hello"])
+	})
+})
+
+describe("reports", () => {
+	let administrator: StaffUser
+
+	function reportThread(reporter = fixture.parent) {
+		return server.callFunction(reporter, "reportThread", {
+			requestId: "report",
+			threadId: fixture.threadId,
+			reason: "spam",
+			note: "Adverts",
+		})
+	}
+
+	function resolveReport(caller = administrator) {
+		return server.callFunction(caller, "resolveChatReport", { reportId: `${fixture.parent.id}_report` })
+	}
+
+	beforeEach(async () => {
+		administrator = await createTestStaff(server, fixture.school, ["admin"])
+		await fixture.sendMessage(fixture.teacher, "First")
+		await fixture.sendMessage(fixture.parent, "Second")
+	})
+
+	it("copies the latest messages into the report, oldest first", async () => {
+		await reportThread()
+
+		expect(await server.listWhere(chatReportsCollection, "schoolId", fixture.school.id)).toMatchObject([
+			{ reportedName: "Huda Mansour", status: "open", excerpt: [{ text: "First" }, { text: "Second" }] },
+		])
+	})
+
+	it("notifies the administrator once when the request is sent twice", async () => {
+		await reportThread()
+
+		await reportThread()
+
+		expect(await server.listNotifications(administrator)).toMatchObject([{ kind: "chatReported" }])
+	})
+
+	it("rejects a report from a non-participant", async () => {
+		await expect(reportThread(fixture.guardian)).rejects.toMatchObject({ code: "not-found" })
+	})
+
+	it("tells the reporter when the report is resolved", async () => {
+		await reportThread()
+
+		await resolveReport()
+
+		expect(await server.listNotifications(fixture.parent)).toContainEqual(
+			expect.objectContaining({ kind: "chatReportResolved" }),
+		)
+	})
+
+	it("keeps an administrator from resolving a report about themselves", async () => {
+		await server.updateDocument(usersCollection, fixture.teacher.id, { permissions: ["teacher", "admin"] })
+		await reportThread()
+
+		await expect(resolveReport(fixture.teacher)).rejects.toMatchObject({ code: "chat-report-about-you" })
+	})
+
+	it("keeps another school's administrator from resolving a report", async () => {
+		const otherAdministrator = await createTestStaff(server, await createTestSchool(server), ["admin"])
+		await reportThread()
+
+		await expect(resolveReport(otherAdministrator)).rejects.toMatchObject({ code: "not-found" })
+	})
+})
