@@ -23,6 +23,7 @@ const WOMAN: AvatarStyle = { top: "hijab", backgroundColor: "cfe0ff" }
 
 const STAFF: SeedStaff[] = [
 	{ account: SEED_ACCOUNTS.teacher, style: WOMAN, permission: "teacher", grades: ["4B", "2A"] },
+	{ account: { id: "nabil", name: "Nabil Darwish" }, style: MAN, permission: "teacher", grades: ["6A"] },
 	{ account: SEED_ACCOUNTS.clerk, style: MAN, permission: "clerk" },
 	{ account: SEED_ACCOUNTS.librarian, style: WOMAN, permission: "librarian" },
 	{ account: SEED_ACCOUNTS.officer, style: MAN, permission: "dismissal" },

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import type { User } from "../auth/user"
 import { defineCollection } from "../common/collections"
 import { countDaysBetween } from "../common/dates"
 import { localDateSchema, noteSchema } from "../common/fields"
@@ -53,4 +54,9 @@ export function describeAbsence(
 	t: Translate,
 ): string {
 	return text || t(`academics.reasons.${reason}`)
+}
+
+/** For a user who can read `note`. */
+export function canDeleteAbsenceNote(user: User, note: AbsenceNote): boolean {
+	return note.authorId === user.id || user.role === "parent"
 }

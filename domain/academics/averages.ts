@@ -12,7 +12,7 @@ function getMean(values: number[]): number | null {
 	return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length
 }
 
-export function getScorePercent({ score, maxScore }: Score): number {
+function getScorePercent({ score, maxScore }: Score): number {
 	return (score * 100) / maxScore
 }
 

@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { defineCollection } from "../common/collections"
-import { idSchema, MAX_CHILDREN_PER_CALL, titleSchema } from "../common/fields"
+import { createNumberTextSchema, idSchema, MAX_CHILDREN_PER_CALL, titleSchema } from "../common/fields"
 import { childScopeSchema } from "../family/child"
 
 /** For one grade, subject and term. */
@@ -31,19 +31,50 @@ const markSchema = assessmentSchema
 export type Mark = z.infer<typeof markSchema>
 export const marksCollection = defineCollection("marks", markSchema)
 
+const maxScoreSchema = z.number().positive().max(MAX_SCORE)
+const scoreSchema = z.number().min(0)
+
+function checkScoreLimit(
+	context: z.RefinementCtx,
+	path: (string | number)[],
+	score: number | null,
+	maxScore: number,
+): void {
+	// A maxScore of zero has its own error.
+	if (score !== null && maxScore > 0 && score > maxScore) {
+		context.addIssue({ code: "custom", path, message: `common.validation.tooLarge:${maxScore}` })
+	}
+}
+
+/** A null score means that the child has no mark, which is not a zero. */
 export const assessmentInputSchema = z
 	.object({
 		title: titleSchema,
-		maxScore: z.number().positive().max(MAX_SCORE),
-		/** A null score means that the child has no mark, which is not a zero. */
+		maxScore: maxScoreSchema,
 		scores: z
-			.array(z.object({ childId: idSchema, score: z.number().min(0).nullable() }))
+			.array(z.object({ childId: idSchema, score: scoreSchema.nullable() }))
 			.max(MAX_CHILDREN_PER_CALL),
 	})
 	.superRefine(({ maxScore, scores }, context) => {
-		for (const [index, { score }] of scores.entries()) {
-			if (maxScore <= 0 || score === null || score <= maxScore) continue
-			const message = `common.validation.tooLarge:${maxScore}`
-			context.addIssue({ code: "custom", path: ["scores", index, "score"], message })
+		scores.forEach(({ score }, index) =>
+			checkScoreLimit(context, ["scores", index, "score"], score, maxScore),
+		)
+	})
+
+const scoreTextSchema = z
+	.string()
+	.transform((text) => text.trim() || null)
+	.pipe(createNumberTextSchema(scoreSchema).nullable())
+
+/** The same rules for typed text, where an empty box is a null score. */
+export const assessmentFormSchema = z
+	.object({
+		title: titleSchema,
+		maxScore: createNumberTextSchema(maxScoreSchema),
+		scoresByChildId: z.record(z.string(), scoreTextSchema),
+	})
+	.superRefine(({ maxScore, scoresByChildId }, context) => {
+		for (const [childId, score] of Object.entries(scoresByChildId)) {
+			checkScoreLimit(context, ["scoresByChildId", childId], score, maxScore)
 		}
 	})

@@ -1,6 +1,6 @@
 import type { CurrencyCode } from "../common/money"
 import { localizeText } from "../locales/translator"
-import type { Subject, Term } from "./school"
+import type { School, Subject, Term } from "./school"
 
 type CountryDefaults = {
 	currency: CurrencyCode
@@ -12,7 +12,7 @@ type CountryDefaults = {
 const FRIDAY_SATURDAY = [5, 6]
 const SATURDAY_SUNDAY = [6, 0]
 
-export const DEFAULTS_BY_COUNTRY = {
+const DEFAULTS_BY_COUNTRY = {
 	SA: { currency: "SAR", timeZones: ["Asia/Riyadh"], weekendDays: FRIDAY_SATURDAY },
 	AE: { currency: "AED", timeZones: ["Asia/Dubai"], weekendDays: SATURDAY_SUNDAY },
 	QA: { currency: "QAR", timeZones: ["Asia/Qatar"], weekendDays: FRIDAY_SATURDAY },
@@ -42,6 +42,13 @@ export const DEFAULTS_BY_COUNTRY = {
 export type CountryCode = keyof typeof DEFAULTS_BY_COUNTRY
 export const COUNTRY_CODES = Object.keys(DEFAULTS_BY_COUNTRY) as CountryCode[]
 export const SCHOOL_TIME_ZONES = COUNTRY_CODES.flatMap((country) => DEFAULTS_BY_COUNTRY[country].timeZones)
+
+export function getCountryDefaults(
+	country: CountryCode,
+): Pick<School, "currency" | "timeZone" | "weekendDays"> {
+	const { currency, timeZones, weekendDays } = DEFAULTS_BY_COUNTRY[country]
+	return { currency, timeZone: timeZones[0], weekendDays }
+}
 
 /** About 50 SAR, as a round amount. */
 export const DEFAULT_DAILY_LIMITS_MINOR: Record<CurrencyCode, number> = {

@@ -4,6 +4,7 @@ import { coordinatesSchema } from "../common/coordinates"
 import { countDaysBetween } from "../common/dates"
 import {
 	createLineSchema,
+	createNumberTextSchema,
 	gradeNameSchema,
 	idSchema,
 	localDateSchema,
@@ -12,6 +13,7 @@ import {
 } from "../common/fields"
 import { currencyCodeSchema, MAX_AMOUNT_MINOR } from "../common/money"
 import { normalizeSearchText } from "../common/text"
+import { getValidationMessage } from "../common/validationMessages"
 import type { Term } from "./school"
 import { COUNTRY_CODES, SCHOOL_TIME_ZONES } from "./schoolDefaults"
 
@@ -78,9 +80,27 @@ export const schoolSettingsSchema = z.object({
 /** The settlement currency is fixed at registration, because money never converts. */
 export const schoolRegistrationSchema = schoolSettingsSchema
 	.omit({ defaultDailyLimitMinor: true })
-	.extend({ country: z.enum(COUNTRY_CODES), currency: currencyCodeSchema })
+	.extend({ country: z.string().pipe(z.enum(COUNTRY_CODES)), currency: currencyCodeSchema })
 
-/** Splits typed text such as "4A, 4B" into grade names. */
-export function splitGradeNames(text: string): string[] {
-	return text.split(/[,،;؛\n]/).filter((name) => name.trim() !== "")
+export const schoolFormSchema = schoolRegistrationSchema.extend({
+	location: z.object({
+		latitude: createNumberTextSchema(coordinatesSchema.shape.latitude),
+		longitude: createNumberTextSchema(coordinatesSchema.shape.longitude),
+	}),
+})
+
+/** Parses typed text such as "4A, 4B" into grade names. An error belongs to the text as a whole. */
+export const gradeNamesTextSchema = z.string().transform((text, context) => {
+	const names = text.split(/[,،;؛\n]/).filter((name) => name.trim() !== "")
+	const result = schoolSettingsSchema.shape.grades.safeParse(names, { error: getValidationMessage })
+	for (const { message } of result.error?.issues ?? []) context.addIssue({ code: "custom", message })
+	return result.data ?? z.NEVER
+})
+
+/** Adds the names that `grades` lacks, ignoring letter case, and sorts "2A" before "10A". */
+export function addGradeNames(grades: string[], names: string[]): string[] {
+	const newNames = names.filter((name) => hasUniqueNames([...grades, name]))
+	return [...grades, ...newNames].sort((first, second) =>
+		first.localeCompare(second, "en", { numeric: true }),
+	)
 }

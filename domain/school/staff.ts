@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { PERMISSIONS, permissionSchema } from "../auth/user"
+import { PERMISSIONS, permissionSchema, type User } from "../auth/user"
 import { gradeNameSchema } from "../common/fields"
 
 /** Approved and waiting staff together. */
@@ -17,3 +17,7 @@ export const staffAccessSchema = z
 		path: ["grades"],
 		error: "common.validation.choose",
 	})
+
+export function isPendingStaff({ permissions }: User): boolean {
+	return permissions.length === 0
+}

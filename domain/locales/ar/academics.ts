@@ -1,7 +1,8 @@
 export const academics = {
 	title: "الدراسة",
+	noteDeleted: "تم الحذف",
 	sections: { attendance: "الحضور", grades: "الدرجات", behaviour: "السلوك" },
-	statuses: { present: "حضور", late: "تأخر", absent: "غياب", excused: "بعذر" },
+	statuses: { present: "حضور", late: "تأخر", absent: "غياب", excused: "بعذر", none: "غير مسجَّل" },
 	attendance: {
 		atSchool: "في المدرسة",
 		notTaken: "لم يُسجَّل بعد",
@@ -26,6 +27,7 @@ export const academics = {
 		saveAll_other: "حفظ لـ {{count}} طالب",
 		upToDate: "كل شيء محفوظ",
 		saved: "تم حفظ الحضور",
+		emptyMonth: "لا سجلات في هذا الشهر. يظهر الحضور فور تسجيله في المدرسة.",
 		weekendNotice: "هذا اليوم من عطلة نهاية الأسبوع.",
 	},
 	absence: {

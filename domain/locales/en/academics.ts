@@ -1,7 +1,8 @@
 export const academics = {
 	title: "Academics",
+	noteDeleted: "Note deleted",
 	sections: { attendance: "Attendance", grades: "Grades", behaviour: "Behaviour" },
-	statuses: { present: "Present", late: "Late", absent: "Absent", excused: "Excused" },
+	statuses: { present: "Present", late: "Late", absent: "Absent", excused: "Excused", none: "No record" },
 	attendance: {
 		atSchool: "At school",
 		notTaken: "Not taken yet",
@@ -22,6 +23,7 @@ export const academics = {
 		saveAll_other: "Save for {{count}} students",
 		upToDate: "All saved",
 		saved: "Attendance saved",
+		emptyMonth: "Nothing is recorded this month. Attendance appears once the teacher takes it.",
 		weekendNotice: "This day is on the school’s weekend.",
 	},
 	absence: {

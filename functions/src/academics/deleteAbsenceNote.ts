@@ -1,6 +1,6 @@
-import { absenceNotesCollection, type HandlerInput } from "@najma/domain"
+import { absenceNotesCollection, AppError, canDeleteAbsenceNote, type HandlerInput } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
-import { getFamilyDocument, requireFamilyOwner } from "../core/guards"
+import { getFamilyDocument } from "../core/guards"
 
 export async function deleteAbsenceNote(
 	{ noteId }: HandlerInput<"deleteAbsenceNote">,
@@ -8,7 +8,9 @@ export async function deleteAbsenceNote(
 ): Promise<void> {
 	await database.runTransaction(async (transaction) => {
 		const note = await getFamilyDocument(transaction, caller, absenceNotesCollection, noteId)
-		if (note.authorId !== caller.id) requireFamilyOwner(caller)
+		if (!canDeleteAbsenceNote(caller, note)) {
+			throw new AppError("owner-only", `userId=${caller.id} is not the author of noteId=${noteId}`)
+		}
 		transaction.delete(absenceNotesCollection, noteId)
 	})
 }

@@ -1,4 +1,10 @@
-import { type HandlerInput, PERMISSIONS, schoolsCollection, usersCollection } from "@najma/domain"
+import {
+	type HandlerInput,
+	isPendingStaff,
+	PERMISSIONS,
+	schoolsCollection,
+	usersCollection,
+} from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
 import { runLifecycleHooks } from "../lifecycle"
@@ -23,7 +29,7 @@ export async function setStaffAccess(
 		for (const grade of grades) requireSchoolGrade(school, grade)
 		if (!permissions.includes("admin")) await requireAnotherAdmin(transaction, member)
 
-		if (member.permissions.length === 0) {
+		if (isPendingStaff(member)) {
 			await requireVerifiedEmail(auth, member.id, member.name)
 			notifyUsers(transaction, [member.id], {
 				kind: "staffApproved",

@@ -4,11 +4,8 @@ import { Chip, ScrollRow } from "../ui/Chip"
 
 type Props = { grades: string[]; selectedGrade: string | null; onSelect: (grade: string) => void }
 
-/** Chips that choose one grade. It draws nothing when there is only one. */
-export function GradePicker({ grades, selectedGrade, onSelect }: Props): ReactElement | null {
+export function GradeChips({ grades, selectedGrade, onSelect }: Props): ReactElement | null {
 	const { t } = useLocale()
-	if (grades.length < 2) return null
-
 	return (
 		<ScrollRow>
 			{grades.map((grade) => (
@@ -22,4 +19,9 @@ export function GradePicker({ grades, selectedGrade, onSelect }: Props): ReactEl
 			))}
 		</ScrollRow>
 	)
+}
+
+/** Chips that change the grade on screen. It draws nothing when there is only one. */
+export function GradePicker(props: Props): ReactElement | null {
+	return props.grades.length < 2 ? null : <GradeChips {...props} />
 }

@@ -1,0 +1,56 @@
+import { getLatestSchoolDay, type School } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useRoster } from "../../hooks/academics/useRoster"
+import { useStaffSchool } from "../../hooks/school/useSchool"
+import { useStaffUser } from "../../hooks/useCurrentUser"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { ListRow } from "../ui/ListRow"
+import { RowGroup } from "../ui/RowGroup"
+import { IllustrationTile } from "../ui/Tile"
+import { describeRoster } from "./describeRoster"
+
+// Each row loads a whole roster, so a teacher of many grades reaches the rest through the Class tab.
+const MAX_ROW_COUNT = 2
+
+function AttendanceWorkRow({ school, grade }: { school: School; grade: string }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { today, formatDay } = useDateFormat(school.timeZone)
+	const date = getLatestSchoolDay(school, today)
+	const { data: roster } = useRoster(grade, date)
+
+	return (
+		<ListRow
+			title={t("academics.attendance.gradeTitle", { grade })}
+			subtitle={roster ? `${formatDay(date)} · ${describeRoster(roster, t)}` : formatDay(date)}
+			leading={<IllustrationTile name="clipboard" />}
+			onPress={() => navigation.navigate("Attendance", { grade, date })}
+		/>
+	)
+}
+
+export function AcademicsWorkRows(): ReactElement | null {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { grades } = useStaffUser()
+	const { data: school } = useStaffSchool()
+	if (!school || grades.length === 0) return null
+
+	return (
+		<RowGroup>
+			{grades.slice(0, MAX_ROW_COUNT).map((grade) => (
+				<AttendanceWorkRow key={grade} school={school} grade={grade} />
+			))}
+			{grades.length > MAX_ROW_COUNT && (
+				<ListRow
+					title={t("academics.attendance.otherGrades")}
+					subtitle={grades.slice(MAX_ROW_COUNT).join(t("common.listSeparator"))}
+					leading={<IllustrationTile name="bustsInSilhouette" />}
+					onPress={() => navigation.navigate("Tabs", { screen: "Class" })}
+				/>
+			)}
+		</RowGroup>
+	)
+}

@@ -1,0 +1,119 @@
+import { ATTENDANCE_STATUSES, type AttendanceStatus, type RosterEntry } from "@najma/domain"
+import * as Haptics from "expo-haptics"
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { theme } from "../../helpers/theme"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { Icon } from "../ui/Icon"
+import { Row } from "../ui/Layout"
+import { Touchable } from "../ui/Touchable"
+import { getStatusStyle } from "./attendanceStyles"
+import { RosterRow } from "./RosterRow"
+
+type OptionProps = { status: AttendanceStatus; isSelected: boolean; onPress: () => void }
+
+function StatusOption({ status, isSelected, onPress }: OptionProps): ReactElement {
+	const { t } = useLocale()
+	const { tone, icon } = getStatusStyle(status)
+	const { fill, text } = theme.tones[tone]
+	return (
+		<Touchable
+			role="radio"
+			aria-label={t(`academics.statuses.${status}`)}
+			aria-checked={isSelected}
+			onPress={onPress}
+			style={[styles.option, { backgroundColor: fill, borderColor: isSelected ? text : fill }]}
+		>
+			<Icon name={icon} size={18} color={tone} />
+			<AppText bold size="caption" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+				{t(`academics.statuses.${status}`)}
+			</AppText>
+		</Touchable>
+	)
+}
+
+type Props = {
+	entry: RosterEntry
+	status: AttendanceStatus | null
+	isExpanded: boolean
+	onChangeStatus: (status: AttendanceStatus) => void
+	onChangeExpanded: (isExpanded: boolean) => void
+}
+
+/** The first tap marks a present student absent, the usual exception, and shows the other statuses. */
+export function AttendanceRow({
+	entry,
+	status,
+	isExpanded,
+	onChangeStatus,
+	onChangeExpanded,
+}: Props): ReactElement {
+	const { t } = useLocale()
+	const { tone, icon } = getStatusStyle(status)
+	const statusText = t(`academics.statuses.${status ?? "none"}`)
+
+	function toggleOptions(): void {
+		void Haptics.selectionAsync()
+		if (!isExpanded && status === "present") onChangeStatus("absent")
+		onChangeExpanded(!isExpanded)
+	}
+
+	function selectStatus(nextStatus: AttendanceStatus): void {
+		onChangeStatus(nextStatus)
+		onChangeExpanded(false)
+	}
+
+	const statusButton = (
+		<Touchable
+			aria-label={`${entry.student.name}: ${statusText}`}
+			aria-expanded={isExpanded}
+			onPress={toggleOptions}
+			style={[styles.button, { backgroundColor: theme.tones[tone].fill }]}
+		>
+			<Icon name={icon} size={16} color={tone} />
+			<AppText bold size="small" color={tone}>
+				{statusText}
+			</AppText>
+		</Touchable>
+	)
+	return (
+		<>
+			<RosterRow entry={entry} action={statusButton} />
+			{isExpanded && (
+				<Row role="radiogroup" gap="xs" style={styles.options}>
+					{ATTENDANCE_STATUSES.map((option) => (
+						<StatusOption
+							key={option}
+							status={option}
+							isSelected={option === status}
+							onPress={() => selectStatus(option)}
+						/>
+					))}
+				</Row>
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	button: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: theme.spacing.xs,
+		minWidth: 100,
+		minHeight: theme.size.touchTarget,
+		paddingHorizontal: theme.spacing.md,
+		borderRadius: theme.radius.pill,
+	},
+	options: { paddingBottom: theme.spacing.md },
+	option: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		minHeight: theme.size.button,
+		borderRadius: theme.radius.tile,
+		borderWidth: 1.5,
+	},
+})

@@ -1,0 +1,54 @@
+import { BEHAVIOUR_PRESETS, type BehaviourNote } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { IconButton } from "../ui/IconButton"
+import { ListRow } from "../ui/ListRow"
+import { IllustrationTile } from "../ui/Tile"
+import { BEHAVIOUR_STYLES } from "./behaviourStyles"
+
+type Props = { note: BehaviourNote; timeZone: string; onPress?: () => void; onDelete?: () => void }
+
+export function BehaviourNoteRow({ note, timeZone, onPress, onDelete }: Props): ReactElement {
+	const { t } = useLocale()
+	const { formatDay } = useDateFormat(timeZone)
+	const { kind, presetId, text, staffName, date } = note
+	const { tone, illustration } = BEHAVIOUR_STYLES[kind]
+	const title = t(presetId ? `academics.presets.${presetId}` : `academics.behaviour.${kind}`)
+
+	return (
+		<ListRow
+			title={title}
+			leading={
+				<IllustrationTile
+					name={presetId ? BEHAVIOUR_PRESETS[presetId].illustration : illustration}
+					tone={tone}
+				/>
+			}
+			subtitle={
+				<>
+					{text !== "" && (
+						<AppText size="small" numberOfLines={onPress ? 2 : undefined}>
+							{text}
+						</AppText>
+					)}
+					<AppText size="small" color="textSecondary">
+						{[formatDay(date), staffName].filter(Boolean).join(" · ")}
+					</AppText>
+				</>
+			}
+			action={
+				onDelete && (
+					<IconButton
+						icon="trash-outline"
+						variant="muted"
+						accessibilityLabel={t("academics.behaviour.delete", { title })}
+						onPress={onDelete}
+					/>
+				)
+			}
+			onPress={onPress}
+		/>
+	)
+}

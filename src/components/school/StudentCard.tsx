@@ -1,0 +1,55 @@
+import { enrollmentsCollection, type Student } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useOpenThread } from "../../hooks/chat/useOpenThread"
+import { useStaffUser } from "../../hooks/useCurrentUser"
+import { useLiveDocument } from "../../hooks/useLiveQuery"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { Avatar } from "../ui/Avatar"
+import { IconButton } from "../ui/IconButton"
+import { ListRow } from "../ui/ListRow"
+import { RowGroup } from "../ui/RowGroup"
+import { ContactRow } from "./ContactRow"
+
+/** A student's photo, grade and allergies, with their parent's contact details. */
+export function StudentCard({ student }: { student: Student }): ReactElement {
+	const { t } = useLocale()
+	const openThread = useOpenThread()
+	const teachesStudent = useStaffUser().grades.includes(student.grade)
+	const { data: enrollment } = useLiveDocument(enrollmentsCollection, student.id)
+	const allergens = student.allergens
+		.map((name) => t(`common.allergens.${name}`))
+		.join(t("common.listSeparator"))
+
+	return (
+		<RowGroup>
+			<ListRow
+				title={student.name}
+				leading={<Avatar person={student} size={60} hasRing />}
+				subtitle={
+					<>
+						<AppText size="small" color="textSecondary">
+							{t("common.grade", { grade: student.grade })}
+						</AppText>
+						{allergens !== "" && (
+							<AppText bold size="small" color="red">
+								{t("school.students.allergy", { allergens })}
+							</AppText>
+						)}
+					</>
+				}
+				action={
+					teachesStudent && (
+						<IconButton
+							icon="chatbubbles"
+							variant="secondary"
+							accessibilityLabel={t("school.students.messageFamily")}
+							onPress={() => openThread({ childId: student.id })}
+						/>
+					)
+				}
+			/>
+			{enrollment && <ContactRow person={enrollment.parent} />}
+		</RowGroup>
+	)
+}

@@ -1,0 +1,61 @@
+import type { Student } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import { type ReactElement, useState } from "react"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { Button } from "../ui/Button"
+import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { IconButton } from "../ui/IconButton"
+import { Sheet } from "../ui/Sheet"
+
+/** An administrator's actions on a student. */
+export function StudentMenu({ student: { id, name, grade } }: { student: Student }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const [openSheet, setOpenSheet] = useState<"menu" | "withdraw" | null>(null)
+
+	function openMoveScreen(): void {
+		setOpenSheet(null)
+		navigation.navigate("MoveStudents", { grade, studentId: id })
+	}
+
+	async function withdrawStudent(): Promise<void> {
+		await callFunction("withdrawStudent", { childId: id })
+		showSuccessToast(t("school.students.withdrawnToast", { name }))
+		navigation.goBack()
+	}
+
+	return (
+		<>
+			<IconButton
+				icon="ellipsis-horizontal"
+				accessibilityLabel={t("school.students.manage")}
+				onPress={() => setOpenSheet("menu")}
+			/>
+			<Sheet isVisible={openSheet === "menu"} title={name} onClose={() => setOpenSheet(null)}>
+				<Button
+					label={t("school.move.action")}
+					icon="swap-horizontal"
+					variant="secondary"
+					onPress={openMoveScreen}
+				/>
+				<Button
+					label={t("school.students.withdraw")}
+					variant="dangerLink"
+					onPress={() => setOpenSheet("withdraw")}
+				/>
+			</Sheet>
+			<ConfirmSheet
+				isVisible={openSheet === "withdraw"}
+				title={t("school.students.withdrawTitle", { name })}
+				message={t("school.students.withdrawMessage")}
+				confirmLabel={t("school.students.withdrawConfirm")}
+				isDestructive
+				onConfirm={withdrawStudent}
+				onClose={() => setOpenSheet(null)}
+			/>
+		</>
+	)
+}

@@ -1,0 +1,44 @@
+import { type Subject, subjectInputSchema } from "@najma/domain"
+import { randomUUID } from "expo-crypto"
+import type { ReactElement } from "react"
+import { useController } from "react-hook-form"
+import { useLocale } from "../../../hooks/useLocale"
+import { useZodForm } from "../../../hooks/useZodForm"
+import { getSubjectIllustration } from "../../academics/subjectIllustrations"
+import { Field } from "../../form/Field"
+import { IllustrationTile } from "../../ui/Tile"
+import { FormSheet } from "../FormSheet"
+import { type ItemEditorProps, NamedItemList } from "./NamedItemList"
+import { NameFields } from "./NameFields"
+import type { SchoolFieldsProps } from "./schoolForm"
+
+function SubjectSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Subject>): ReactElement {
+	const { t } = useLocale()
+	const form = useZodForm({ schema: subjectInputSchema, defaultValues: item, onSubmit: onSave })
+	const title = t(isNew ? "school.fields.addSubject" : "school.fields.editSubject")
+	return (
+		<FormSheet form={form} title={title} submitLabel={t("common.done")} onClose={onClose}>
+			<NameFields control={form.control} />
+		</FormSheet>
+	)
+}
+
+export function SubjectsField({ form }: SchoolFieldsProps): ReactElement {
+	const { t, language } = useLocale()
+	const { field, fieldState } = useController({ control: form.control, name: "subjects" })
+	return (
+		<Field label={t("school.settings.subjects")} error={fieldState.error?.message}>
+			<NamedItemList
+				items={field.value}
+				onChange={field.onChange}
+				addLabel={t("school.fields.addSubject")}
+				createItem={() => ({ id: randomUUID(), name: { en: "", ar: "" } })}
+				getRowProps={({ id, name }) => ({
+					leading: <IllustrationTile name={getSubjectIllustration(id)} size={40} />,
+					subtitle: language === "en" ? name.ar : name.en,
+				})}
+				renderEditor={(editorProps) => <SubjectSheet {...editorProps} />}
+			/>
+		</Field>
+	)
+}

@@ -1,0 +1,56 @@
+import type { AttendanceStatus, RosterEntry } from "@najma/domain"
+import { useState } from "react"
+import { useCallFunction } from "../useCallFunction"
+
+type StatusesByChildId = Record<string, AttendanceStatus>
+type StatusEntry = { childId: string; status: AttendanceStatus }
+
+type AttendanceDraft = {
+	getStatus: (entry: RosterEntry) => AttendanceStatus | null
+	setStatus: (entry: RosterEntry, status: AttendanceStatus) => void
+	shownEntries: StatusEntry[]
+	unsavedEntries: StatusEntry[]
+	/** True while the user has changed a status on any date and not saved it. */
+	hasEdits: boolean
+	saveDraft: () => Promise<void>
+}
+
+/** Holds the user's changes over the live roster. Each date keeps its own, so changing the date loses nothing. */
+export function useAttendanceDraft(grade: string, date: string, roster: RosterEntry[]): AttendanceDraft {
+	const callFunction = useCallFunction()
+	const [editsByDate, setEditsByDate] = useState<Record<string, StatusesByChildId>>({})
+
+	function getStatus({ id, initialStatus }: RosterEntry): AttendanceStatus | null {
+		return editsByDate[date]?.[id] ?? initialStatus
+	}
+
+	function setStatus({ id, initialStatus }: RosterEntry, status: AttendanceStatus): void {
+		const edits = { ...editsByDate[date], [id]: status }
+		if (status === initialStatus) delete edits[id]
+		setEditsByDate({ ...editsByDate, [date]: edits })
+	}
+
+	function listStatusEntries(entries: RosterEntry[]): StatusEntry[] {
+		return entries.flatMap((entry) => {
+			const status = getStatus(entry)
+			return status ? [{ childId: entry.id, status }] : []
+		})
+	}
+
+	const unsavedEntries = listStatusEntries(roster.filter((entry) => getStatus(entry) !== entry.savedStatus))
+
+	async function saveDraft(): Promise<void> {
+		await callFunction("saveAttendance", { grade, date, entries: unsavedEntries })
+		// Taps made while the call was in flight stay in the draft.
+		setEditsByDate((current) => (current[date] === editsByDate[date] ? { ...current, [date]: {} } : current))
+	}
+
+	return {
+		getStatus,
+		setStatus,
+		shownEntries: listStatusEntries(roster),
+		unsavedEntries,
+		hasEdits: Object.values(editsByDate).some((edits) => Object.keys(edits).length > 0),
+		saveDraft,
+	}
+}

@@ -1,0 +1,26 @@
+import { assessmentsCollection, queryAssessmentMarks } from "@najma/domain"
+import type { StaticScreenProps } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { AssessmentForm } from "../../components/academics/AssessmentForm"
+import { ScreenGate } from "../../components/school/ScreenGate"
+import { useGradeStudents } from "../../hooks/school/useGradeStudents"
+import { useStaffSchool } from "../../hooks/school/useSchool"
+import { combineResults, useLiveDocument, useLiveQuery } from "../../hooks/useLiveQuery"
+import { useLocale } from "../../hooks/useLocale"
+
+export function AssessmentScreen({ route }: StaticScreenProps<{ assessmentId: string }>): ReactElement {
+	const { t } = useLocale()
+	const assessment = useLiveDocument(assessmentsCollection, route.params.assessmentId)
+	const saved = assessment.data
+	const result = combineResults({
+		assessment,
+		school: useStaffSchool(),
+		students: useGradeStudents(saved?.grade ?? null),
+		marks: useLiveQuery(saved ? queryAssessmentMarks(saved.schoolId, saved.grade, saved.id) : null),
+	})
+	return (
+		<ScreenGate title={t("academics.marks.edit")} result={result}>
+			{(data) => <AssessmentForm {...data} />}
+		</ScreenGate>
+	)
+}

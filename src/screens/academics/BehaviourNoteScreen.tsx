@@ -1,0 +1,86 @@
+import { BEHAVIOUR_KINDS, type BehaviourKind, behaviourNoteInputSchema, type Student } from "@najma/domain"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useController } from "react-hook-form"
+import { PresetGrid } from "../../components/academics/PresetGrid"
+import { Field } from "../../components/form/Field"
+import { FormScreen } from "../../components/form/FormScreen"
+import { TextField } from "../../components/form/TextField"
+import { ScreenGate } from "../../components/school/ScreenGate"
+import { StudentChecklist } from "../../components/school/StudentChecklist"
+import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useGradeStudents } from "../../hooks/school/useGradeStudents"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { useRequestId } from "../../hooks/useRequestId"
+import { useZodForm } from "../../hooks/useZodForm"
+
+type Params = { grade: string; studentId?: string }
+
+function BehaviourNoteForm({ grade, studentId, students }: Params & { students: Student[] }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const { requestId } = useRequestId()
+	const form = useZodForm({
+		schema: behaviourNoteInputSchema,
+		defaultValues: { childIds: studentId ? [studentId] : [], kind: "positive", presetId: null, text: "" },
+		async onSubmit(values) {
+			await callFunction("addBehaviourNotes", { ...values, requestId, grade })
+			showSuccessToast(t("academics.behaviour.sent"))
+			navigation.goBack()
+		},
+	})
+	const { control } = form
+	const kind = useController({ control, name: "kind" })
+	const preset = useController({ control, name: "presetId" })
+	const recipients = useController({ control, name: "childIds" })
+	const recipientCount = recipients.field.value.length
+
+	function selectKind(nextKind: BehaviourKind): void {
+		kind.field.onChange(nextKind)
+		form.setValue("presetId", null)
+	}
+
+	const submitLabel = [
+		t("academics.behaviour.submit"),
+		recipientCount > 0 && t("common.students", { count: recipientCount }),
+	]
+		.filter(Boolean)
+		.join(" · ")
+	return (
+		<FormScreen form={form} title={t("academics.behaviour.formTitle")} submitLabel={submitLabel}>
+			<SegmentedTabs
+				tabs={BEHAVIOUR_KINDS.map((value) => ({ value, label: t(`academics.behaviour.${value}`) }))}
+				selectedValue={kind.field.value}
+				onSelect={selectKind}
+			/>
+			<Field error={preset.fieldState.error?.message}>
+				<PresetGrid
+					kind={kind.field.value}
+					selectedId={preset.field.value}
+					onSelect={preset.field.onChange}
+				/>
+			</Field>
+			<TextField control={control} name="text" label={t("academics.behaviour.text")} multiline />
+			<Field label={t("academics.behaviour.recipients")} error={recipients.fieldState.error?.message}>
+				{null}
+			</Field>
+			<StudentChecklist
+				students={students}
+				selectedIds={recipients.field.value}
+				onChange={recipients.field.onChange}
+			/>
+		</FormScreen>
+	)
+}
+
+export function BehaviourNoteScreen({ route }: StaticScreenProps<Params>): ReactElement {
+	const { t } = useLocale()
+	return (
+		<ScreenGate title={t("academics.behaviour.formTitle")} result={useGradeStudents(route.params.grade)}>
+			{(students) => <BehaviourNoteForm {...route.params} students={students} />}
+		</ScreenGate>
+	)
+}
