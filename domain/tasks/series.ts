@@ -1,7 +1,7 @@
 import * as z from "zod"
 import { defineCollection } from "../common/collections"
 import { taskRewardSchema } from "./reward"
-import { taskScheduleSchema } from "./schedule"
+import { isScheduledDate, taskScheduleSchema } from "./schedule"
 import { taskContentSchema } from "./task"
 
 export const MAX_SERIES_PER_CHILD = 30
@@ -25,4 +25,11 @@ export const taskSeriesCollection = defineCollection("taskSeries", taskSeriesSch
 
 export function isSeriesPaused(series: TaskSeries): boolean {
 	return series.nextRunAt === null
+}
+
+/** True when the series has no task for `localDate` yet and will create one. */
+export function willSeriesCreateTask(series: TaskSeries, localDate: string): boolean {
+	return (
+		!isSeriesPaused(series) && localDate >= series.nextDate && isScheduledDate(series.schedule, localDate)
+	)
 }

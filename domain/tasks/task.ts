@@ -114,9 +114,10 @@ export function isTaskOverdue(task: Task, today: string): boolean {
 }
 
 /** Returns the revision of the attempt that is under way: the next submission of an open task, otherwise the last. */
-export function getAttemptRevision(task: Task): number | null {
+export function getAttemptRevision(task: Task): number {
 	if (isTaskOpen(task)) return task.revision + 1
-	return task.events.filter(({ type }) => type === "submitted").at(-1)?.revision ?? null
+	const attempts = task.events.filter(({ type }) => type === "submitted" || type === "markedDone")
+	return attempts.at(-1)?.revision ?? task.revision
 }
 
 export function canUndoApproval({ status, decidedAt }: Task, now: Date): boolean {
@@ -130,10 +131,9 @@ export function canManageReward(role: Role, { rewardType }: Pick<TaskReward, "re
 	return role === "parent" || rewardType === "points"
 }
 
-export function countTasksByStatus(tasks: Task[]): Record<TaskStatus, number> {
-	const counts = { pending: 0, submitted: 0, approved: 0, rejected: 0 }
-	for (const { status } of tasks) counts[status] += 1
-	return counts
+/** A task counts as done from its submission. */
+export function getTaskProgress(tasks: Task[]): { doneCount: number; totalCount: number } {
+	return { doneCount: tasks.filter((task) => !isTaskOpen(task)).length, totalCount: tasks.length }
 }
 
 const TRANSITIONS: Record<TaskEvent["type"], { from: TaskStatus[]; to: TaskStatus }> = {

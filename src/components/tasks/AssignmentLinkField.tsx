@@ -1,0 +1,86 @@
+import { type Child, getRewardAmounts, queryOpenSchoolTasks, type Task } from "@najma/domain"
+import { type ReactElement, useState } from "react"
+import { useWatch } from "react-hook-form"
+import type { TaskFormState } from "../../hooks/tasks/useTaskForm"
+import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { usePagedQuery } from "../../hooks/usePagedQuery"
+import { Field } from "../form/Field"
+import { SelectBox } from "../form/SelectBox"
+import { Button } from "../ui/Button"
+import { CheckRow } from "../ui/CheckRow"
+import { RowGroup } from "../ui/RowGroup"
+import { Sheet } from "../ui/Sheet"
+import { IllustrationTile } from "../ui/Tile"
+
+/** Lets a new task stand for one of the child's open school assignments. It draws nothing when there are none. */
+export function AssignmentLinkField({
+	form,
+	child,
+}: {
+	form: TaskFormState
+	child: Child
+}): ReactElement | null {
+	const { t } = useLocale()
+	const { formatDay } = useDateFormat(child.timeZone)
+	const { formatRewards } = useTaskText()
+	const {
+		data: schoolTasks = [],
+		hasNextPage,
+		loadNextPage,
+	} = usePagedQuery(queryOpenSchoolTasks(child.familyId, child.id))
+	const linkedTaskId = useWatch({ control: form.control, name: "linkedTaskId" })
+	const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+	function linkTask(task: Task | null): void {
+		setIsSheetOpen(false)
+		form.setValue("linkedTaskId", task?.id ?? null)
+		if (!task) return
+		form.setValue("title", task.title, { shouldValidate: true })
+		form.setValue("instructions", task.instructions)
+		form.setValue("illustration", task.illustration)
+	}
+
+	if (schoolTasks.length === 0 && linkedTaskId === null) return null
+	return (
+		<Field label={t("tasks.form.link")}>
+			<SelectBox
+				label={t("tasks.form.link")}
+				valueText={schoolTasks.find(({ id }) => id === linkedTaskId)?.title ?? null}
+				placeholder={t("tasks.form.notLinked")}
+				onPress={() => setIsSheetOpen(true)}
+			/>
+			<Sheet
+				isVisible={isSheetOpen}
+				title={t("tasks.form.linkTitle")}
+				message={t("tasks.form.linkMessage")}
+				onClose={() => setIsSheetOpen(false)}
+			>
+				<RowGroup variant="muted">
+					{schoolTasks.map((task) => (
+						<CheckRow
+							key={task.id}
+							role="radio"
+							label={task.title}
+							description={joinDetails(
+								formatDay(task.dueDate),
+								formatRewards([getRewardAmounts(task)]) || t("tasks.noReward"),
+							)}
+							leading={<IllustrationTile name={task.illustration} size={40} />}
+							isChecked={task.id === linkedTaskId}
+							onChange={() => linkTask(task)}
+						/>
+					))}
+					<CheckRow
+						role="radio"
+						label={t("tasks.form.notLinked")}
+						isChecked={linkedTaskId === null}
+						onChange={() => linkTask(null)}
+					/>
+				</RowGroup>
+				{hasNextPage && <Button label={t("common.showMore")} variant="link" onPress={loadNextPage} />}
+			</Sheet>
+		</Field>
+	)
+}

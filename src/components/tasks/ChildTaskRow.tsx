@@ -1,0 +1,84 @@
+import { getRewardAmounts, type Task } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { useSubmissions } from "../../hooks/tasks/useSubmissions"
+import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { Row } from "../ui/Layout"
+import { ListRow } from "../ui/ListRow"
+import { Pill, StarPill } from "../ui/Pill"
+import { IllustrationTile } from "../ui/Tile"
+import { SubmissionPill } from "./SubmissionPill"
+import { RewardPills } from "./TaskPills"
+
+type Props = { task: Task; dayLabel?: string }
+
+export function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { formatRewards, formatActionLabel } = useTaskText()
+	const { needsWork, submitTask } = useSubmissions()
+	const reward = getRewardAmounts(task)
+	const quotedNote = task.note && t("tasks.quote", { text: task.note })
+
+	function openTask(): void {
+		navigation.navigate("ChildTask", { taskId: task.id })
+	}
+
+	const rowProps = {
+		title: task.title,
+		leading: <IllustrationTile name={task.illustration} />,
+		onPress: openTask,
+	}
+	if (!needsWork(task)) {
+		const hasEarnedStars = task.status === "approved" && reward.starCount > 0
+		return (
+			<ListRow
+				{...rowProps}
+				subtitle={joinDetails(dayLabel, quotedNote || formatRewards([reward]))}
+				trailing={
+					hasEarnedStars ? <StarPill count={reward.starCount} isCredit /> : <SubmissionPill task={task} />
+				}
+			/>
+		)
+	}
+	if (task.status === "rejected") {
+		return (
+			<ListRow
+				{...rowProps}
+				subtitle={joinDetails(dayLabel, quotedNote)}
+				trailing={<Pill label={t("tasks.child.tryAgain")} tone="red" icon="arrow-undo" />}
+			/>
+		)
+	}
+	const details = joinDetails(dayLabel, task.source === "school" && t("tasks.homework"))
+	return (
+		<ListRow
+			{...rowProps}
+			subtitle={
+				<Row wrap gap="xs" style={styles.details}>
+					<RewardPills task={task} />
+					{details !== "" && (
+						<AppText size="small" color="textSecondary">
+							{details}
+						</AppText>
+					)}
+				</Row>
+			}
+			action={
+				<Button
+					label={t("tasks.markDone")}
+					accessibilityLabel={formatActionLabel(t("tasks.markDone"), task.title)}
+					variant="secondary"
+					size="small"
+					onPress={() => submitTask(task)}
+				/>
+			}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({ details: { alignSelf: "stretch" } })

@@ -1,0 +1,92 @@
+import type { Child, TaskReward } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { useAvailableGifts } from "../../hooks/rewards/useAvailableGifts"
+import type { TaskFormState } from "../../hooks/tasks/useTaskForm"
+import { useFamilyUser } from "../../hooks/useCurrentUser"
+import { mapResult } from "../../hooks/useLiveQuery"
+import { useLocale } from "../../hooks/useLocale"
+import { ChipField } from "../form/ChipField"
+import { MoneyField } from "../form/MoneyField"
+import { TextField } from "../form/TextField"
+import { Illustration } from "../ui/Illustration"
+import { QueryView } from "../ui/QueryView"
+import { IllustrationTile } from "../ui/Tile"
+
+type Props = {
+	form: TaskFormState
+	child: Child
+	/** The reward being edited. Its gift is reserved, so the available gifts do not include it. */
+	savedReward?: TaskReward
+}
+
+const OWNER_REWARD_TYPES = ["points", "wallet", "gift", "none"] as const
+const GUARDIAN_REWARD_TYPES = ["points", "none"] as const
+
+function GiftChoiceField({ form, child, savedReward }: Props): ReactElement {
+	const { t } = useLocale()
+	const reservedOptions =
+		savedReward?.giftId && savedReward.giftName
+			? [{ value: savedReward.giftId, label: savedReward.giftName }]
+			: []
+	const optionsResult = mapResult(useAvailableGifts(child.id), (gifts) => [
+		...reservedOptions,
+		...gifts.map(({ id, name, illustration }) => ({
+			value: id,
+			label: name,
+			leading: <IllustrationTile name={illustration} size={32} />,
+		})),
+	])
+
+	return (
+		<QueryView result={optionsResult} isCompact>
+			{(options) => (
+				<ChipField
+					control={form.control}
+					name="reward.giftId"
+					label={t("tasks.form.gift")}
+					hint={t(options.length > 0 ? "tasks.form.giftHint" : "tasks.form.noGifts")}
+					options={options}
+				/>
+			)}
+		</QueryView>
+	)
+}
+
+export function TaskRewardFields(props: Props): ReactElement {
+	const { t } = useLocale()
+	const { role } = useFamilyUser()
+	const { control } = props.form
+	const rewardType = useWatch({ control, name: "reward.type" })
+	const rewardTypes = role === "parent" ? OWNER_REWARD_TYPES : GUARDIAN_REWARD_TYPES
+
+	return (
+		<>
+			<ChipField
+				control={control}
+				name="reward.type"
+				label={t("tasks.form.reward")}
+				options={rewardTypes.map((value) => ({ value, label: t(`tasks.form.rewardType.${value}`) }))}
+			/>
+			{rewardType === "points" && (
+				<TextField
+					control={control}
+					name="reward.starCount"
+					label={t("tasks.form.starCount")}
+					kind="integer"
+					leading={<Illustration name="star" size={22} />}
+				/>
+			)}
+			{rewardType === "wallet" && (
+				<MoneyField
+					control={control}
+					name="reward.amountMinor"
+					label={t("tasks.form.amount")}
+					hint={t("tasks.form.amountHint")}
+					currency={props.child.currency}
+				/>
+			)}
+			{rewardType === "gift" && <GiftChoiceField {...props} />}
+		</>
+	)
+}

@@ -1,0 +1,81 @@
+import {
+	canManageReward,
+	type Child,
+	getRewardAmounts,
+	getTaskReference,
+	isTaskOpen,
+	isTaskOverdue,
+	type Task,
+} from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useTaskApproval } from "../../hooks/tasks/useTaskApproval"
+import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useFamilyUser } from "../../hooks/useCurrentUser"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
+import { Icon } from "../ui/Icon"
+import { IconButton } from "../ui/IconButton"
+import { ListRow } from "../ui/ListRow"
+import { IllustrationTile } from "../ui/Tile"
+import { OverduePill } from "./TaskPills"
+
+type Props = { task: Task; child: Child; showsDate?: boolean }
+
+/** A task in an adult's list. Its button approves a submitted task, or marks an open one done. */
+export function TaskRow({ task, child, showsDate = false }: Props): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { role } = useFamilyUser()
+	const { today, formatDay } = useDateFormat(child.timeZone)
+	const { formatRewards, formatOrigin, formatActionLabel } = useTaskText()
+	const { approveTask } = useTaskApproval()
+	const { title } = task
+	const isSubmitted = task.status === "submitted"
+	const canApprove = isSubmitted || (isTaskOpen(task) && canManageReward(role, task))
+	const details = joinDetails(
+		showsDate && formatDay(task.dueDate),
+		formatOrigin(task),
+		formatRewards([getRewardAmounts(task)]),
+	)
+
+	return (
+		<ListRow
+			title={title}
+			subtitle={
+				<>
+					<AppText size="small" color="textSecondary" numberOfLines={2}>
+						{details || t("tasks.noReward")}
+					</AppText>
+					{isTaskOverdue(task, today) && <OverduePill />}
+				</>
+			}
+			leading={<IllustrationTile name={task.illustration} />}
+			trailing={task.status === "approved" ? <Icon name="checkmark-done" color="green" /> : undefined}
+			action={
+				canApprove && (
+					<IconButton
+						key={task.id}
+						icon="checkmark"
+						variant={isSubmitted ? "success" : "muted"}
+						accessibilityLabel={formatActionLabel(
+							t(isSubmitted ? "common.approve" : "tasks.markDone"),
+							title,
+						)}
+						requiresNetwork
+						onPress={() =>
+							approveTask({
+								operation: isSubmitted ? "approveTask" : "markTaskDone",
+								input: getTaskReference(task),
+								title,
+								child,
+							})
+						}
+					/>
+				)
+			}
+			onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+		/>
+	)
+}

@@ -1,0 +1,115 @@
+import { type Child, type Task, tasksCollection } from "@najma/domain"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { type ReactElement, useState } from "react"
+import { FailedSubmissions } from "../../components/tasks/FailedSubmissions"
+import { ProofPicker } from "../../components/tasks/ProofPicker"
+import { ScreenGate } from "../../components/tasks/ScreenGate"
+import { SubmissionPill } from "../../components/tasks/SubmissionPill"
+import { TaskCard } from "../../components/tasks/TaskCard"
+import { TaskHistory } from "../../components/tasks/TaskHistory"
+import { Button } from "../../components/ui/Button"
+import { Notice } from "../../components/ui/Notice"
+import { Screen } from "../../components/ui/Screen"
+import { useSubmissions } from "../../hooks/tasks/useSubmissions"
+import { useChildRecord } from "../../hooks/tasks/useTasks"
+import { useIsOffline } from "../../hooks/useIsOffline"
+import { useLocale } from "../../hooks/useLocale"
+import type { LocalFile } from "../../services/mediaStore"
+
+type Props = { task: Task; child: Child }
+
+/** The photo stays on the phone until the child marks the task done. */
+function OpenTaskView({ task, child }: Props): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { submitTask, attachPhoto } = useSubmissions()
+	const [photo, setPhoto] = useState<LocalFile | null>(null)
+	const isRejected = task.status === "rejected"
+
+	async function submitWithPhoto(): Promise<void> {
+		await submitTask(task)
+		if (photo) await attachPhoto(task, photo)
+		navigation.goBack()
+	}
+
+	return (
+		<Screen
+			title={t("tasks.task")}
+			offlineMessage={t("tasks.child.offlineMessage")}
+			footer={
+				<Button
+					label={t(isRejected ? "tasks.child.sendAgain" : "tasks.markDone")}
+					icon="checkmark"
+					onPress={submitWithPhoto}
+				/>
+			}
+		>
+			{isRejected && <Notice tone="orange" icon="arrow-undo" message={t("tasks.child.rejectedNotice")} />}
+			<FailedSubmissions taskId={task.id} />
+			<TaskCard task={task} child={child} photoUri={photo?.uri ?? task.proofUrl} />
+			<TaskHistory task={task} child={child} />
+			<ProofPicker
+				hasPhoto={photo !== null}
+				onPick={setPhoto}
+				onRemove={photo ? () => setPhoto(null) : undefined}
+			/>
+		</Screen>
+	)
+}
+
+function DoneTaskView({ task, child }: Props): ReactElement {
+	const { t } = useLocale()
+	const isOffline = useIsOffline()
+	const { findQueuedSubmission, findQueuedPhoto, attachPhoto, withdrawTask } = useSubmissions()
+	const queuedSubmission = findQueuedSubmission(task)
+	const queuedPhoto = findQueuedPhoto(task)
+	const photoUri = queuedPhoto?.upload?.uri ?? task.proofUrl
+	const isWaiting = task.status !== "approved"
+	// A submission that is being sent can be taken back only once the server has it.
+	const isSending = queuedSubmission !== undefined && !queuedSubmission.error && !isOffline
+
+	return (
+		<Screen
+			title={t("tasks.task")}
+			footer={
+				isWaiting && (
+					<Button
+						label={t("tasks.child.withdraw")}
+						icon="arrow-undo"
+						variant="surface"
+						disabled={isSending}
+						requiresNetwork={!queuedSubmission}
+						onPress={() => withdrawTask(task)}
+					/>
+				)
+			}
+		>
+			<FailedSubmissions taskId={task.id} />
+			<TaskCard task={task} child={child} photoUri={photoUri} statusPill={<SubmissionPill task={task} />} />
+			{queuedPhoto && !queuedPhoto.error && (
+				<Notice
+					icon="cloud-upload"
+					message={t(isOffline ? "tasks.child.savedOffline" : "tasks.child.photoSending")}
+				/>
+			)}
+			<TaskHistory task={task} child={child} />
+			{isWaiting && <ProofPicker hasPhoto={photoUri !== null} onPick={(photo) => attachPhoto(task, photo)} />}
+		</Screen>
+	)
+}
+
+export function ChildTaskScreen({ route }: StaticScreenProps<{ taskId: string }>): ReactElement {
+	const { t } = useLocale()
+	const { needsWork } = useSubmissions()
+	return (
+		<ScreenGate title={t("tasks.task")} result={useChildRecord(tasksCollection, route.params.taskId)}>
+			{({ record: task, child }) =>
+				needsWork(task) ? (
+					<OpenTaskView key={task.id} task={task} child={child} />
+				) : (
+					<DoneTaskView task={task} child={child} />
+				)
+			}
+		</ScreenGate>
+	)
+}

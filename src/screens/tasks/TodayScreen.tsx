@@ -1,0 +1,102 @@
+import { type Child, formatDate, getFirstName } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useWindowDimensions } from "react-native"
+import { SelectedChildGate } from "../../components/family/SelectedChildGate"
+import { NotificationBell } from "../../components/notifications/NotificationBell"
+import { ChildDayTasks } from "../../components/tasks/ChildDayTasks"
+import { FailedSubmissions } from "../../components/tasks/FailedSubmissions"
+import { MyStarsCard } from "../../components/tasks/MyStarsCard"
+import { AppText } from "../../components/ui/AppText"
+import { Avatar } from "../../components/ui/Avatar"
+import { Column, Row } from "../../components/ui/Layout"
+import { ListRow } from "../../components/ui/ListRow"
+import { Pill } from "../../components/ui/Pill"
+import { RowGroup } from "../../components/ui/RowGroup"
+import { Screen } from "../../components/ui/Screen"
+import { SkeletonBlock, SkeletonRows } from "../../components/ui/Skeleton"
+import { IllustrationTile } from "../../components/ui/Tile"
+import { useLocale } from "../../hooks/useLocale"
+import { useToday } from "../../hooks/useNow"
+
+function ChildGreeting({ child }: { child: Child }): ReactElement {
+	const { t, language } = useLocale()
+	const today = useToday(child.timeZone)
+	return (
+		<Row gap="sm">
+			<Avatar person={child} size={52} hasRing />
+			<Column fill>
+				<AppText size="small" color="textSecondary" numberOfLines={1}>
+					{formatDate(today, language, "weekday")}
+				</AppText>
+				<AppText role="heading" bold size="title" numberOfLines={1} adjustsFontSizeToFit>
+					{t("tasks.child.greeting", { name: getFirstName(child.name) })}
+				</AppText>
+			</Column>
+		</Row>
+	)
+}
+
+/** Below this width the streak moves under the header, to leave the greeting its room. */
+const HEADER_STREAK_MIN_WIDTH = 375
+
+function ChildToday({ child }: { child: Child }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { width, fontScale } = useWindowDimensions()
+	const isStreakInHeader = width / fontScale >= HEADER_STREAK_MIN_WIDTH
+	const days = t("common.days", { count: child.streakDayCount })
+	const streakLabel = t("tasks.child.streak", { days })
+	const streakPill = child.streakDayCount > 0 && (
+		<Pill
+			size="large"
+			tone="orange"
+			illustration="fire"
+			label={isStreakInHeader ? days : streakLabel}
+			accessibilityLabel={streakLabel}
+		/>
+	)
+
+	return (
+		<Screen
+			title={<ChildGreeting child={child} />}
+			offlineMessage={t("tasks.child.offlineMessage")}
+			headerActions={
+				<>
+					{isStreakInHeader && streakPill}
+					<NotificationBell />
+				</>
+			}
+		>
+			{!isStreakInHeader && streakPill}
+			<MyStarsCard child={child} />
+			<FailedSubmissions />
+			<ChildDayTasks child={child} />
+			<RowGroup>
+				<ListRow
+					title={t("tasks.child.myTasks")}
+					subtitle={t("tasks.child.myTasksHint")}
+					leading={<IllustrationTile name="spiralCalendar" />}
+					onPress={() => navigation.navigate("ChildTasks")}
+				/>
+			</RowGroup>
+		</Screen>
+	)
+}
+
+export function TodayScreen(): ReactElement {
+	const { t } = useLocale()
+	return (
+		<SelectedChildGate
+			title={t("common.today")}
+			skeleton={
+				<>
+					<SkeletonBlock height={160} />
+					<SkeletonRows />
+				</>
+			}
+		>
+			{(child) => <ChildToday child={child} />}
+		</SelectedChildGate>
+	)
+}
