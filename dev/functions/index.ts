@@ -4,6 +4,7 @@ import { createServerContext } from "../../functions/src/core/createServerContex
 import { createFunctions } from "../../functions/src/createFunctions"
 import { createFakeDependencies } from "../fakes/server/createFakeDependencies"
 import { createDevCallables } from "./devCallables"
+import { createPickupCallables } from "./pickupCallables"
 import { createProviderCallables } from "./providerCallables"
 
 const app = initializeApp()
@@ -13,5 +14,6 @@ const dependencies = createFakeDependencies(path.resolve(__dirname, "../../.."))
 module.exports = {
 	...createFunctions(app, dependencies),
 	...createProviderCallables(dependencies),
+	...createPickupCallables(createServerContext(app, dependencies)),
 	...createDevCallables({ ...createServerContext(app, dependencies), ...dependencies }),
 }
