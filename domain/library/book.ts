@@ -31,9 +31,8 @@ export const bookFieldsSchema = z.object({
 })
 export type BookFields = z.infer<typeof bookFieldsSchema>
 
-/** The fields that a cover shows. Loans copy them. */
+/** The fields that loans copy, so that a list of loans reads no book. */
 export const bookCoverSchema = z.object({ title: z.string(), author: z.string(), genre: bookGenreSchema })
-export type BookCoverFields = z.infer<typeof bookCoverSchema>
 
 /** Every family of the school can read a book, so it counts its loans and names no borrower. */
 const bookSchema = bookCoverSchema.extend({

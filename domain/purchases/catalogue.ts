@@ -3,8 +3,9 @@ import { defineCollection } from "../common/collections"
 import { getWeekday } from "../common/dates"
 import { localizedTextSchema, MAX_NAME_LENGTH } from "../common/fields"
 import { illustrationSchema } from "../common/illustrations"
-import { stripBidiControls } from "../common/text"
+import { type Language, stripBidiControls } from "../common/text"
 import { type Allergen, ALLERGENS, allergenSchema } from "../family/child"
+import { getTranslate } from "../locales/translator"
 
 export const MAX_CATALOGUE_ITEMS = 200
 
@@ -69,4 +70,12 @@ export function getMatchingAllergens(
 	childAllergens: Allergen[],
 ): Allergen[] {
 	return childAllergens.filter((allergen) => items.some((item) => item.allergens.includes(allergen)))
+}
+
+/** Lists allergens for use inside a sentence: "sesame, tree nuts". */
+export function formatAllergens(allergens: Allergen[], language: Language): string {
+	const t = getTranslate(language)
+	return allergens
+		.map((allergen) => t(`common.allergens.${allergen}`).toLowerCase())
+		.join(t("common.listSeparator"))
 }

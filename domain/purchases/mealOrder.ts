@@ -19,6 +19,11 @@ export function isBeforeMealCutoff(localDate: string, timeZone: string, now: Dat
 	return now < getInstant(localDate, MEAL_CUTOFF_TIME, timeZone)
 }
 
+/** Returns the weekdays on which the cafeteria is open; 0 is Sunday. */
+export function getSchoolWeekdays({ weekendDays }: School): number[] {
+	return [0, 1, 2, 3, 4, 5, 6].filter((weekday) => !weekendDays.includes(weekday))
+}
+
 /** Returns the school days from `today` to MAX_MEAL_DAYS_AHEAD days after it. */
 export function getMealDates(school: School, today: string): string[] {
 	return Array.from({ length: MAX_MEAL_DAYS_AHEAD + 1 }, (_, dayOffset) => addDays(today, dayOffset)).filter(

@@ -1,8 +1,8 @@
 import type { Backend } from "../../../src/services/backend"
-import type { PurchasesServices } from "../../../src/services/purchases"
+import { createFakeCardReader, type FakeCardReader } from "./fakeCardReader"
 
-export type PurchasesFakes = PurchasesServices
+export type PurchasesFakes = { cardReader: FakeCardReader }
 
 export function createPurchasesFakes(_backend: Backend): PurchasesFakes {
-	return {}
+	return { cardReader: createFakeCardReader() }
 }

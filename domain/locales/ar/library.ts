@@ -41,7 +41,6 @@ export const library = {
 		emptyMessage: "يمكن اختيار كتاب من الأسفل ثم طلبه من المكتبة.",
 	},
 	history: {
-		action: "السجل",
 		title: "سجل القراءة",
 		returned: "أُعيد: {{date}}",
 		emptyTitle: "لا كتب مقروءة بعد",
@@ -50,10 +49,8 @@ export const library = {
 	book: {
 		title: "الكتاب",
 		about: "عن الكتاب",
-		copies: "على الرف",
-		copiesValue: "{{availableCount}} من {{copyCount}}",
+		copies: "على الرف {{availableCount}} من {{copyCount}}",
 		borrowedBy: "الكتاب مع {{name}}",
-		borrowedOn: "الاستعارة: {{date}}",
 		howToBorrow: "يمكن استعارته من مكتبة المدرسة.",
 		allBorrowed: "كل النسخ مُعارة الآن، وقد تتوفر نسخة خلال أيام.",
 		archived: "لم يعد هذا الكتاب في الفهرس.",
@@ -64,6 +61,7 @@ export const library = {
 		return: "إرجاع",
 		returnLabel: "إرجاع {{title}}",
 		returned: "عاد كتاب «\u2068{{title}}\u2069» إلى الرف",
+		borrowedOn: "تاريخ الاستعارة",
 		renew: "تمديد حتى {{date}}",
 		renewed: "تم تمديد الإعارة",
 		openEmptyTitle: "كل الكتب على الرف",
@@ -77,7 +75,6 @@ export const library = {
 	},
 	lend: {
 		title: "إعارة كتاب",
-		changeStudent: "تغيير",
 		dueDate: "موعد الإرجاع",
 		weeks_zero: "{{count}} أسبوع",
 		weeks_one: "أسبوع",

@@ -37,7 +37,6 @@ export const library = {
 		emptyMessage: "Pick a book below, then ask for it at the library.",
 	},
 	history: {
-		action: "History",
 		title: "Reading history",
 		returned: "Returned: {{date}}",
 		emptyTitle: "No finished books yet",
@@ -46,10 +45,8 @@ export const library = {
 	book: {
 		title: "Book",
 		about: "About this book",
-		copies: "On the shelf",
-		copiesValue: "{{availableCount}} of {{copyCount}}",
+		copies: "{{availableCount}} of {{copyCount}} on the shelf",
 		borrowedBy: "{{name}} has this book",
-		borrowedOn: "Borrowed: {{date}}",
 		howToBorrow: "To borrow it, ask the librarian at school.",
 		allBorrowed: "Every copy is out. Check again in a few days.",
 		archived: "This book is no longer in the catalogue.",
@@ -60,6 +57,7 @@ export const library = {
 		return: "Return",
 		returnLabel: "Return {{title}}",
 		returned: "“{{title}}” is back on the shelf",
+		borrowedOn: "Borrowed",
 		renew: "Renew until {{date}}",
 		renewed: "Loan renewed",
 		openEmptyTitle: "Every book is on the shelf",
@@ -73,7 +71,6 @@ export const library = {
 	},
 	lend: {
 		title: "Lend a book",
-		changeStudent: "Change",
 		dueDate: "Due date",
 		weeks_one: "{{count}} week",
 		weeks_other: "{{count}} weeks",

@@ -1,5 +1,4 @@
 import { getLocalDate, getNextLoanReminder, loansCollection, queryLoansToRemind } from "@najma/domain"
-import * as logger from "firebase-functions/logger"
 import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { notifyAboutLoan } from "./notifyAboutLoan"
@@ -19,12 +18,8 @@ async function sendLoanReminder(transaction: Transaction, loanId: string): Promi
 	)
 }
 
-export async function sendLoanReminders({ database, clock }: ServerContext): Promise<void> {
-	for await (const page of database.listPages(queryLoansToRemind(clock.getNow().toISOString()))) {
-		for (const { id } of page) {
-			await database
-				.runTransaction((transaction) => sendLoanReminder(transaction, id))
-				.catch((error: unknown) => logger.error(`loanId=${id}: reminder failed`, error))
-		}
-	}
+export function sendLoanReminders({ database, clock }: ServerContext): Promise<void> {
+	return database.processEach(queryLoansToRemind(clock.getNow().toISOString()), ({ id }) =>
+		database.runTransaction((transaction) => sendLoanReminder(transaction, id)),
+	)
 }

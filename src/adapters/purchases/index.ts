@@ -1,3 +1,4 @@
 import type { PurchasesServices } from "../../services/purchases"
+import { nfcCardReader } from "./nfcCardReader"
 
-export const purchasesAdapters: PurchasesServices = {}
+export const purchasesAdapters: PurchasesServices = { cardReader: nfcCardReader }

@@ -1,0 +1,64 @@
+import type { Book } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
+import { theme } from "../../helpers/theme"
+import { AppText } from "../ui/AppText"
+import { Column, Row } from "../ui/Layout"
+import { SkeletonBlock } from "../ui/Skeleton"
+import { Touchable } from "../ui/Touchable"
+import { AvailabilityPill } from "./AvailabilityPill"
+import { BookCover, COVER_HEIGHT_RATIO } from "./BookCover"
+
+const COLUMN_COUNT = 3
+
+export function groupIntoGridRows(books: Book[]): { id: string; books: Book[] }[] {
+	return books.flatMap(({ id }, index) =>
+		index % COLUMN_COUNT === 0 ? [{ id, books: books.slice(index, index + COLUMN_COUNT) }] : [],
+	)
+}
+
+function useCoverWidth(): number {
+	const contentWidth = useSafeAreaFrame().width - 2 * theme.spacing.lg
+	return Math.floor((contentWidth - (COLUMN_COUNT - 1) * theme.spacing.md) / COLUMN_COUNT)
+}
+
+export function BookGridRow({ books }: { books: Book[] }): ReactElement {
+	const navigation = useNavigation()
+	const width = useCoverWidth()
+	return (
+		<Row align="stretch">
+			{books.map((book) => (
+				<Touchable
+					key={book.id}
+					onPress={() => navigation.navigate("BookDetail", { bookId: book.id })}
+					style={{ width, gap: theme.spacing.xs }}
+				>
+					<BookCover book={book} width={width} />
+					<Column>
+						<AppText bold size="small" align="center" numberOfLines={1}>
+							{book.title}
+						</AppText>
+						<AppText size="caption" color="textSecondary" align="center" numberOfLines={1}>
+							{book.author}
+						</AppText>
+					</Column>
+					<Column align="center">
+						<AvailabilityPill book={book} />
+					</Column>
+				</Touchable>
+			))}
+		</Row>
+	)
+}
+
+export function BookGridSkeleton(): ReactElement {
+	const width = useCoverWidth()
+	return (
+		<Row wrap>
+			{Array.from({ length: 2 * COLUMN_COUNT }, (_, index) => (
+				<SkeletonBlock key={index} width={width} height={width * COVER_HEIGHT_RATIO} radius="tile" />
+			))}
+		</Row>
+	)
+}

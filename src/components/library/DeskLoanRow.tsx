@@ -1,0 +1,47 @@
+import type { Loan } from "@najma/domain"
+import type { ReactElement } from "react"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { StudentRecordRow } from "../school/StudentRecordRow"
+import { AppText } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { DueDatePill } from "./DueDatePill"
+
+/** An open loan as the librarian sees it. */
+export function DeskLoanRow({ loan, onPress }: { loan: Loan; onPress: () => void }): ReactElement {
+	const { t } = useLocale()
+	const callFunction = useCallFunction()
+	const { id: loanId, title } = loan
+
+	async function returnBook(): Promise<void> {
+		await callFunction("returnBook", { loanId })
+		showSuccessToast(t("library.desk.returned", { title }))
+	}
+
+	return (
+		<StudentRecordRow
+			childId={loan.childId}
+			renderSubtitle={() => (
+				<>
+					<AppText size="small" color="textSecondary" numberOfLines={2}>
+						{title}
+					</AppText>
+					<DueDatePill loan={loan} />
+				</>
+			)}
+			action={
+				<Button
+					key={loanId}
+					label={t("library.desk.return")}
+					accessibilityLabel={t("library.desk.returnLabel", { title })}
+					variant="secondary"
+					size="small"
+					requiresNetwork
+					onPress={returnBook}
+				/>
+			}
+			onPress={onPress}
+		/>
+	)
+}

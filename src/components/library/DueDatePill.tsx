@@ -1,0 +1,28 @@
+import { countDaysBetween, formatDate, type Loan } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useLocale } from "../../hooks/useLocale"
+import { useToday } from "../../hooks/useNow"
+import { Pill } from "../ui/Pill"
+
+export function DueDatePill({ loan: { dueDate, timeZone } }: { loan: Loan }): ReactElement {
+	const { t, language } = useLocale()
+	const daysLeft = countDaysBetween(useToday(timeZone), dueDate)
+
+	if (daysLeft < 0)
+		return <Pill tone="red" icon="alert-circle" label={t("library.due.overdue", { count: -daysLeft })} />
+	if (daysLeft <= 1)
+		return (
+			<Pill
+				tone="orange"
+				icon="time"
+				label={t(daysLeft === 0 ? "library.due.today" : "library.due.tomorrow")}
+			/>
+		)
+	return (
+		<Pill
+			tone="blue"
+			icon="calendar"
+			label={t("library.due.onDate", { date: formatDate(dueDate, language, "dayMonth") })}
+		/>
+	)
+}

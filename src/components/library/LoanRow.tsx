@@ -1,0 +1,34 @@
+import type { Loan } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useDateFormat } from "../../hooks/useDateFormat"
+import { useLocale } from "../../hooks/useLocale"
+import { ListRow } from "../ui/ListRow"
+import { Pill } from "../ui/Pill"
+import { BookCover } from "./BookCover"
+import { DueDatePill } from "./DueDatePill"
+
+/** A loan as its family sees it. */
+export function LoanRow({ loan }: { loan: Loan }): ReactElement {
+	const { t } = useLocale()
+	const navigation = useNavigation()
+	const { formatInstantDay } = useDateFormat(loan.timeZone)
+	return (
+		<ListRow
+			leading={<BookCover book={loan} width={40} />}
+			title={loan.title}
+			subtitle={
+				loan.returnedAt === null ? (
+					<DueDatePill loan={loan} />
+				) : (
+					<Pill
+						tone="green"
+						icon="checkmark-circle"
+						label={t("library.history.returned", { date: formatInstantDay(loan.returnedAt) })}
+					/>
+				)
+			}
+			onPress={() => navigation.navigate("BookDetail", { bookId: loan.bookId })}
+		/>
+	)
+}

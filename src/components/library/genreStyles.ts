@@ -1,0 +1,21 @@
+import type { BookGenre, IllustrationName } from "@najma/domain"
+import type { Tone } from "../../helpers/theme"
+
+type GenreStyle = {
+	tone: Tone
+	/** The first stands for the genre; a cover takes one by its title. */
+	illustrations: [IllustrationName, ...IllustrationName[]]
+}
+
+export const GENRE_STYLES: Record<BookGenre, GenreStyle> = {
+	stories: { tone: "pink", illustrations: ["teddyBear", "houseWithGarden", "balloon"] },
+	adventure: { tone: "orange", illustrations: ["worldMap", "camping", "airplane"] },
+	fantasy: { tone: "violet", illustrations: ["magicWand", "castle", "crown"] },
+	mystery: { tone: "neutral", illustrations: ["magnifyingGlassTiltedLeft", "key", "puzzlePiece"] },
+	science: { tone: "blue", illustrations: ["rocket", "telescope", "microscope"] },
+	nature: { tone: "green", illustrations: ["deciduousTree", "tropicalFish", "seedling"] },
+	history: { tone: "gold", illustrations: ["scroll", "camel", "hourglassNotDone"] },
+	religion: { tone: "green", illustrations: ["mosque", "crescentMoon"] },
+	poetry: { tone: "violet", illustrations: ["musicalNotes", "sparkles", "sun"] },
+	arts: { tone: "red", illustrations: ["artistPalette", "crayon", "performingArts"] },
+}

@@ -1,0 +1,104 @@
+import {
+	type CatalogueItem,
+	catalogueItemFieldsSchema,
+	type CatalogueItemKind,
+	createMoneyTextSchema,
+	formatAmount,
+	formatTaskWeekday,
+	getSchoolWeekdays,
+	type School,
+} from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement, ReactNode } from "react"
+import { Controller } from "react-hook-form"
+import { showSuccessToast } from "../../helpers/toasts"
+import { useCallFunction } from "../../hooks/useCallFunction"
+import { useLocale } from "../../hooks/useLocale"
+import { useRequestId } from "../../hooks/useRequestId"
+import { useZodForm } from "../../hooks/useZodForm"
+import { ChipField } from "../form/ChipField"
+import { FormScreen } from "../form/FormScreen"
+import { IllustrationField } from "../form/IllustrationField"
+import { MoneyField } from "../form/MoneyField"
+import { TextField } from "../form/TextField"
+import { CheckRow } from "../ui/CheckRow"
+import { RowGroup } from "../ui/RowGroup"
+import { AllergenField } from "./AllergenField"
+import { ITEM_ILLUSTRATIONS } from "./itemIllustrations"
+
+type Props = {
+	school: School
+	kind: CatalogueItemKind
+	/** The item to edit; a new one when omitted. */
+	item?: CatalogueItem
+	title: string
+	headerActions?: ReactNode
+}
+
+export function CatalogueItemForm({ school, kind, item, title, headerActions }: Props): ReactElement {
+	const { t, language } = useLocale()
+	const navigation = useNavigation()
+	const callFunction = useCallFunction()
+	const { requestId } = useRequestId()
+	const schoolWeekdays = getSchoolWeekdays(school)
+	const form = useZodForm({
+		schema: catalogueItemFieldsSchema.extend({ priceMinor: createMoneyTextSchema(school.currency) }),
+		defaultValues: item
+			? { ...item, priceMinor: formatAmount(item.priceMinor, school.currency) }
+			: {
+					kind,
+					name: { en: "", ar: "" },
+					priceMinor: "",
+					illustration: ITEM_ILLUSTRATIONS[kind][0],
+					allergens: [],
+					weekdays: schoolWeekdays,
+					isAvailable: true,
+				},
+		async onSubmit(fields) {
+			await callFunction("saveCatalogueItem", { ...fields, itemId: item?.id ?? requestId })
+			showSuccessToast(t("purchases.catalogue.saved"))
+			navigation.goBack()
+		},
+	})
+	const { control } = form
+
+	return (
+		<FormScreen title={title} headerActions={headerActions} form={form} submitLabel={t("common.save")}>
+			<IllustrationField control={control} name="illustration" options={ITEM_ILLUSTRATIONS[kind]} />
+			<TextField control={control} name="name.en" label={t("purchases.catalogue.nameEn")} />
+			<TextField control={control} name="name.ar" label={t("purchases.catalogue.nameAr")} />
+			<MoneyField
+				control={control}
+				name="priceMinor"
+				currency={school.currency}
+				label={t("purchases.catalogue.price")}
+			/>
+			<Controller
+				control={control}
+				name="isAvailable"
+				render={({ field }) => (
+					<RowGroup>
+						<CheckRow
+							label={t("purchases.catalogue.onSale")}
+							description={t("purchases.catalogue.onSaleHint")}
+							isChecked={field.value}
+							onChange={field.onChange}
+						/>
+					</RowGroup>
+				)}
+			/>
+			{kind === "meal" && (
+				<ChipField
+					control={control}
+					name="weekdays"
+					label={t("purchases.catalogue.weekdays")}
+					options={schoolWeekdays.map((value) => ({
+						value,
+						label: formatTaskWeekday(value, language, "shortWeekday"),
+					}))}
+				/>
+			)}
+			<AllergenField control={control} name="allergens" label={t("purchases.catalogue.allergens")} />
+		</FormScreen>
+	)
+}

@@ -1,0 +1,15 @@
+import type { CurrencyCode } from "@najma/domain"
+import type { ComponentProps, ReactElement } from "react"
+import { useMoneyFormat } from "../../hooks/wallet/useMoneyFormat"
+import { AppText } from "../ui/AppText"
+
+type Props = ComponentProps<typeof AppText> & { amountMinor: number; currency: CurrencyCode }
+
+export function Price({ amountMinor, currency, ...textProps }: Props): ReactElement {
+	const formatMoney = useMoneyFormat()
+	return (
+		<AppText bold {...textProps}>
+			{formatMoney(amountMinor, currency)}
+		</AppText>
+	)
+}

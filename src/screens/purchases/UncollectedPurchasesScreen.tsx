@@ -1,0 +1,33 @@
+import { queryUncollectedPurchases } from "@najma/domain"
+import type { ReactElement } from "react"
+import { ClerkOrderRow } from "../../components/purchases/ClerkOrderRow"
+import { HandOverButton } from "../../components/purchases/HandOverButton"
+import { EmptyState } from "../../components/ui/EmptyState"
+import { PagedList } from "../../components/ui/PagedList"
+import { Screen } from "../../components/ui/Screen"
+import { useStaffUser } from "../../hooks/useCurrentUser"
+import { useLocale } from "../../hooks/useLocale"
+import { usePagedQuery } from "../../hooks/usePagedQuery"
+
+export function UncollectedPurchasesScreen(): ReactElement {
+	const { t } = useLocale()
+	const result = usePagedQuery(queryUncollectedPurchases(useStaffUser().schoolId))
+	return (
+		<Screen title={t("purchases.handOver.title")} isScrollable={false}>
+			<PagedList
+				result={result}
+				renderRow={(purchase) => (
+					<ClerkOrderRow order={purchase} action={<HandOverButton order={purchase} size="small" />} />
+				)}
+				empty={
+					<EmptyState
+						illustration="shoppingBags"
+						satellites={["checkMarkButton", "sparkles"]}
+						title={t("purchases.handOver.emptyTitle")}
+						message={t("purchases.handOver.emptyMessage")}
+					/>
+				}
+			/>
+		</Screen>
+	)
+}
