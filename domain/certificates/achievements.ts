@@ -1,4 +1,5 @@
 import { type CurrencyCode, formatMoney } from "../common/money"
+import type { LocalizedText } from "../common/text"
 import type { Child } from "../family/child"
 import { localizeText } from "../locales/translator"
 import type { CertificateSummary } from "./certificate"
@@ -40,45 +41,41 @@ export function getMilestoneProgress(
 	})
 }
 
-export function buildMilestoneWording({ id, emblem }: Milestone): CertificateWording {
+function buildAchievementWording(
+	id: Milestone["id"] | "goal" | "savings",
+	emblem: Emblem,
+	citation: LocalizedText,
+): CertificateWording {
 	return {
 		kind: "achievement",
 		emblem,
+		label: localizeText((t) => t("certificates.kinds.achievement")),
 		title: localizeText((t) => t(`certificates.achievements.${id}.title`)),
-		body: { type: "citation", text: localizeText((t) => t(`certificates.achievements.${id}.citation`)) },
+		body: { type: "citation", text: citation },
 	}
 }
 
-export function buildGoalWording(goalTitle: string, targetStars: number): CertificateWording {
-	const text = localizeText((t) =>
-		t("certificates.achievements.goal.citation", {
-			goal: goalTitle,
-			stars: t("common.stars", { count: targetStars }),
-		}),
+export function buildMilestoneWording({ id, emblem }: Milestone): CertificateWording {
+	const citation = localizeText((t) => t(`certificates.achievements.${id}.citation`))
+	return buildAchievementWording(id, emblem, citation)
+}
+
+export function buildGoalWording(goal: string, targetStars: number): CertificateWording {
+	const citation = localizeText((t) =>
+		t("certificates.achievements.goal.citation", { goal, stars: t("common.stars", { count: targetStars }) }),
 	)
-	return {
-		kind: "achievement",
-		emblem: "bullseye",
-		title: localizeText((t) => t("certificates.achievements.goal.title")),
-		body: { type: "citation", text },
-	}
+	return buildAchievementWording("goal", "bullseye", citation)
 }
 
 export function buildSavingsWording(
-	goalTitle: string,
+	goal: string,
 	targetMinor: number,
 	currency: CurrencyCode,
 ): CertificateWording {
-	const text = localizeText((t, language) =>
-		t("certificates.achievements.savings.citation", {
-			goal: goalTitle,
-			amount: formatMoney(targetMinor, currency, language),
-		}),
-	)
-	return {
-		kind: "achievement",
-		emblem: "moneyBag",
-		title: localizeText((t) => t("certificates.achievements.savings.title")),
-		body: { type: "citation", text },
-	}
+	const citation = localizeText((t, language) => {
+		// A no-break space keeps the currency and the number on one line.
+		const amount = formatMoney(targetMinor, currency, language).replace(" ", "\u00a0")
+		return t("certificates.achievements.savings.citation", { goal, amount })
+	})
+	return buildAchievementWording("savings", "gemStone", citation)
 }

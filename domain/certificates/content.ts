@@ -14,11 +14,11 @@ export const emblemSchema = illustrationSchema.extract([
 	"crescentMoon",
 	"fire",
 	"firstPlaceMedal",
+	"gemStone",
 	"glowingStar",
 	"graduationCap",
 	"handshake",
 	"microscope",
-	"moneyBag",
 	"rocket",
 	"soccerBall",
 	"sportsMedal",
@@ -49,6 +49,8 @@ export const certificateContentSchema = z.object({
 	emblem: emblemSchema,
 	/** The top line: the school's name, or a dedication on a family's document. */
 	heading: localizedTextSchema,
+	/** What the document is, such as "Report card". */
+	label: localizedTextSchema,
 	title: localizedTextSchema,
 	childName: z.string(),
 	/** Null for an uploaded file, which the server does not draw. */
@@ -61,4 +63,4 @@ export const certificateContentSchema = z.object({
 export type CertificateContent = z.infer<typeof certificateContentSchema>
 
 /** The part of the content that does not depend on the issuer, the child's name or the date. */
-export type CertificateWording = Pick<CertificateContent, "kind" | "emblem" | "title" | "body">
+export type CertificateWording = Pick<CertificateContent, "kind" | "emblem" | "label" | "title" | "body">

@@ -1,3 +1,12 @@
 import type { NotificationKindDefinitions } from "../notifications/notification"
 
-export const certificatesNotificationKinds = {} satisfies NotificationKindDefinitions
+const destination = {
+	path: "certificates/:certificateId",
+	recipients: ["parent", "guardian", "child"],
+} as const
+
+export const certificatesNotificationKinds = {
+	certificateIssued: { ...destination, illustration: "sportsMedal" },
+	reportIssued: { ...destination, illustration: "graduationCap" },
+	achievementIssued: { ...destination, illustration: "trophy" },
+} satisfies NotificationKindDefinitions

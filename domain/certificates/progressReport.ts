@@ -40,6 +40,7 @@ export function buildProgressReportWording(
 	return {
 		kind: "report",
 		emblem: "chartIncreasing",
+		label: localizeText((t) => t("certificates.progressReport.label")),
 		title: localizeText((t, language) =>
 			t("certificates.progressReport.title", {
 				month: formatDate(`${figures.month}-01`, language, "monthYear"),

@@ -27,7 +27,7 @@ export function enqueueRendering(transaction: Transaction, certificates: Certifi
 	}
 }
 
-/** Deletes a document's files after the commit. */
-export function enqueueFileDeletion(transaction: Transaction, certificate: Certificate): void {
-	enqueueJob(transaction, [], getFileUrls(certificate))
+/** Deletes the files of documents after the commit. */
+export function enqueueFileDeletion(transaction: Transaction, certificates: Certificate[]): void {
+	enqueueJob(transaction, [], certificates.flatMap(getFileUrls))
 }

@@ -1,3 +1,5 @@
 import type { CertificatesServices } from "../../services/certificates"
+import { documentPicker } from "./documentPicker"
+import { downloadStore } from "./downloadStore"
 
-export const certificatesAdapters: CertificatesServices = {}
+export const certificatesAdapters: CertificatesServices = { documentPicker, downloadStore }

@@ -1,0 +1,37 @@
+import {
+	type Certificate,
+	certificatesCollection,
+	familiesCollection,
+	getAdultIds,
+	getFirstName,
+} from "@najma/domain"
+import type { Transaction } from "../core/transaction"
+import { notifyUsers } from "../notifications/notifyUsers"
+
+/** Attaches a document's files, and tells the family unless it already knows of this revision. */
+export async function publishCertificate(
+	transaction: Transaction,
+	certificate: Certificate,
+	files: Certificate["files"],
+): Promise<void> {
+	const { id, kind, childId } = certificate
+	transaction.update(certificatesCollection, id, {
+		status: "ready",
+		jobId: null,
+		files,
+		isFamilyNotified: true,
+	})
+	if (certificate.isFamilyNotified) return
+
+	const family = await transaction.get(familiesCollection, certificate.familyId)
+	const event = certificate.revision > 1 ? "corrected" : kind
+	notifyUsers(transaction, [...getAdultIds(family), childId], {
+		kind: `${kind}Issued`,
+		childId,
+		linkParams: { certificateId: id },
+		renderText: (t, language) => ({
+			title: t(`certificates.notifications.${event}`, { name: getFirstName(certificate.childName) }),
+			body: certificate.title[language],
+		}),
+	})
+}
