@@ -15,8 +15,8 @@ export function requestOwnerTopUp(
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
 	return database.runTransaction(async (transaction) => {
-		const [{ currency }, family, latestRequest] = await Promise.all([
-			getWalletScope(transaction, caller.familyId, schoolId),
+		const { currency } = await getWalletScope(transaction, caller.familyId, schoolId)
+		const [family, latestRequest] = await Promise.all([
 			transaction.get(familiesCollection, caller.familyId),
 			transaction.find(topUpRequestsCollection, caller.id),
 		])

@@ -20,17 +20,10 @@ export function requestPayout(
 ): Promise<void> {
 	const payoutId = getRequestDocumentId(caller.id, requestId)
 	return database.runTransaction(async (transaction) => {
-		const [wallet, existingPayout, [openPayout]] = await Promise.all([
-			getFamilyDocument(
-				transaction,
-				caller,
-				parentWalletsCollection,
-				getParentWalletId(caller.familyId, schoolId),
-			),
-			transaction.find(cashTransactionsCollection, payoutId),
-			transaction.list(queryWalletPayoutRequest(caller.familyId, schoolId)),
-		])
-		if (existingPayout) return
+		const walletId = getParentWalletId(caller.familyId, schoolId)
+		const wallet = await getFamilyDocument(transaction, caller, parentWalletsCollection, walletId)
+		if (await transaction.find(cashTransactionsCollection, payoutId)) return
+		const [openPayout] = await transaction.list(queryWalletPayoutRequest(caller.familyId, schoolId))
 		if (openPayout)
 			throw new AppError(
 				"payout-already-requested",

@@ -14,11 +14,8 @@ export function startTopUp(
 ): Promise<OperationOutput<"startTopUp">> {
 	const topUpId = getRequestDocumentId(caller.id, requestId)
 	return database.runTransaction(async (transaction) => {
-		const [wallet, existingTopUp] = await Promise.all([
-			getWalletScope(transaction, caller.familyId, schoolId),
-			transaction.find(topUpsCollection, topUpId),
-		])
-		if (existingTopUp) return { topUpId }
+		const wallet = await getWalletScope(transaction, caller.familyId, schoolId)
+		if (await transaction.find(topUpsCollection, topUpId)) return { topUpId }
 
 		transaction.set(topUpsCollection, {
 			...wallet,

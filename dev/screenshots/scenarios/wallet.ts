@@ -1,0 +1,123 @@
+import type { Page } from "playwright-core"
+import { type Scenario, tapButton } from "../scenario"
+
+async function submitAmount(
+	page: Page,
+	openLabel: string | RegExp,
+	amountText: string,
+	submitLabel: string | RegExp,
+): Promise<void> {
+	await tapButton(page, openLabel)
+	await page.getByLabel("Amount").fill(amountText)
+	await tapButton(page, submitLabel)
+}
+
+async function openLowBalanceSheet(page: Page): Promise<void> {
+	await submitAmount(page, "Send money to Layla", "2000", /^Send money$/)
+	await page.getByText("Balance too low").waitFor()
+}
+
+async function disableCardPayments(page: Page): Promise<void> {
+	await page.evaluate(() => (najmaPreview.services.paymentGateway.isAvailable = false))
+}
+
+export const scenarios: Scenario[] = [
+	{
+		name: "parent",
+		account: "parent",
+		path: "wallet",
+		variants: ["loading", "empty", "error", "offline", "narrow"],
+	},
+	{ name: "no-children", account: "newParent", path: "wallet" },
+	{
+		name: "top-up",
+		account: "parent",
+		path: "wallet",
+		runSteps: (page) => tapButton(page, "Top up"),
+		variants: ["narrow"],
+	},
+	{
+		name: "top-up-checkout",
+		account: "parent",
+		path: "wallet",
+		async runSteps(page) {
+			await submitAmount(page, "Top up", "50", "Continue to payment")
+			await page.getByText("Approve payment").waitFor()
+		},
+	},
+	{
+		name: "top-up-cancelled",
+		account: "parent",
+		path: "wallet",
+		async runSteps(page) {
+			await submitAmount(page, "Top up", "50", "Continue to payment")
+			await tapButton(page, "Cancel payment")
+			await page.getByText("You cancelled").waitFor()
+		},
+	},
+	{
+		name: "top-up-unavailable",
+		account: "parent",
+		path: "wallet",
+		runSteps: (page) => disableCardPayments(page).then(() => tapButton(page, "Top up")),
+	},
+	{ name: "withdraw", account: "parent", path: "wallet", runSteps: (page) => tapButton(page, "Withdraw") },
+	{
+		name: "transfer",
+		account: "parent",
+		path: "wallet",
+		runSteps: (page) => tapButton(page, "Send money to Layla"),
+	},
+	{
+		name: "low-balance",
+		account: "parent",
+		path: "wallet",
+		runSteps: openLowBalanceSheet,
+		variants: ["narrow"],
+	},
+	{
+		name: "low-balance-unavailable",
+		account: "parent",
+		path: "wallet",
+		runSteps: (page) => disableCardPayments(page).then(() => openLowBalanceSheet(page)),
+	},
+	{ name: "child-for-owner", account: "parent", path: "wallet/child", variants: ["narrow"] },
+	{ name: "child-for-guardian", account: "guardian", path: "wallet" },
+	{ name: "child", account: "layla", path: "wallet", variants: ["loading", "empty", "error", "narrow"] },
+	{ name: "savings-move", account: "layla", path: "wallet", runSteps: (page) => tapButton(page, /^Save$/) },
+	{
+		name: "savings-menu",
+		account: "layla",
+		path: "wallet",
+		runSteps: (page) => tapButton(page, /Roller skates/),
+	},
+	{
+		name: "savings-end",
+		account: "layla",
+		path: "wallet",
+		runSteps: (page) => tapButton(page, /Roller skates/).then(() => tapButton(page, "End this goal")),
+	},
+	{ name: "savings-new", account: "omar", path: "wallet/savings-goal" },
+	{ name: "currency", account: "parent", path: "currency", variants: ["tall"] },
+	{ name: "office", account: "admin", path: "office", variants: ["empty"] },
+	{
+		name: "office-history",
+		account: "admin",
+		path: "office",
+		runSteps: (page) => page.getByRole("tab", { name: "History" }).click(),
+		variants: ["narrow"],
+	},
+	{
+		name: "office-payout",
+		account: "admin",
+		path: "office",
+		runSteps: (page) => tapButton(page, /Requested/),
+	},
+	{ name: "office-students", account: "admin", path: "office/deposit" },
+	{
+		name: "office-deposit",
+		account: "admin",
+		path: "office/deposit",
+		runSteps: (page) => tapButton(page, /Layla Haddad/),
+	},
+]

@@ -1,0 +1,13 @@
+import { screen } from "@testing-library/react-native"
+import type { PAYMENT_OUTCOMES } from "../../dev/fakes/wallet/fakePrompt"
+import { pressButton } from "./interactions"
+
+/** Presses the app's button that opens the fake checkout page or store sheet, then chooses its outcome. */
+export async function completeCheckout(buttonName: string, outcome: keyof typeof PAYMENT_OUTCOMES) {
+	await pressButton(buttonName)
+	await pressButton(outcome)
+}
+
+export function findHeading(name: string) {
+	return screen.findByRole("heading", { name })
+}
