@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { createLineSchema, MAX_NOTE_LENGTH, titleSchema } from "../common/fields"
-import type { LocalizedText } from "../common/text"
+import { LANGUAGES, type LocalizedText } from "../common/text"
 import { localizeText } from "../locales/translator"
 import { type CertificateWording, type Emblem, emblemSchema } from "./content"
 
@@ -52,4 +52,14 @@ export function buildDraftWording({ emblem, title, citation }: CertificateDraft)
 		title,
 		body: { type: "citation", text: citation },
 	}
+}
+
+/** True while a draft's title and citation are some template's, so that replacing them loses nothing typed. */
+export function hasTemplateWording({ title, citation }: CertificateDraft): boolean {
+	return CERTIFICATE_TEMPLATES.map(buildTemplateDraft).some((template) =>
+		LANGUAGES.every(
+			(language) =>
+				template.title[language] === title[language] && template.citation[language] === citation[language],
+		),
+	)
 }

@@ -5,7 +5,7 @@ import { getSchoolTerm, loadReportCardWording } from "./reportCards"
 import { addBatch, getRecipient } from "./schoolDocuments"
 
 export async function issueReportCards(
-	{ requestId, grade, termId, childIds, comments }: HandlerInput<"issueReportCards">,
+	{ requestId, grade, termId, childIds, commentsByChildId }: HandlerInput<"issueReportCards">,
 	{ database, caller }: StaffContext,
 ): Promise<void> {
 	const schoolTerm = await getSchoolTerm(database, caller.schoolId, termId)
@@ -13,7 +13,7 @@ export async function issueReportCards(
 	const documents = await Promise.all(
 		childIds.map(async (childId) => {
 			const student = await getRecipient(database, caller, childId, grade)
-			const comment = comments.find((entry) => entry.childId === childId)?.text ?? ""
+			const comment = commentsByChildId[childId]
 			return { childId, wording: await loadReportCardWording(database, schoolTerm, student, comment) }
 		}),
 	)

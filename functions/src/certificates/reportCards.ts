@@ -28,7 +28,7 @@ export async function loadReportCardWording(
 	reader: DocumentReader,
 	{ school, term }: SchoolTerm,
 	student: Pick<Student, "id" | "name" | "grade">,
-	comment: string,
+	comment = "",
 ): Promise<CertificateWording> {
 	const results = await getTermResults(reader, school, term, student.id)
 	if (results.meanPercent === null) {

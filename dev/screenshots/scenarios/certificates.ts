@@ -1,0 +1,84 @@
+import type { Page } from "playwright-core"
+import { type Scenario, tapButton } from "../scenario"
+
+const CERTIFICATE_PATH = "certificates/huda_science_sara_layla"
+const REPORT_PATH = "certificates/huda_reports_sara_layla"
+
+async function previewCertificate(page: Page): Promise<void> {
+	await page.getByRole("checkbox", { name: "Layla Haddad" }).click()
+	await tapButton(page, "Preview")
+}
+
+async function submitDamagedFile(page: Page): Promise<void> {
+	await page.evaluate(() => {
+		const file = { name: "Spelling bee.pdf", base64: btoa("%PDF-1.7") }
+		najmaPreview.services.documentPicker.pickDocument = async () => file
+	})
+	await tapButton(page, /^File$/)
+	await tapButton(page, /^Student$/)
+	await page.getByRole("radio", { name: "Layla Haddad" }).click()
+	await page.getByLabel("Title").fill("Spelling Bee Finalist")
+	await tapButton(page, "Send to the family")
+}
+
+export const scenarios: Scenario[] = [
+	{
+		name: "list",
+		account: "parent",
+		path: "certificates",
+		variants: ["loading", "empty", "error", "offline", "narrow"],
+	},
+	{
+		name: "achievements",
+		account: "layla",
+		path: "certificates",
+		runSteps: (page) => page.getByRole("tab", { name: "Achievements" }).click(),
+	},
+	{ name: "detail", account: "parent", path: CERTIFICATE_PATH, variants: ["loading", "offline", "narrow"] },
+	{
+		name: "downloaded",
+		account: "parent",
+		path: CERTIFICATE_PATH,
+		runSteps: (page) => tapButton(page, "Download PDF"),
+	},
+	{ name: "report", account: "parent", path: REPORT_PATH, variants: ["tall"] },
+	{ name: "milestone", account: "parent", path: "certificates/sara_layla_tasks1" },
+	{ name: "issued", account: "teacher", path: "certificates", variants: ["empty", "narrow"] },
+	{ name: "batch", account: "teacher", path: "certificates/batches/huda_reports", variants: ["narrow"] },
+	{ name: "award", account: "teacher", path: "certificates/new/4B", variants: ["empty"] },
+	{
+		name: "wording",
+		account: "teacher",
+		path: "certificates/new/4B",
+		runSteps: (page) => tapButton(page, "Edit wording"),
+	},
+	{
+		name: "preview",
+		account: "teacher",
+		path: "certificates/new/4B",
+		runSteps: previewCertificate,
+		variants: ["narrow"],
+	},
+	{
+		name: "grade-reports",
+		account: "teacher",
+		path: "certificates/reports/4B",
+		runSteps: (page) => tapButton(page, "Add a comment for Layla Haddad"),
+		variants: ["narrow"],
+	},
+	{
+		name: "grade-preview",
+		account: "teacher",
+		path: "certificates/reports/2A",
+		runSteps: (page) => tapButton(page, "Preview"),
+	},
+	{ name: "upload", account: "teacher", path: "certificates/upload/4B", runSteps: submitDamagedFile },
+	{ name: "manage", account: "teacher", path: REPORT_PATH },
+	{ name: "correct", account: "teacher", path: REPORT_PATH, runSteps: (page) => tapButton(page, "Correct") },
+	{
+		name: "revoke",
+		account: "teacher",
+		path: CERTIFICATE_PATH,
+		runSteps: (page) => tapButton(page, "Revoke"),
+	},
+]

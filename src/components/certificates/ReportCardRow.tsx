@@ -1,0 +1,88 @@
+import { formatPercent, getFirstName, type ReportComments } from "@najma/domain"
+import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { StyleSheet } from "react-native"
+import { theme } from "../../helpers/theme"
+import { type ReportCardCheck, useSubjectNames } from "../../hooks/certificates/useReportCardCheck"
+import { useLocale } from "../../hooks/useLocale"
+import type { ZodForm } from "../../hooks/useZodForm"
+import { TextField } from "../form/TextField"
+import { AppText } from "../ui/AppText"
+import { Avatar } from "../ui/Avatar"
+import { CheckRow } from "../ui/CheckRow"
+import { Icon } from "../ui/Icon"
+import { IconButton } from "../ui/IconButton"
+import { Column, Row } from "../ui/Layout"
+import { ListRow } from "../ui/ListRow"
+
+type Props = {
+	student: ReportCardCheck["students"][number]
+	form: ZodForm<ReportComments, ReportComments>
+	isSelected: boolean
+	onChange: (isSelected: boolean) => void
+}
+
+export function ReportCardRow({ student, form, isSelected, onChange }: Props): ReactElement {
+	const { t } = useLocale()
+	const fieldName = `commentsByChildId.${student.id}` as const
+	const hasCommentField = useWatch({ control: form.control, name: fieldName }) !== undefined
+	const incompleteSubjects = useSubjectNames(student.incompleteSubjectIds)
+	const commentLabel = t("certificates.reportCards.commentFor", { name: getFirstName(student.name) })
+	const avatar = <Avatar person={student} size={40} />
+
+	if (student.meanPercent === null) {
+		return (
+			<ListRow
+				title={student.name}
+				titleColor="textSecondary"
+				subtitle={t("certificates.reportCards.noMarks")}
+				leading={avatar}
+			/>
+		)
+	}
+	return (
+		<Column>
+			<Row gap="sm">
+				<Column fill>
+					<CheckRow
+						label={student.name}
+						description={t("certificates.reportCards.average", {
+							percent: formatPercent(student.meanPercent),
+						})}
+						leading={avatar}
+						isChecked={isSelected}
+						onChange={onChange}
+					/>
+				</Column>
+				<IconButton
+					icon="chatbox-ellipses-outline"
+					variant={hasCommentField ? "secondary" : "muted"}
+					accessibilityLabel={t("certificates.reportCards.addComment", { name: student.name })}
+					onPress={() => (hasCommentField ? form.setFocus(fieldName) : form.setValue(fieldName, ""))}
+				/>
+			</Row>
+			{incompleteSubjects !== "" && (
+				<Row gap="xs" style={styles.detail}>
+					<Icon name="alert-circle" size={16} color="orange" />
+					<AppText size="small" color="orange">
+						{t("certificates.reportCards.missing", { subjects: incompleteSubjects })}
+					</AppText>
+				</Row>
+			)}
+			{hasCommentField && (
+				<Column style={styles.detail}>
+					<TextField
+						multiline
+						autoFocus
+						control={form.control}
+						name={fieldName}
+						label={commentLabel}
+						hint={t("certificates.reportCards.commentHint")}
+					/>
+				</Column>
+			)}
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({ detail: { paddingBottom: theme.spacing.md } })
