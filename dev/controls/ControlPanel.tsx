@@ -27,6 +27,15 @@ export function ControlPanel({ services }: { services: FakeServices }): ReactEle
 					{ label: "Go online", onPress: () => services.networkMonitor.setConnected(true) },
 				]}
 			/>
+			<ControlGroup
+				title="School"
+				controls={[
+					{
+						label: "Confirm pending enrollments",
+						onPress: () => services.backend.invokeCallable("confirmPendingEnrollments", {}),
+					},
+				]}
+			/>
 			<PurchasesControls services={services} />
 			<DismissalControls services={services} />
 		</ScrollView>

@@ -3,6 +3,7 @@ import { onCall } from "firebase-functions/https"
 import { authenticateCaller } from "../../functions/src/core/authenticate"
 import { getFamilyChild } from "../../functions/src/core/guards"
 import { createSignInToken, type LocalContext } from "../emulators/localServer"
+import { confirmPendingEnrollments } from "../scripts/confirmPendingEnrollments"
 
 /** Callables behind the development controls and tests. They are never deployed. */
 export function createDevCallables(context: LocalContext): Record<string, unknown> {
@@ -16,6 +17,7 @@ export function createDevCallables(context: LocalContext): Record<string, unknow
 				transaction.update(childrenCollection, child.id, { dailyLimitMinor: data.dailyLimitMinor })
 			})
 		}),
+		confirmPendingEnrollments: onCall(() => confirmPendingEnrollments(context)),
 		createDevToken: onCall<{ userId: string }>(({ data }) => createSignInToken(context, data.userId)),
 		listSentPushes: onCall<{ userId: string }>(({ data }) =>
 			context.pushSender.sentPushes.filter(({ userId }) => userId === data.userId),

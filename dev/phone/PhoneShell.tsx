@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
-import { App } from "../../src/App"
 import { Icon } from "../../src/components/ui/Icon"
 import { theme } from "../../src/helpers/theme"
 import { CheckoutOverlays } from "../controls/CheckoutOverlays"
@@ -8,11 +7,17 @@ import { ControlPanel } from "../controls/ControlPanel"
 import type { FakeServices } from "../fakes/createFakeServices"
 
 /** The app with a tab on the screen's edge that opens the development controls. */
-export function PhoneShell({ services }: { services: FakeServices }): ReactElement {
+export function PhoneShell({
+	services,
+	children,
+}: {
+	services: FakeServices
+	children: ReactNode
+}): ReactElement {
 	const [isPanelOpen, setIsPanelOpen] = useState(false)
 	return (
 		<View style={styles.shell}>
-			<App services={services} />
+			{children}
 			<CheckoutOverlays services={services} />
 			{isPanelOpen && (
 				<View style={styles.panel}>

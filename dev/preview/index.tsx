@@ -5,6 +5,7 @@ import { switchAccount } from "../controls/switchAccount"
 import { connectClient } from "../emulators/connectClient"
 import { DEFAULT_PORTS, LOOPBACK_HOST } from "../emulators/ports"
 import { createFakeServices } from "../fakes/createFakeServices"
+import { browserFiles } from "./browserFiles"
 import { browserPhotoPicker } from "./browserPhotoPicker"
 import type { PreviewApi } from "./previewApi"
 import { PreviewPage } from "./PreviewPage"
@@ -14,7 +15,7 @@ const address = {
 	portOffset: Number(location.port) - DEFAULT_PORTS.preview,
 }
 const client = connectClient(address, (app) => initializeAuth(app, { persistence: browserLocalPersistence }))
-const services = { ...createFakeServices(client), photoPicker: browserPhotoPicker }
+const services = { ...createFakeServices(client), ...browserFiles, photoPicker: browserPhotoPicker }
 
 globalThis.najmaPreview = {
 	services,

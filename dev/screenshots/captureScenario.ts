@@ -62,6 +62,8 @@ export async function captureScenario(
 		errors.push(String(error))
 		await page.screenshot({ path: `screenshots/${fileName}.failed.png` })
 	}
+	await page.evaluate(() => najmaPreview.setLanguage("en"))
+	await scenario.revertSteps?.(page).catch((error: unknown) => errors.push(String(error)))
 	await page.close()
 	return errors
 }

@@ -12,8 +12,10 @@ export type Scenario = {
 	account?: SeedAccountName
 	/** The deep link path to open; the account's home when omitted. */
 	path?: string
-	/** Runs in English, before each capture. It must leave the seeded data as it is. */
+	/** Runs in English, before each capture. */
 	runSteps?: (page: Page) => Promise<unknown>
+	/** Undoes what `runSteps` had to change, after the capture. */
+	revertSteps?: (page: Page) => Promise<unknown>
 	/** States to capture besides the loaded one. */
 	variants?: Variant[]
 }

@@ -6,6 +6,7 @@ import { createLocalContext } from "../emulators/localServer"
 import { getEnvironmentAddress, getHostAndPort, getPort } from "../emulators/ports"
 import { startEmulators } from "../emulators/startEmulators"
 import { describeTestLogins } from "../seed/accounts"
+import { getSeedJoinCode } from "../seed/school"
 import { seedDatabase } from "../seed/seedDatabase"
 import { startAccountAutomation } from "./accountAutomation"
 import { startScheduledJobs } from "./scheduledJobs"
@@ -57,7 +58,7 @@ async function startDevelopment(): Promise<void> {
 	console.log(
 		`\nPreview: http://localhost:${getPort(address, "preview")}\nMetro for a development build: http://${getHostAndPort(address, "metro")}\n`,
 	)
-	if (!empty) console.log(`${describeTestLogins()}\n`)
+	if (!empty) console.log(`${describeTestLogins()}\nSchool join code: ${await getSeedJoinCode(context)}\n`)
 
 	const exitCode = await result.then(
 		() => 0,

@@ -1,1 +1,38 @@
-export const home = { tab: "الرئيسية", schoolTab: "مدرستي" }
+export const home = {
+	tab: "الرئيسية",
+	schoolTab: "مدرستي",
+	greeting: {
+		welcome: "أهلًا يا {{name}}",
+		morning: "صباح الخير يا {{name}}",
+		afternoon: "مساء الخير يا {{name}}",
+		evening: "مساء الخير يا {{name}}",
+	},
+	birthday: {
+		title: "كل عام وأنت بخير يا {{name}}!",
+		age_zero: "أول يوم في العمر",
+		age_one: "سنة من الفرح",
+		age_two: "سنتان من الفرح",
+		age_few: "{{count}} سنوات من الفرح",
+		age_many: "{{count}} سنةً من الفرح",
+		age_other: "{{count}} سنة من الفرح",
+	},
+	enrollment: {
+		pending: "لم تؤكد المدرسة تسجيل {{name}} بعد. المهام والمكافآت والمحفظة تعمل من الآن.",
+		inactive: "لا يوجد تسجيل مدرسي باسم {{name}}. يمكن لصاحب الحساب إرسال طلب جديد من الإعدادات.",
+	},
+	fromSchool: "من المدرسة",
+	thisWeek: "هذا الأسبوع في المدرسة",
+	todaysWork: "أعمال اليوم",
+	shortcuts: {
+		rewards: "المكافآت",
+		certificates: "الشهادات",
+		academics: "الدراسة",
+		library: "المكتبة",
+		cafeteria: "المقصف",
+		pickup: "الانصراف",
+		classes: "الحصص",
+		events: "الفعاليات",
+		store: "المتجر",
+		announcements: "الأخبار",
+	},
+}

@@ -22,7 +22,7 @@ export class Database extends DocumentReader {
 	): Promise<Result> {
 		return this.firestore.runTransaction(async (firestoreTransaction) => {
 			const transaction = new Transaction(this.firestore, firestoreTransaction, this.clock.getNow())
-			const result = await runAttempt(transaction)
+			const result = await Promise.resolve(runAttempt(transaction)).finally(() => transaction.waitForReads())
 			transaction.flushWrites()
 			return result
 		})

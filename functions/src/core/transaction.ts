@@ -17,6 +17,7 @@ export class Transaction extends DocumentReader {
 	private readonly firestoreTransaction: FirestoreTransaction
 	private readonly documentLoader: DataLoader<string, object | undefined>
 	private readonly writesByPath = new Map<string, PendingWrite>()
+	private readonly reads: Promise<unknown>[] = []
 
 	constructor(firestore: Firestore, firestoreTransaction: FirestoreTransaction, now: Date) {
 		super()
@@ -31,7 +32,7 @@ export class Transaction extends DocumentReader {
 
 	async find<T extends StoredDocument>(collection: Collection<T>, id: string): Promise<T | null> {
 		const path = `${collection.name}/${id}`
-		const storedFields = await this.documentLoader.load(path)
+		const storedFields = await this.trackRead(this.documentLoader.load(path))
 		const write = this.writesByPath.get(path)
 		if (write?.type === "delete") return null
 		if (write?.type === "set") return collection.schema.parse(write.fields)
@@ -39,7 +40,9 @@ export class Transaction extends DocumentReader {
 	}
 
 	async list<T extends StoredDocument>(query: Query<T>): Promise<T[]> {
-		const { docs } = await this.firestoreTransaction.get(buildFirestoreQuery(this.firestore, query))
+		const { docs } = await this.trackRead(
+			this.firestoreTransaction.get(buildFirestoreQuery(this.firestore, query)),
+		)
 		return docs.map((snapshot) => {
 			const storedFields = snapshot.data()
 			this.documentLoader.prime(snapshot.ref.path, storedFields)
@@ -65,6 +68,16 @@ export class Transaction extends DocumentReader {
 
 	delete<T extends StoredDocument>(collection: Collection<T>, id: string): void {
 		this.writesByPath.set(`${collection.name}/${id}`, { type: "delete" })
+	}
+
+	private trackRead<Result>(read: Promise<Result>): Promise<Result> {
+		this.reads.push(read)
+		return read
+	}
+
+	/** A read that is still in flight at a rollback fails and retries in the background, so a rollback waits for this. */
+	async waitForReads(): Promise<void> {
+		while (this.reads.length > 0) await Promise.allSettled(this.reads.splice(0))
 	}
 
 	flushWrites(): void {

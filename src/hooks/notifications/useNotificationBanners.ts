@@ -39,6 +39,8 @@ export function useNotificationBanners(): void {
 
 	const handleNewNotification = useEffectEvent((notification: Notification) => {
 		const { title, body, deepLink, illustration, createdAt } = notification
+		// The celebration already announces an approval.
+		if (notification.kind === "taskApproved") return
 		if (clock.getNow().getTime() - Date.parse(createdAt) > MAX_BANNER_AGE_MS) return
 		showBanner({ title: title[language], body: body[language], deepLink }, illustration, () =>
 			openNotification(notification),

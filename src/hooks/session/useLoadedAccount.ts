@@ -10,13 +10,14 @@ import type { Account } from "../useAccount"
 import { useServices } from "../useServices"
 
 /** Removes everything that an account left on this phone. One failing step does not stop the others. */
-async function clearDeviceData({ pushGateway }: Services): Promise<void> {
+async function clearDeviceData({ downloadStore, pushGateway }: Services): Promise<void> {
 	await Promise.allSettled([
 		clearAccountStorage(),
 		Image.clearDiskCache(),
 		Image.clearMemoryCache(),
 		pushGateway.unregister(),
 	])
+	downloadStore.deleteAllDownloads()
 }
 
 /** Loads what `userId` keeps on this phone, and clears it when that user's session ends. */

@@ -1,19 +1,44 @@
 import type { ReactElement } from "react"
-import { ChildPicker } from "../../components/family/ChildPicker"
-import { SelectedChildGate } from "../../components/family/SelectedChildGate"
+import { NoChildrenState } from "../../components/family/NoChildrenState"
+import { Dashboard } from "../../components/home/Dashboard"
+import { Greeting } from "../../components/home/Greeting"
 import { NotificationBell } from "../../components/notifications/NotificationBell"
+import { Grid } from "../../components/ui/Grid"
+import { Row } from "../../components/ui/Layout"
+import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
-import { useLocale } from "../../hooks/useLocale"
+import { SkeletonBlock } from "../../components/ui/Skeleton"
+import { useSelectedChild } from "../../hooks/family/useChildren"
+
+function DashboardSkeleton(): ReactElement {
+	return (
+		<>
+			<Row>
+				{[0, 1, 2].map((index) => (
+					<SkeletonBlock key={index} height={56} width={56} radius="pill" />
+				))}
+			</Row>
+			<SkeletonBlock height={104} />
+			<Grid columnCount={2} gap="sm">
+				{[0, 1, 2, 3].map((index) => (
+					<SkeletonBlock key={index} height={64} />
+				))}
+			</Grid>
+			<SkeletonBlock height={204} />
+		</>
+	)
+}
 
 export function HomeScreen(): ReactElement {
-	const { t } = useLocale()
+	const result = useSelectedChild()
 	return (
-		<SelectedChildGate title={t("home.tab")}>
-			{() => (
-				<Screen title={t("home.tab")} headerActions={<NotificationBell />}>
-					<ChildPicker />
-				</Screen>
-			)}
-		</SelectedChildGate>
+		<Screen
+			title={<Greeting timeZone={result.data?.timeZone} isFirstRun={result.data === null} />}
+			headerActions={<NotificationBell />}
+		>
+			<QueryView result={result} skeleton={<DashboardSkeleton />}>
+				{(child) => (child ? <Dashboard child={child} /> : <NoChildrenState />)}
+			</QueryView>
+		</Screen>
 	)
 }
