@@ -70,4 +70,5 @@ export async function seedSchool(context: SeedContext): Promise<void> {
 		],
 	})
 	for (const member of STAFF) await seedStaff(context, member)
+	await seedAdult(context, { id: "yasser", name: "Yasser Hamdan" }, MAN, "staff")
 }

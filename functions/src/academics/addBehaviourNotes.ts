@@ -19,6 +19,7 @@ function notifyNote(transaction: Transaction, student: Student, note: BehaviourN
 	const { kind, presetId, text } = note
 	return notifyFamilyAdults(transaction, student, {
 		kind: kind === "positive" ? "behaviourPraised" : "behaviourConcernRaised",
+		namedIds: [note.staffId],
 		renderText: (t) => ({
 			title: t(`academics.notifications.${kind}`, { name: getFirstName(student.name) }),
 			body: [presetId && t(`academics.presets.${presetId}`), text].filter(Boolean).join(" · "),

@@ -30,7 +30,7 @@ export const academicsLifecycle: LifecycleHooks = {
 	async onUserDelete({ database }, user) {
 		await Promise.all([
 			database.deleteWhere(absenceNotesCollection, "authorId", user.id),
-			database.updateWhere(behaviourNotesCollection, "staffId", user.id, { staffName: null }),
+			database.updateWhere(behaviourNotesCollection, "staffId", user.id, { staffName: null, text: "" }),
 		])
 	},
 }

@@ -33,9 +33,13 @@ function getAssessedSubject(school: School, { subjectId, termId }: Input): Subje
 	return subject
 }
 
-function requireSameGrade(assessment: Assessment | null, schoolId: string, grade: string): void {
-	if (assessment?.schoolId !== schoolId || assessment.grade !== grade) {
-		throw new AppError("not-found", `the assessment is not in schoolId=${schoolId}, grade=${grade}`)
+function requireSameScope(assessment: Assessment | null, schoolId: string, input: Input): void {
+	const fields = ["grade", "subjectId", "termId"] as const
+	if (assessment?.schoolId !== schoolId || fields.some((field) => assessment[field] !== input[field])) {
+		throw new AppError(
+			"not-found",
+			`assessmentId=${input.assessmentId} is not in the given grade, subject and term`,
+		)
 	}
 }
 
@@ -94,7 +98,7 @@ export async function saveAssessment(input: Input, { caller, database }: StaffCo
 			Promise.all([...scoresByChildId.keys()].map((id) => getGradeStudent(transaction, caller, grade, id))),
 		])
 		const subject = getAssessedSubject(school, input)
-		if (savedAssessment || input.assessmentId) requireSameGrade(savedAssessment, schoolId, grade)
+		if (savedAssessment || input.assessmentId) requireSameScope(savedAssessment, schoolId, input)
 		else await requireAssessmentCapacity(transaction, schoolId, input)
 
 		const createdAt = savedAssessment?.createdAt ?? transaction.now.toISOString()

@@ -23,6 +23,16 @@ export function ClassShortcuts({ grade }: { grade: string }): ReactElement {
 			onPress: () => navigate("BehaviourNote", { grade }),
 		},
 		{
+			label: t("school.class.assignments"),
+			illustration: "notebook",
+			onPress: () => navigate("Assignments"),
+		},
+		{
+			label: t("school.class.certificates"),
+			illustration: "trophy",
+			onPress: () => navigate("IssuedCertificates"),
+		},
+		{
 			label: t("school.class.onlineClasses"),
 			illustration: "laptop",
 			onPress: () => navigate("StaffClasses"),

@@ -5,8 +5,8 @@ import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useZodForm } from "../../hooks/useZodForm"
+import { FormSheet } from "../form/FormSheet"
 import { MoneyField } from "../form/MoneyField"
-import { FormSheet } from "./FormSheet"
 
 export function DefaultLimitSheet({
 	school,

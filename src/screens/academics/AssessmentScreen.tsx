@@ -2,7 +2,7 @@ import { assessmentsCollection, queryAssessmentMarks } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AssessmentForm } from "../../components/academics/AssessmentForm"
-import { ScreenGate } from "../../components/school/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { combineResults, useLiveDocument, useLiveQuery } from "../../hooks/useLiveQuery"
@@ -19,8 +19,8 @@ export function AssessmentScreen({ route }: StaticScreenProps<{ assessmentId: st
 		marks: useLiveQuery(saved ? queryAssessmentMarks(saved.schoolId, saved.grade, saved.id) : null),
 	})
 	return (
-		<ScreenGate title={t("academics.marks.edit")} result={result}>
+		<QueryScreen title={t("academics.marks.edit")} result={result}>
 			{(data) => <AssessmentForm {...data} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

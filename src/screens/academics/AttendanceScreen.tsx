@@ -2,7 +2,7 @@ import { localDateSchema } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AttendanceEditor } from "../../components/academics/AttendanceEditor"
-import { ScreenGate } from "../../components/school/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useLocale } from "../../hooks/useLocale"
 
@@ -12,10 +12,10 @@ export function AttendanceScreen({
 	const { t } = useLocale()
 	const { grade, date } = route.params
 	return (
-		<ScreenGate title={t("academics.sections.attendance")} result={useStaffSchool()}>
+		<QueryScreen title={t("academics.sections.attendance")} result={useStaffSchool()}>
 			{(school) => (
 				<AttendanceEditor school={school} grade={grade} initialDate={localDateSchema.safeParse(date).data} />
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

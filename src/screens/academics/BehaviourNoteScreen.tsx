@@ -6,8 +6,8 @@ import { PresetGrid } from "../../components/academics/PresetGrid"
 import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { StudentChecklist } from "../../components/school/StudentChecklist"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
@@ -79,8 +79,8 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 export function BehaviourNoteScreen({ route }: StaticScreenProps<Params>): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ScreenGate title={t("academics.behaviour.formTitle")} result={useGradeStudents(route.params.grade)}>
+		<QueryScreen title={t("academics.behaviour.formTitle")} result={useGradeStudents(route.params.grade)}>
 			{(students) => <BehaviourNoteForm {...route.params} students={students} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -3,13 +3,13 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { getSubjectIllustration } from "../../components/academics/subjectIllustrations"
 import { TermPicker } from "../../components/academics/TermPicker"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { Button } from "../../components/ui/Button"
 import { Chip, ScrollRow } from "../../components/ui/Chip"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { ListRow } from "../../components/ui/ListRow"
 import { PagedList } from "../../components/ui/PagedList"
 import { Pill } from "../../components/ui/Pill"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { IllustrationTile } from "../../components/ui/Tile"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -88,8 +88,8 @@ export function MarksScreen({ route }: StaticScreenProps<{ grade: string }>): Re
 	const { t } = useLocale()
 	const { grade } = route.params
 	return (
-		<ScreenGate title={t("academics.marks.gradeTitle", { grade })} result={useStaffSchool()}>
+		<QueryScreen title={t("academics.marks.gradeTitle", { grade })} result={useStaffSchool()}>
 			{(school) => <AssessmentList school={school} grade={grade} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AssessmentForm } from "../../components/academics/AssessmentForm"
-import { ScreenGate } from "../../components/school/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { combineResults } from "../../hooks/useLiveQuery"
@@ -13,7 +13,7 @@ export function NewAssessmentScreen({ route }: StaticScreenProps<Params>): React
 	const { t } = useLocale()
 	const result = combineResults({ school: useStaffSchool(), students: useGradeStudents(route.params.grade) })
 	return (
-		<ScreenGate title={t("academics.marks.add")} result={result}>
+		<QueryScreen title={t("academics.marks.add")} result={result}>
 			{(data) => (
 				<AssessmentForm
 					{...data}
@@ -21,6 +21,6 @@ export function NewAssessmentScreen({ route }: StaticScreenProps<Params>): React
 					marks={[]}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

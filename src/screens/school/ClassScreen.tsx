@@ -8,9 +8,9 @@ import { ClassShortcuts } from "../../components/school/ClassShortcuts"
 import { GradePicker } from "../../components/school/GradePicker"
 import { NoStudentsState } from "../../components/school/NoStudentsState"
 import { EnrollmentRequestsRow } from "../../components/school/RequestRows"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { useRoster } from "../../hooks/academics/useRoster"
@@ -68,7 +68,7 @@ export function ClassScreen(): ReactElement {
 	const result = combineResults({ school: useStaffSchool(), grades: useManagedGrades() })
 
 	return (
-		<ScreenGate title={t("school.class.tab")} result={result}>
+		<QueryScreen title={t("school.class.tab")} result={result}>
 			{({ school, grades }) => {
 				const grade = grades.find((name) => name === selectedGrade) ?? grades[0]
 				return (
@@ -91,6 +91,6 @@ export function ClassScreen(): ReactElement {
 					</Screen>
 				)
 			}}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

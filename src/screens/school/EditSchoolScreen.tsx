@@ -8,7 +8,7 @@ import { LocationFields } from "../../components/school/fields/LocationFields"
 import { NameFields } from "../../components/school/fields/NameFields"
 import { SubjectsField } from "../../components/school/fields/SubjectsField"
 import { TermsField } from "../../components/school/fields/TermsField"
-import { ScreenGate } from "../../components/school/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -57,8 +57,8 @@ export function EditSchoolScreen({ route }: StaticScreenProps<{ section: SchoolS
 	const { t } = useLocale()
 	const { section } = route.params
 	return (
-		<ScreenGate title={t(`school.settings.${section}`)} result={useStaffSchool()}>
+		<QueryScreen title={t(`school.settings.${section}`)} result={useStaffSchool()}>
 			{(school) => <SchoolSectionForm school={school} section={section} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from "react"
 import { Field } from "../../components/form/Field"
 import { GradeChips } from "../../components/school/GradePicker"
 import { NoStudentsState } from "../../components/school/NoStudentsState"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { StudentChecklist } from "../../components/school/StudentChecklist"
 import { Button } from "../../components/ui/Button"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
 import { showSuccessToast } from "../../helpers/toasts"
@@ -71,8 +71,8 @@ function MoveStudentsForm({ school, grade, studentId }: Params & { school: Schoo
 export function MoveStudentsScreen({ route }: StaticScreenProps<Params | undefined>): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ScreenGate title={t("school.move.title")} result={useStaffSchool()}>
+		<QueryScreen title={t("school.move.title")} result={useStaffSchool()}>
 			{(school) => <MoveStudentsForm {...route.params} school={school} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -7,10 +7,10 @@ import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { ContactRow } from "../../components/school/ContactRow"
 import { PermissionChecklist } from "../../components/school/PermissionChecklist"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { Avatar } from "../../components/ui/Avatar"
 import { Button } from "../../components/ui/Button"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -91,7 +91,7 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ userId: string 
 		member: useLiveDocument(usersCollection, route.params.userId),
 	})
 	return (
-		<ScreenGate title={t("school.staff.member")} result={result}>
+		<QueryScreen title={t("school.staff.member")} result={result}>
 			{({ school, member }) => (
 				// The key restarts the form when live data replaces a saved copy, so stale permissions are never saved back.
 				<StaffAccessForm
@@ -100,6 +100,6 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ userId: string 
 					member={member}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -3,10 +3,10 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { AcademicRecords } from "../../components/academics/AcademicRecords"
 import type { SectionName } from "../../components/academics/sections"
-import { ScreenGate } from "../../components/school/ScreenGate"
 import { StudentCard } from "../../components/school/StudentCard"
 import { StudentMenu } from "../../components/school/StudentMenu"
 import { Button } from "../../components/ui/Button"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useStaffUser } from "../../hooks/useCurrentUser"
@@ -25,7 +25,7 @@ export function StudentScreen({ route }: StaticScreenProps<{ studentId: string }
 	})
 
 	return (
-		<ScreenGate title={t("school.students.student")} result={result}>
+		<QueryScreen title={t("school.students.student")} result={result}>
 			{({ school, student }) => (
 				<Screen
 					title={t("school.students.student")}
@@ -47,6 +47,6 @@ export function StudentScreen({ route }: StaticScreenProps<{ studentId: string }
 					/>
 				</Screen>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -1,9 +1,8 @@
 import { COUNTRY_CODES, type CountryCode, CURRENCY_CODES, getCountryDefaults } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useLocale } from "../../../hooks/useLocale"
-import { Field } from "../../form/Field"
+import { SelectField } from "../../form/SelectField"
 import type { SchoolFieldsProps } from "./schoolForm"
-import { SelectField } from "./SelectField"
 
 export function CountryFields({ form }: SchoolFieldsProps): ReactElement {
 	const { t } = useLocale()
@@ -24,14 +23,14 @@ export function CountryFields({ form }: SchoolFieldsProps): ReactElement {
 				options={COUNTRY_CODES.map((value) => ({ value, label: t(`school.countries.${value}`) }))}
 				onSelect={applyCountryDefaults}
 			/>
-			<Field hint={t("school.fields.currencyHint")}>
-				<SelectField
-					control={form.control}
-					name="currency"
-					label={t("school.fields.currency")}
-					options={CURRENCY_CODES.map((value) => ({ value, label: t(`wallet.currency.names.${value}`) }))}
-				/>
-			</Field>
+
+			<SelectField
+				control={form.control}
+				name="currency"
+				hint={t("school.fields.currencyHint")}
+				label={t("school.fields.currency")}
+				options={CURRENCY_CODES.map((value) => ({ value, label: t(`wallet.currency.names.${value}`) }))}
+			/>
 		</>
 	)
 }

@@ -5,11 +5,11 @@ import * as z from "zod"
 import { useLocale } from "../../../hooks/useLocale"
 import { useZodForm } from "../../../hooks/useZodForm"
 import { Field } from "../../form/Field"
+import { FormSheet } from "../../form/FormSheet"
 import { TextField } from "../../form/TextField"
 import { Button } from "../../ui/Button"
 import { Card } from "../../ui/Card"
 import { Row } from "../../ui/Layout"
-import { FormSheet } from "../FormSheet"
 import type { SchoolFieldsProps } from "./schoolForm"
 
 const addGradesSchema = z.object({ names: gradeNamesTextSchema })

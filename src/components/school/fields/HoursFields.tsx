@@ -3,8 +3,8 @@ import type { ReactElement } from "react"
 import { useLocale } from "../../../hooks/useLocale"
 import { ChipField } from "../../form/ChipField"
 import { DateField } from "../../form/DateField"
+import { SelectField } from "../../form/SelectField"
 import type { SchoolFieldsProps } from "./schoolForm"
-import { SelectField } from "./SelectField"
 
 // Any Sunday to Saturday, to name the weekdays.
 const WEEK_DATES = listDatesInRange({ startDate: "2023-01-01", endDate: "2023-01-07" })

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from "react"
 import { type FieldValues, useController } from "react-hook-form"
-import { Field, type FieldBinding } from "../../form/Field"
-import { SelectBox } from "../../form/SelectBox"
-import { CheckRow } from "../../ui/CheckRow"
-import { RowGroup } from "../../ui/RowGroup"
-import { Sheet } from "../../ui/Sheet"
+import { CheckRow } from "../ui/CheckRow"
+import { RowGroup } from "../ui/RowGroup"
+import { Sheet } from "../ui/Sheet"
+import { Field, type FieldBinding } from "./Field"
+import { SelectBox } from "./SelectBox"
 
 type Props<Input extends FieldValues, Output, Value> = FieldBinding<Input, Output> & {
 	label: string
+	hint?: string
 	options: { value: Value; label: string }[]
 	onSelect?: (value: Value) => void
 }
@@ -17,6 +18,7 @@ export function SelectField<Input extends FieldValues, Output, Value extends str
 	control,
 	name,
 	label,
+	hint,
 	options,
 	onSelect,
 }: Props<Input, Output, Value>): ReactElement {
@@ -30,7 +32,7 @@ export function SelectField<Input extends FieldValues, Output, Value extends str
 	}
 
 	return (
-		<Field label={label} error={fieldState.error?.message}>
+		<Field label={label} hint={hint} error={fieldState.error?.message}>
 			<SelectBox
 				label={label}
 				placeholder={label}
