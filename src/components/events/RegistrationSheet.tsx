@@ -15,10 +15,10 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useZodForm } from "../../hooks/useZodForm"
 import { Field } from "../form/Field"
+import { FormSheet } from "../form/FormSheet"
 import { Avatar } from "../ui/Avatar"
 import { Button } from "../ui/Button"
 import { CheckRow } from "../ui/CheckRow"
-import { ErrorNotice } from "../ui/Notice"
 import { RowGroup } from "../ui/RowGroup"
 import { Sheet } from "../ui/Sheet"
 
@@ -62,8 +62,9 @@ export function RegistrationSheet({ event, candidates, onClose }: Props): ReactE
 		)
 	}
 	return (
-		<Sheet
-			isVisible
+		<FormSheet
+			form={form}
+			submitLabel={t("events.registration.confirm")}
 			onClose={onClose}
 			illustration={event.illustration}
 			title={t("events.registration.question")}
@@ -87,13 +88,6 @@ export function RegistrationSheet({ event, candidates, onClose }: Props): ReactE
 					))}
 				</RowGroup>
 			</Field>
-			<ErrorNotice error={form.submitError} />
-			<Button
-				label={t("events.registration.confirm")}
-				requiresNetwork
-				isLoading={form.isSubmitting}
-				onPress={form.submitForm}
-			/>
-		</Sheet>
+		</FormSheet>
 	)
 }

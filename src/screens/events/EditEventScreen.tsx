@@ -2,7 +2,7 @@ import { type EventDraft, getSlotTimes } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { EventForm } from "../../components/events/EventForm"
-import { ResultGate } from "../../components/events/ResultGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useEventWithSchool } from "../../hooks/events/useEventWithSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -21,7 +21,7 @@ export function EditEventScreen({ route }: StaticScreenProps<{ eventId: string }
 	}
 
 	return (
-		<ResultGate title={t("events.staff.edit")} result={useEventWithSchool(eventId)}>
+		<QueryScreen title={t("events.staff.edit")} result={useEventWithSchool(eventId)}>
 			{({ event, school: { timeZone } }) => {
 				const { title, illustration, location, capacity, description } = event
 				return (
@@ -41,6 +41,6 @@ export function EditEventScreen({ route }: StaticScreenProps<{ eventId: string }
 					/>
 				)
 			}}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

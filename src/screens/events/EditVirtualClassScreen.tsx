@@ -7,7 +7,7 @@ import {
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { ClassForm } from "../../components/events/ClassForm"
-import { ResultGate } from "../../components/events/ResultGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -32,7 +32,7 @@ export function EditVirtualClassScreen({ route }: StaticScreenProps<{ classId: s
 	}
 
 	return (
-		<ResultGate title={t("events.classes.edit")} result={result}>
+		<QueryScreen title={t("events.classes.edit")} result={result}>
 			{({ school: { timeZone }, virtualClass, link: { meetingUrl } }) => {
 				const { title, illustration, grade, roomName } = virtualClass
 				return (
@@ -53,6 +53,6 @@ export function EditVirtualClassScreen({ route }: StaticScreenProps<{ classId: s
 					/>
 				)
 			}}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

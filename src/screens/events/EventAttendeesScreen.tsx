@@ -3,7 +3,6 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { CancelEventButton } from "../../components/events/CancelEventButton"
 import { EventCard } from "../../components/events/EventCard"
-import { ResultGate } from "../../components/events/ResultGate"
 import { SeatUsage } from "../../components/events/SeatUsage"
 import { AppText } from "../../components/ui/AppText"
 import { Avatar } from "../../components/ui/Avatar"
@@ -12,6 +11,7 @@ import { EmptyState } from "../../components/ui/EmptyState"
 import { Row } from "../../components/ui/Layout"
 import { ListRow } from "../../components/ui/ListRow"
 import { PagedList } from "../../components/ui/PagedList"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
 import { type EventWithSchool, useEventWithSchool } from "../../hooks/events/useEventWithSchool"
@@ -74,8 +74,8 @@ function EventAttendees({ event, school }: EventWithSchool): ReactElement {
 export function EventAttendeesScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ResultGate title={t("events.list.detailTitle")} result={useEventWithSchool(route.params.eventId)}>
+		<QueryScreen title={t("events.list.detailTitle")} result={useEventWithSchool(route.params.eventId)}>
 			{(data) => <EventAttendees {...data} />}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react"
 import { EventCard } from "../../components/events/EventCard"
 import { RegisteredChildRow } from "../../components/events/RegisteredChildRow"
 import { type RegistrationRequest, RegistrationSheet } from "../../components/events/RegistrationSheet"
-import { ResultGate } from "../../components/events/ResultGate"
 import { AppText } from "../../components/ui/AppText"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { Notice } from "../../components/ui/Notice"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
@@ -73,8 +73,8 @@ function EventDetail({ event, school }: EventWithSchool): ReactElement {
 export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ResultGate title={t("events.list.detailTitle")} result={useEventWithSchool(route.params.eventId)}>
+		<QueryScreen title={t("events.list.detailTitle")} result={useEventWithSchool(route.params.eventId)}>
 			{(data) => <EventDetail {...data} />}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

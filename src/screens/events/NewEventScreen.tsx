@@ -2,8 +2,8 @@ import type { EventDraft } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { EventForm } from "../../components/events/EventForm"
-import { ResultGate } from "../../components/events/ResultGate"
 import { DEFAULT_SLOT_TIMES } from "../../components/events/SlotTimeFields"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -23,7 +23,7 @@ export function NewEventScreen(): ReactElement {
 	}
 
 	return (
-		<ResultGate title={t("events.staff.create")} result={useStaffSchool()}>
+		<QueryScreen title={t("events.staff.create")} result={useStaffSchool()}>
 			{({ timeZone }) => (
 				<EventForm
 					title={t("events.staff.create")}
@@ -40,6 +40,6 @@ export function NewEventScreen(): ReactElement {
 					onSubmit={createEvent}
 				/>
 			)}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

@@ -2,8 +2,8 @@ import type { VirtualClassDraft } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { ClassForm } from "../../components/events/ClassForm"
-import { ResultGate } from "../../components/events/ResultGate"
 import { DEFAULT_SLOT_TIMES } from "../../components/events/SlotTimeFields"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useManagedGrades } from "../../hooks/school/useManagedGrades"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -27,7 +27,7 @@ export function NewVirtualClassScreen({ route }: StaticScreenProps<{ grade: stri
 	}
 
 	return (
-		<ResultGate title={title} result={result}>
+		<QueryScreen title={title} result={result}>
 			{({ school, grades }) => (
 				<ClassForm
 					title={title}
@@ -45,6 +45,6 @@ export function NewVirtualClassScreen({ route }: StaticScreenProps<{ grade: stri
 					onSubmit={scheduleClass}
 				/>
 			)}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

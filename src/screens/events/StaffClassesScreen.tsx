@@ -2,13 +2,13 @@ import { queryUpcomingClasses, type School, type VirtualClass } from "@najma/dom
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
-import { ResultGate } from "../../components/events/ResultGate"
 import { StaffClassCard } from "../../components/events/StaffClassCard"
 import { GradePicker } from "../../components/school/GradePicker"
 import { Button } from "../../components/ui/Button"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useManagedGrades } from "../../hooks/school/useManagedGrades"
@@ -96,7 +96,7 @@ export function StaffClassesScreen({
 	const title = t("events.classes.title")
 
 	return (
-		<ResultGate title={title} result={result}>
+		<QueryScreen title={title} result={result}>
 			{({ school, grades }) => {
 				const grade = grades.find((candidate) => candidate === route.params?.grade) ?? grades[0]
 				if (grade !== undefined) return <GradeClasses school={school} grades={grades} grade={grade} />
@@ -110,6 +110,6 @@ export function StaffClassesScreen({
 					</Screen>
 				)
 			}}
-		</ResultGate>
+		</QueryScreen>
 	)
 }

@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
 import { EventCard } from "../../components/events/EventCard"
-import { ResultGate } from "../../components/events/ResultGate"
 import { SeatUsage } from "../../components/events/SeatUsage"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -67,8 +67,8 @@ function StaffEvents({ school }: { school: School }): ReactElement {
 export function StaffEventsScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ResultGate title={t("events.list.title")} result={useStaffSchool()}>
+		<QueryScreen title={t("events.list.title")} result={useStaffSchool()}>
 			{(school) => <StaffEvents school={school} />}
-		</ResultGate>
+		</QueryScreen>
 	)
 }
