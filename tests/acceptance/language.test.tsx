@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native"
-import { pressButton } from "../support/interactions"
+import { createEmptyTestFamily } from "../support/builders"
+import { fillField, pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
+import { connectAppServer } from "../support/server"
 
 describe("acceptance check 9: switching to Arabic", () => {
 	it("mirrors the layout at once", async () => {
@@ -12,10 +14,21 @@ describe("acceptance check 9: switching to Arabic", () => {
 	})
 
 	it("changes the text at once", async () => {
-		await renderApp()
+		const { parent } = await createEmptyTestFamily(connectAppServer())
+		await renderApp({ user: parent, path: "settings" })
 
 		await pressButton("العربية")
 
-		expect(screen.getByRole("heading", { name: "نجمة" })).toBeVisible()
+		expect(screen.getByRole("heading", { name: "الإعدادات" })).toBeVisible()
+	})
+
+	it("keeps the input of a half-filled form", async () => {
+		await renderApp()
+		await pressButton("Create an account")
+		await fillField("Full name", "Sara Haddad")
+
+		await pressButton("العربية")
+
+		expect(screen.getByLabelText("الاسم الكامل")).toHaveDisplayValue("Sara Haddad")
 	})
 })
