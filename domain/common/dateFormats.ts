@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
 import arabicLocale from "dayjs/locale/ar"
+import { addDays } from "./dates"
 import type { Language, LocalizedText } from "./text"
 
 const DATE_PATTERNS = {
@@ -20,6 +21,17 @@ const DAYJS_LOCALES = { en: "en", ar: arabicLocale }
 /** Formats a local date in the Gregorian calendar with digits 0-9. */
 export function formatDate(localDate: string, language: Language, style: DateStyle = "full"): string {
 	return dayjs(localDate).locale(DAYJS_LOCALES[language]).format(DATE_PATTERNS[style][language])
+}
+
+const REFERENCE_SUNDAY = "2023-01-01"
+
+/** Formats a weekday number, where 0 is Sunday. */
+export function formatWeekday(
+	weekday: number,
+	language: Language,
+	style: "weekday" | "shortWeekday",
+): string {
+	return formatDate(addDays(REFERENCE_SUNDAY, weekday), language, style)
 }
 
 /** Formats "13:30" as "1:30 pm" or "1:30 م". */

@@ -11,6 +11,7 @@ export const tasksNotificationKinds = {
 	taskApproved: { illustration: "glowingStar", path: TASK_PATH, recipients: ["child"] },
 	taskRejected: { illustration: "memo", path: TASK_PATH, recipients: ["child"] },
 	taskApprovalUndone: { illustration: "hourglassNotDone", path: TASK_PATH, recipients: ["child"] },
+	seriesChanged: { illustration: "spiralCalendar", path: "tasks", recipients: ["child"] },
 	assignmentPosted: {
 		illustration: "notebook",
 		path: TASK_PATH,

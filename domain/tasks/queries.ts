@@ -10,6 +10,9 @@ import { type TaskMonth, taskMonthsCollection } from "./taskMonth"
 const PAGE_SIZE = 20
 const JOB_PAGE_SIZE = 200
 
+/** Series and teachers can each add to a date that adults have filled. */
+const MAX_DAY_TASK_COUNT = MAX_TASKS_PER_DAY + MAX_SERIES_PER_CHILD + MAX_ASSIGNMENTS_PER_DAY
+
 /** Firestore's largest limit, for a transaction that must read every match. */
 const UNLIMITED = 2 ** 31 - 1
 
@@ -25,7 +28,7 @@ export function queryDayTasks(familyId: string, childId: string, dueDate: string
 		collection: tasksCollection,
 		where: [...getChildFilters(familyId, childId), ["dueDate", "==", dueDate]],
 		orderBy: [["createdAt", "asc"]],
-		limit: MAX_TASKS_PER_DAY + MAX_SERIES_PER_CHILD + MAX_ASSIGNMENTS_PER_DAY,
+		limit: MAX_DAY_TASK_COUNT,
 	}
 }
 
@@ -41,6 +44,23 @@ export function queryTaskBacklog(familyId: string, childId: string, status: Task
 
 export function queryApprovedTaskHistory(familyId: string, childId: string): Query<Task> {
 	return { ...queryTaskBacklog(familyId, childId, "approved"), orderBy: [["dueDate", "desc"]] }
+}
+
+export function querySubmittedTasksInMonth(
+	familyId: string,
+	childId: string,
+	firstDate: string,
+	lastDate: string,
+): Query<Task> {
+	return {
+		collection: tasksCollection,
+		where: [
+			...queryTaskBacklog(familyId, childId, "submitted").where,
+			["dueDate", ">=", firstDate],
+			["dueDate", "<=", lastDate],
+		],
+		limit: 31 * MAX_DAY_TASK_COUNT,
+	}
 }
 
 export function queryUpcomingTasks(familyId: string, childId: string, today: string): Query<Task> {

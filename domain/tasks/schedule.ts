@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { formatDate } from "../common/dateFormats"
+import { formatWeekday } from "../common/dateFormats"
 import { addDays, getMonthRange, getWeekday } from "../common/dates"
 import type { Language } from "../common/text"
 import { getTranslate } from "../locales/translator"
@@ -23,8 +23,6 @@ export const taskRepeatSchema = z.discriminatedUnion("frequency", [
 export const taskScheduleSchema = z.object({ repeat: taskRepeatSchema, startDate: z.string() })
 export type TaskSchedule = z.infer<typeof taskScheduleSchema>
 
-const REFERENCE_SUNDAY = "2023-01-01"
-
 function getDayOfMonth(localDate: string): number {
 	return Number(localDate.slice(8))
 }
@@ -45,14 +43,6 @@ export function getNextScheduledDate(schedule: TaskSchedule, fromDate: string): 
 	return localDate
 }
 
-export function formatTaskWeekday(
-	weekday: number,
-	language: Language,
-	style: "weekday" | "shortWeekday",
-): string {
-	return formatDate(addDays(REFERENCE_SUNDAY, weekday), language, style)
-}
-
 /** Returns "Every day", "Every Tuesday", "Sun, Tue, Thu" or "Monthly on day 31". */
 export function formatTaskSchedule({ repeat, startDate }: TaskSchedule, language: Language): string {
 	const t = getTranslate(language)
@@ -61,7 +51,7 @@ export function formatTaskSchedule({ repeat, startDate }: TaskSchedule, language
 
 	const isSingleDay = repeat.weekdays.length === 1
 	const weekdays = repeat.weekdays
-		.map((weekday) => formatTaskWeekday(weekday, language, isSingleDay ? "weekday" : "shortWeekday"))
+		.map((weekday) => formatWeekday(weekday, language, isSingleDay ? "weekday" : "shortWeekday"))
 		.join(t("common.listSeparator"))
 	return isSingleDay ? t("tasks.schedule.weeklyOn", { weekday: weekdays }) : weekdays
 }

@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
 		path: "new-task",
 		async runSteps(page) {
 			await tapControl(page, "radio", "Gift")
-			await tapControl(page, "radio", "Chosen days")
+			await tapControl(page, "radio", "Weekly")
 			await tapButton(page, "Create task")
 		},
 		variants: ["tall"],

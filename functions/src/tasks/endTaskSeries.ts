@@ -6,7 +6,7 @@ export function endTaskSeries(
 	{ seriesId }: HandlerInput<"endTaskSeries">,
 	context: FamilyContext,
 ): Promise<void> {
-	return runSeriesChange(context, seriesId, (transaction) =>
+	return runSeriesChange(context, { seriesId, change: "ended" }, (transaction) =>
 		transaction.delete(taskSeriesCollection, seriesId),
 	)
 }

@@ -15,6 +15,7 @@ import type { FamilyContext } from "../core/context"
 import { getFamilyDocument } from "../core/guards"
 import type { Transaction } from "../core/transaction"
 import { requireRewardAccess } from "./taskGuards"
+import { notifyAboutSeries, type SeriesChange } from "./taskNotifications"
 import { deleteTaskProofs } from "./taskProofs"
 import { removeTask, saveTask } from "./taskStore"
 
@@ -72,7 +73,7 @@ export function startSeries(
  */
 export async function runSeriesChange(
 	context: FamilyContext,
-	seriesId: string,
+	{ seriesId, change }: { seriesId: string; change: SeriesChange },
 	applyChange: (transaction: Transaction, child: Child, series: TaskSeries) => Promise<void> | void,
 ): Promise<void> {
 	const removedTasks = await context.database.runTransaction(async (transaction) => {
@@ -86,6 +87,7 @@ export async function runSeriesChange(
 			await removeTask(transaction, task)
 		}
 		await applyChange(transaction, child, series)
+		notifyAboutSeries(transaction, series, change)
 		return pendingTasks
 	})
 	await deleteTaskProofs(context, removedTasks)

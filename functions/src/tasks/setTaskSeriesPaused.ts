@@ -7,7 +7,8 @@ export function setTaskSeriesPaused(
 	{ seriesId, isPaused }: HandlerInput<"setTaskSeriesPaused">,
 	context: FamilyContext,
 ): Promise<void> {
-	return runSeriesChange(context, seriesId, async (transaction, child, series) => {
+	const change = isPaused ? "paused" : "resumed"
+	return runSeriesChange(context, { seriesId, change }, async (transaction, child, series) => {
 		if (isPaused) transaction.update(taskSeriesCollection, seriesId, { nextRunAt: null })
 		else await startSeries(transaction, child, series)
 	})

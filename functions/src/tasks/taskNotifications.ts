@@ -5,8 +5,10 @@ import {
 	getAdultIds,
 	getFirstName,
 	getRewardAmounts,
+	joinDetails,
 	type NotificationKind,
 	type Task,
+	type TaskSeries,
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
@@ -36,9 +38,22 @@ export function notifyAboutTask(
 			const note = task.note && t("tasks.quote", { text: task.note })
 			return {
 				title: t(`tasks.notifications.${kind}`, { name: getFirstName(person.name) }),
-				body: [task.title, showsReward && reward, note].filter(Boolean).join(" · "),
+				body: joinDetails(task.title, showsReward && reward, note),
 			}
 		},
+	})
+}
+
+export type SeriesChange = "edited" | "paused" | "resumed" | "ended"
+
+export function notifyAboutSeries(transaction: Transaction, series: TaskSeries, change: SeriesChange): void {
+	notifyUsers(transaction, [series.childId], {
+		kind: "seriesChanged",
+		childId: series.childId,
+		renderText: (t) => ({
+			title: t(`tasks.notifications.seriesChanged.${change}`),
+			body: series.content.title,
+		}),
 	})
 }
 

@@ -8,7 +8,7 @@ export function updateTaskSeries(
 	{ seriesId, reward, repeat, dueDate: startDate, ...content }: HandlerInput<"updateTaskSeries">,
 	context: FamilyContext,
 ): Promise<void> {
-	return runSeriesChange(context, seriesId, async (transaction, child, series) => {
+	return runSeriesChange(context, { seriesId, change: "edited" }, async (transaction, child, series) => {
 		requireReusableReward(reward)
 		if (startDate !== series.schedule.startDate)
 			requireDueDateInRange(startDate, getLocalDate(transaction.now, child.timeZone))

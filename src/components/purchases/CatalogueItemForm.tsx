@@ -4,7 +4,7 @@ import {
 	type CatalogueItemKind,
 	createMoneyTextSchema,
 	formatAmount,
-	formatTaskWeekday,
+	formatWeekday,
 	getSchoolWeekdays,
 	type School,
 } from "@najma/domain"
@@ -94,7 +94,7 @@ export function CatalogueItemForm({ school, kind, item, title, headerActions }: 
 					label={t("purchases.catalogue.weekdays")}
 					options={schoolWeekdays.map((value) => ({
 						value,
-						label: formatTaskWeekday(value, language, "shortWeekday"),
+						label: formatWeekday(value, language, "shortWeekday"),
 					}))}
 				/>
 			)}

@@ -6,8 +6,8 @@ import {
 	createMoneyTextSchema,
 	createNumberTextSchema,
 	formatAmount,
-	formatTaskWeekday,
 	formatTime,
+	formatWeekday,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
@@ -104,7 +104,7 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 					label={t("subscription.allowance.weekday")}
 					options={WEEKDAYS.map((value) => ({
 						value,
-						label: formatTaskWeekday(value, language, "shortWeekday"),
+						label: formatWeekday(value, language, "shortWeekday"),
 					}))}
 				/>
 			) : (

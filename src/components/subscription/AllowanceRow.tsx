@@ -1,4 +1,4 @@
-import { type Allowance, type Child, formatTaskWeekday } from "@najma/domain"
+import { type Allowance, type Child, formatWeekday } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { useAllowance } from "../../hooks/subscription/useAllowance"
@@ -24,7 +24,7 @@ export function AllowanceRow({ child, title, leading }: Props): ReactElement {
 		return schedule.frequency === "weekly"
 			? t("subscription.allowance.summary.weekly", {
 					amount,
-					day: formatTaskWeekday(schedule.weekday, language, "weekday"),
+					day: formatWeekday(schedule.weekday, language, "weekday"),
 				})
 			: t("subscription.allowance.summary.monthly", { amount, day: schedule.monthDay })
 	}

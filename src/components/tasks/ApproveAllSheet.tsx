@@ -1,8 +1,9 @@
-import { AppError, getFirstName, type OperationOutput } from "@najma/domain"
+import { AppError, getFirstName, joinDetails, type OperationOutput } from "@najma/domain"
+import * as Haptics from "expo-haptics"
 import { type ReactElement, useState } from "react"
 import { getErrorMessage } from "../../helpers/errorMessages"
 import { getQueueItemReward, getQueueItemTaskReference, type QueueItem } from "../../hooks/tasks/useApprovals"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { Avatar } from "../ui/Avatar"
@@ -95,6 +96,8 @@ export function ApproveAllSheet({ items, onClose }: Props): ReactElement {
 	async function approveItems(): Promise<void> {
 		const result = await callFunction("approveTasks", { tasks: items.map(getQueueItemTaskReference) })
 		setFailures(result.failures)
+		const { Success, Warning } = Haptics.NotificationFeedbackType
+		void Haptics.notificationAsync(result.failures.length === 0 ? Success : Warning)
 	}
 
 	if (failures === null) {

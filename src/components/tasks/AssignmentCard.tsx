@@ -1,6 +1,5 @@
-import type { Assignment } from "@najma/domain"
+import { type Assignment, joinDetails } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
-import { joinDetails } from "../../hooks/tasks/useTaskText"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"

@@ -3,6 +3,7 @@ import {
 	getFirstName,
 	getRewardAmounts,
 	type IllustrationName,
+	joinDetails,
 	type RewardAmounts,
 	sumRewardStars,
 	type Task,
@@ -15,7 +16,7 @@ import { Modal, Portal } from "react-native-paper"
 import { theme } from "../../helpers/theme"
 import { useNextGoal } from "../../hooks/rewards/useNextGoal"
 import { useCountUp } from "../../hooks/tasks/useCountUp"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"

@@ -1,9 +1,9 @@
-import { getRewardAmounts, type Task } from "@najma/domain"
+import { getRewardAmounts, joinDetails, type Task } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { useSubmissions } from "../../hooks/tasks/useSubmissions"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -35,10 +35,11 @@ export function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
 	}
 	if (!needsWork(task)) {
 		const hasEarnedStars = task.status === "approved" && reward.starCount > 0
+		const summary = hasEarnedStars ? t("tasks.status.approved") : formatRewards([reward])
 		return (
 			<ListRow
 				{...rowProps}
-				subtitle={joinDetails(dayLabel, quotedNote || formatRewards([reward]))}
+				subtitle={joinDetails(dayLabel, quotedNote || summary)}
 				trailing={
 					hasEarnedStars ? <StarPill count={reward.starCount} isCredit /> : <SubmissionPill task={task} />
 				}

@@ -13,9 +13,10 @@ export function OpenTaskActions({ task, child }: { task: Task; child: Child }): 
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { approveTask } = useTaskApproval()
-	const { data: childSeries = [] } = useTaskSeries(child)
+	const { data: childSeries } = useTaskSeries(child)
 	const [isChoosingScope, setIsChoosingScope] = useState(false)
-	const hasSeries = childSeries.some(({ id }) => id === task.seriesId)
+	const hasSeriesEnded = childSeries?.every(({ id }) => id !== task.seriesId)
+	const hasSeries = task.seriesId !== null && !hasSeriesEnded
 
 	function editTask(): void {
 		setIsChoosingScope(false)

@@ -1,6 +1,12 @@
-import { formatTaskSchedule, getRewardAmounts, isSeriesPaused, type TaskSeries } from "@najma/domain"
+import {
+	formatTaskSchedule,
+	getRewardAmounts,
+	isSeriesPaused,
+	joinDetails,
+	type TaskSeries,
+} from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"

@@ -69,6 +69,6 @@ export function StarBurst({
 const styles = StyleSheet.create({
 	disc: { alignItems: "center", justifyContent: "center", borderRadius: theme.radius.pill },
 	halo: { alignSelf: "center", backgroundColor: theme.colors.surfaceInverseGlow },
-	core: { width: "80%", height: "80%", backgroundColor: theme.colors.surfaceInverseRaised },
+	core: { width: "80%", height: "80%", backgroundColor: theme.colors.surfaceInverseGlow },
 	piece: { position: "absolute", width: 8, borderRadius: 3 },
 })

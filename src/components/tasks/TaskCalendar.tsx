@@ -1,4 +1,11 @@
-import { addDays, type Child, getMonthRange, queryTaskMonth, willSeriesCreateTask } from "@najma/domain"
+import {
+	addDays,
+	type Child,
+	getMonthRange,
+	querySubmittedTasksInMonth,
+	queryTaskMonth,
+	willSeriesCreateTask,
+} from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import type { ColorName } from "../../helpers/theme"
 import { useTaskSeries } from "../../hooks/tasks/useTasks"
@@ -8,22 +15,28 @@ import { type DayMark, MonthCalendar } from "../ui/MonthCalendar"
 
 type Props = { child: Child; today: string; selectedDate: string; onSelectDate: (date: string) => void }
 
-/** Dots are green for done tasks, pink for tasks to do and red for overdue ones. */
+/** Dots are green for approved tasks, blue for submitted ones, pink for open ones and red for overdue ones. */
 export function TaskCalendar({ child, today, selectedDate, onSelectDate }: Props): ReactElement {
 	const { t } = useLocale()
 	const [month, setMonth] = useState(selectedDate.slice(0, 7))
 	const { data: [taskMonth] = [] } = useLiveQuery(queryTaskMonth(child.familyId, child.id, month))
 	const { data: childSeries = [] } = useTaskSeries(child)
+	const { firstDate, lastDate } = getMonthRange(month)
+	const { data: submittedTasks = [] } = useLiveQuery(
+		querySubmittedTasksInMonth(child.familyId, child.id, firstDate, lastDate),
+	)
 
 	const marksByDate: Record<string, DayMark> = {}
-	const { firstDate, lastDate } = getMonthRange(month)
+
 	for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
 		const { taskCount = 0, doneCount = 0 } = taskMonth?.countsByDate[date] ?? {}
 		const totalCount = taskCount + childSeries.filter((series) => willSeriesCreateTask(series, date)).length
 		if (totalCount === 0) continue
 
+		const submittedCount = submittedTasks.filter(({ dueDate }) => dueDate === date).length
 		const dotColors: ColorName[] = []
-		if (doneCount > 0) dotColors.push("moneyProgress")
+		if (doneCount > submittedCount) dotColors.push("moneyProgress")
+		if (submittedCount > 0) dotColors.push("chartBlue")
 		if (doneCount < totalCount) dotColors.push(date < today ? "red" : "accent")
 		marksByDate[date] = { label: t("tasks.doneOfTotal", { doneCount, totalCount }), dotColors }
 	}

@@ -19,7 +19,7 @@ import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 import { Screen } from "../ui/Screen"
-import { DeleteAction } from "./DeleteAction"
+import { DeleteButton } from "./DeleteButton"
 import { OpenTaskActions } from "./OpenTaskActions"
 import { TaskCard } from "./TaskCard"
 import { TaskHistory } from "./TaskHistory"
@@ -68,7 +68,7 @@ export function TaskOverview({ task, child }: Props): ReactElement {
 			headerActions={
 				canEdit &&
 				task.source === "parent" && (
-					<DeleteAction
+					<DeleteButton
 						label={t("tasks.review.delete")}
 						title={t("tasks.review.deleteTitle")}
 						message={t("tasks.review.deleteMessage", { name })}

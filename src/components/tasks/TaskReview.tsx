@@ -3,6 +3,7 @@ import {
 	getFirstName,
 	getRewardAmounts,
 	getTaskReference,
+	joinDetails,
 	MAX_BONUS_STARS,
 	type Task,
 	taskDecisionSchema,
@@ -11,10 +12,11 @@ import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useTaskApproval } from "../../hooks/tasks/useTaskApproval"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useZodForm } from "../../hooks/useZodForm"
+import { DiscardGuard } from "../form/DiscardGuard"
 import { TextField } from "../form/TextField"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -135,6 +137,7 @@ export function TaskReview({ task, child, positionLabel, onDecided }: Props): Re
 					}
 				/>
 			</RowGroup>
+			<DiscardGuard hasUnsavedChanges={form.formState.isDirty && !form.formState.isSubmitting} />
 		</Screen>
 	)
 }

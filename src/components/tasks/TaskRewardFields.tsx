@@ -1,4 +1,5 @@
 import type { Child, TaskReward } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { useAvailableGifts } from "../../hooks/rewards/useAvailableGifts"
@@ -9,7 +10,9 @@ import { useLocale } from "../../hooks/useLocale"
 import { ChipField } from "../form/ChipField"
 import { MoneyField } from "../form/MoneyField"
 import { TextField } from "../form/TextField"
+import { Button } from "../ui/Button"
 import { Illustration } from "../ui/Illustration"
+import { Notice } from "../ui/Notice"
 import { QueryView } from "../ui/QueryView"
 import { IllustrationTile } from "../ui/Tile"
 
@@ -25,6 +28,7 @@ const GUARDIAN_REWARD_TYPES = ["points", "none"] as const
 
 function GiftChoiceField({ form, child, savedReward }: Props): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
 	const reservedOptions =
 		savedReward?.giftId && savedReward.giftName
 			? [{ value: savedReward.giftId, label: savedReward.giftName }]
@@ -39,13 +43,27 @@ function GiftChoiceField({ form, child, savedReward }: Props): ReactElement {
 	])
 
 	return (
-		<QueryView result={optionsResult} isCompact>
+		<QueryView
+			result={optionsResult}
+			isCompact
+			empty={
+				<Notice message={t("tasks.form.noGifts")}>
+					<Button
+						label={t("tasks.form.addGift")}
+						icon="add"
+						variant="surface"
+						size="small"
+						onPress={() => navigation.navigate("NewGift")}
+					/>
+				</Notice>
+			}
+		>
 			{(options) => (
 				<ChipField
 					control={form.control}
 					name="reward.giftId"
 					label={t("tasks.form.gift")}
-					hint={t(options.length > 0 ? "tasks.form.giftHint" : "tasks.form.noGifts")}
+					hint={t("tasks.form.giftHint")}
 					options={options}
 				/>
 			)}

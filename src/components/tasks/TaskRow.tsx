@@ -5,12 +5,13 @@ import {
 	getTaskReference,
 	isTaskOpen,
 	isTaskOverdue,
+	joinDetails,
 	type Task,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useTaskApproval } from "../../hooks/tasks/useTaskApproval"
-import { joinDetails, useTaskText } from "../../hooks/tasks/useTaskText"
+import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"

@@ -1,4 +1,4 @@
-import { addDays, formatTaskWeekday, MAX_DUE_DAYS_AHEAD } from "@najma/domain"
+import { addDays, formatWeekday, MAX_DUE_DAYS_AHEAD } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import type { TaskFormState, TaskFormValues } from "../../hooks/tasks/useTaskForm"
@@ -32,7 +32,7 @@ export function TaskScheduleFields({ form: { control }, today, frequencies }: Pr
 					control={control}
 					name="repeat.frequency"
 					label={t("tasks.form.repeat")}
-					options={frequencies.map((value) => ({ value, label: t(`tasks.schedule.${value}`) }))}
+					options={frequencies.map((value) => ({ value, label: t(`tasks.form.frequency.${value}`) }))}
 				/>
 			)}
 			{frequency === "weekly" && (
@@ -42,7 +42,7 @@ export function TaskScheduleFields({ form: { control }, today, frequencies }: Pr
 					label={t("tasks.form.weekdays")}
 					options={WEEKDAYS.map((value) => ({
 						value,
-						label: formatTaskWeekday(value, language, "shortWeekday"),
+						label: formatWeekday(value, language, "shortWeekday"),
 					}))}
 				/>
 			)}

@@ -47,7 +47,7 @@ export function useQueueActions(): QueueActions {
 		declineItem: (item) => decideRequest(item, false),
 		openItem({ kind, refId, childId }) {
 			if (kind === "task") return navigation.navigate("TaskDetail", { taskId: refId })
-			if (kind === "purchase") return navigation.navigate("ApprovalQueue")
+			if (kind === "purchase") return navigation.navigate("PurchaseDetail", { purchaseId: refId })
 			selectChild(childId)
 			navigation.navigate("Rewards")
 		},

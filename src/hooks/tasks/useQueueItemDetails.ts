@@ -1,8 +1,8 @@
-import { getFirstName, HOUR_MS, MINUTE_MS } from "@najma/domain"
+import { getFirstName, HOUR_MS, joinDetails, MINUTE_MS } from "@najma/domain"
 import { useLocale } from "../useLocale"
 import { useNow } from "../useNow"
 import { getQueueItemReward, type QueueItem } from "./useApprovals"
-import { joinDetails, useTaskText } from "./useTaskText"
+import { useTaskText } from "./useTaskText"
 
 const COUNTDOWN_TICK_MS = 1000
 

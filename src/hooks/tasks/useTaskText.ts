@@ -11,10 +11,6 @@ type TaskText = {
 	formatActionLabel: (action: string, title: string) => string
 }
 
-export function joinDetails(...details: (string | false | null)[]): string {
-	return details.filter(Boolean).join(" · ")
-}
-
 export function useTaskText(): TaskText {
 	const { t, language } = useLocale()
 	const formatMoney = useMoneyFormat()

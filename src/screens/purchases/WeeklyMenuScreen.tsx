@@ -1,4 +1,4 @@
-import { formatTaskWeekday, getSchoolWeekdays } from "@najma/domain"
+import { formatWeekday, getSchoolWeekdays } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { CatalogueList } from "../../components/purchases/CatalogueList"
 import { Chip, ScrollRow } from "../../components/ui/Chip"
@@ -17,9 +17,7 @@ export function WeeklyMenuScreen(): ReactElement {
 						<Chip
 							key={String(weekday)}
 							role="radio"
-							label={
-								weekday === null ? t("common.all") : formatTaskWeekday(weekday, language, "shortWeekday")
-							}
+							label={weekday === null ? t("common.all") : formatWeekday(weekday, language, "shortWeekday")}
 							isSelected={weekday === selectedWeekday}
 							onPress={() => setSelectedWeekday(weekday)}
 						/>

@@ -1,4 +1,4 @@
-import { getFirstName, MAX_TASKS_PER_CALL } from "@najma/domain"
+import { getFirstName, joinDetails, MAX_TASKS_PER_CALL } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { ApprovalRow } from "../../components/tasks/ApprovalRow"
 import { ApproveAllSheet } from "../../components/tasks/ApproveAllSheet"
@@ -9,7 +9,6 @@ import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
 import { type QueueItem, useApprovalQueue } from "../../hooks/tasks/useApprovals"
 import { useQueueActions } from "../../hooks/tasks/useQueueActions"
-import { joinDetails } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 
 export function ApprovalQueueScreen(): ReactElement {

@@ -2,13 +2,13 @@ import { assignmentsCollection, type Student } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AssignmentCard } from "../../components/tasks/AssignmentCard"
-import { DeleteAction } from "../../components/tasks/DeleteAction"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
+import { DeleteButton } from "../../components/tasks/DeleteButton"
 import { AppText } from "../../components/ui/AppText"
 import { Avatar } from "../../components/ui/Avatar"
 import { Button } from "../../components/ui/Button"
 import { Icon } from "../../components/ui/Icon"
 import { ListRow } from "../../components/ui/ListRow"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
@@ -70,12 +70,12 @@ export function AssignmentProgressScreen({
 	}
 
 	return (
-		<ScreenGate title={title} result={result}>
+		<QueryScreen title={title} result={result}>
 			{({ school, assignment, students }) => (
 				<Screen
 					title={title}
 					headerActions={
-						<DeleteAction
+						<DeleteButton
 							label={t("tasks.assignments.delete")}
 							title={t("tasks.assignments.deleteTitle")}
 							message={t("tasks.assignments.deleteMessage")}
@@ -106,6 +106,6 @@ export function AssignmentProgressScreen({
 					/>
 				</Screen>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

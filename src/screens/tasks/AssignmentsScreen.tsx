@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { GradePicker } from "../../components/school/GradePicker"
 import { AssignmentCard } from "../../components/tasks/AssignmentCard"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useManagedGrades } from "../../hooks/school/useManagedGrades"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -71,11 +71,11 @@ function GradeAssignments({ school, grades }: { school: School; grades: string[]
 export function AssignmentsScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<ScreenGate
+		<QueryScreen
 			title={t("tasks.assignments.title")}
 			result={combineResults({ school: useStaffSchool(), grades: useManagedGrades() })}
 		>
 			{(data) => <GradeAssignments {...data} />}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

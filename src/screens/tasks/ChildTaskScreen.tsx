@@ -3,12 +3,12 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { FailedSubmissions } from "../../components/tasks/FailedSubmissions"
 import { ProofPicker } from "../../components/tasks/ProofPicker"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
 import { SubmissionPill } from "../../components/tasks/SubmissionPill"
 import { TaskCard } from "../../components/tasks/TaskCard"
 import { TaskHistory } from "../../components/tasks/TaskHistory"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useSubmissions } from "../../hooks/tasks/useSubmissions"
 import { useChildRecord } from "../../hooks/tasks/useTasks"
@@ -102,7 +102,7 @@ export function ChildTaskScreen({ route }: StaticScreenProps<{ taskId: string }>
 	const { t } = useLocale()
 	const { needsWork } = useSubmissions()
 	return (
-		<ScreenGate title={t("tasks.task")} result={useChildRecord(tasksCollection, route.params.taskId)}>
+		<QueryScreen title={t("tasks.task")} result={useChildRecord(tasksCollection, route.params.taskId)}>
 			{({ record: task, child }) =>
 				needsWork(task) ? (
 					<OpenTaskView key={task.id} task={task} child={child} />
@@ -110,6 +110,6 @@ export function ChildTaskScreen({ route }: StaticScreenProps<{ taskId: string }>
 					<DoneTaskView task={task} child={child} />
 				)
 			}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

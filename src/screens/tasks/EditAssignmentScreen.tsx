@@ -2,7 +2,7 @@ import { assignmentsCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { type AssignmentFields, AssignmentForm } from "../../components/tasks/AssignmentForm"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -27,7 +27,7 @@ export function EditAssignmentScreen({ route }: StaticScreenProps<{ assignmentId
 	}
 
 	return (
-		<ScreenGate title={title} result={result}>
+		<QueryScreen title={title} result={result}>
 			{({ school, assignment }) => (
 				<AssignmentForm
 					title={title}
@@ -37,6 +37,6 @@ export function EditAssignmentScreen({ route }: StaticScreenProps<{ assignmentId
 					onSave={saveAssignment}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -1,8 +1,8 @@
 import { tasksCollection } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
 import { TaskForm } from "../../components/tasks/TaskForm"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useChildRecord } from "../../hooks/tasks/useTasks"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -14,7 +14,7 @@ export function EditTaskScreen({ route }: StaticScreenProps<{ taskId: string }>)
 	const title = t("tasks.form.editTitle")
 
 	return (
-		<ScreenGate title={title} result={useChildRecord(tasksCollection, taskId)}>
+		<QueryScreen title={title} result={useChildRecord(tasksCollection, taskId)}>
 			{({ record: task, child }) => (
 				<TaskForm
 					mode="editTask"
@@ -29,6 +29,6 @@ export function EditTaskScreen({ route }: StaticScreenProps<{ taskId: string }>)
 					onSave={(values) => callFunction("updateTask", { ...values, taskId })}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

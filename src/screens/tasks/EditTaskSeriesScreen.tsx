@@ -1,9 +1,9 @@
 import { taskRepeatSchema, taskSeriesCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { DeleteAction } from "../../components/tasks/DeleteAction"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
+import { DeleteButton } from "../../components/tasks/DeleteButton"
 import { TaskForm } from "../../components/tasks/TaskForm"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useChildRecord } from "../../hooks/tasks/useTasks"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -23,7 +23,7 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 	}
 
 	return (
-		<ScreenGate title={title} result={useChildRecord(taskSeriesCollection, seriesId)}>
+		<QueryScreen title={title} result={useChildRecord(taskSeriesCollection, seriesId)}>
 			{({ record: { content, reward, schedule }, child }) => (
 				<TaskForm
 					// A saved copy of the series shows first, so the form starts again if the live one differs.
@@ -33,7 +33,7 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 					child={child}
 					draft={{ content, reward, dueDate: schedule.startDate, repeat: schedule.repeat }}
 					headerActions={
-						<DeleteAction
+						<DeleteButton
 							label={t("tasks.series.end")}
 							title={t("tasks.series.endTitle")}
 							message={t("tasks.series.endMessage")}
@@ -49,6 +49,6 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 					}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { type AssignmentFields, AssignmentForm } from "../../components/tasks/AssignmentForm"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -23,7 +23,7 @@ export function NewAssignmentScreen({ route }: StaticScreenProps<{ grade: string
 	}
 
 	return (
-		<ScreenGate title={title} result={useStaffSchool()}>
+		<QueryScreen title={title} result={useStaffSchool()}>
 			{({ timeZone }) => (
 				<AssignmentForm
 					title={title}
@@ -32,6 +32,6 @@ export function NewAssignmentScreen({ route }: StaticScreenProps<{ grade: string
 					onSave={postAssignment}
 				/>
 			)}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

@@ -1,9 +1,9 @@
 import { tasksCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { ScreenGate } from "../../components/tasks/ScreenGate"
 import { TaskOverview } from "../../components/tasks/TaskOverview"
 import { TaskReview } from "../../components/tasks/TaskReview"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useApprovalQueue, useSubmittedTaskCount } from "../../hooks/tasks/useApprovals"
 import { useChildRecord } from "../../hooks/tasks/useTasks"
 import { useLocale } from "../../hooks/useLocale"
@@ -29,7 +29,7 @@ export function TaskDetailScreen({ route }: StaticScreenProps<{ taskId: string }
 	}
 
 	return (
-		<ScreenGate title={t("tasks.task")} result={useChildRecord(tasksCollection, taskId)}>
+		<QueryScreen title={t("tasks.task")} result={useChildRecord(tasksCollection, taskId)}>
 			{({ record: task, child }) =>
 				task.status === "submitted" ? (
 					<TaskReview
@@ -43,6 +43,6 @@ export function TaskDetailScreen({ route }: StaticScreenProps<{ taskId: string }
 					<TaskOverview task={task} child={child} />
 				)
 			}
-		</ScreenGate>
+		</QueryScreen>
 	)
 }

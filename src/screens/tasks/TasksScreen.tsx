@@ -64,6 +64,7 @@ export function TasksScreen(): ReactElement {
 				<Screen
 					title={t("tasks.title")}
 					isScrollable={false}
+					offlineMessage={t("tasks.queue.offlineMessage")}
 					headerActions={
 						<HeaderActions child={child} selectedDate={selectedDate} onSelectDate={setSelectedDate} />
 					}

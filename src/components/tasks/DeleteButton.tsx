@@ -5,7 +5,7 @@ import { IconButton } from "../ui/IconButton"
 type Props = { label: string; title: string; message: string; onDelete: () => Promise<void> }
 
 /** A header button that asks before it deletes. */
-export function DeleteAction({ label, title, message, onDelete }: Props): ReactElement {
+export function DeleteButton({ label, title, message, onDelete }: Props): ReactElement {
 	const [isConfirming, setIsConfirming] = useState(false)
 	return (
 		<>
