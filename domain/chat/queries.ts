@@ -9,7 +9,7 @@ import { teacherDirectoriesCollection, type TeacherDirectory } from "./teacherDi
 export const MESSAGE_PAGE_SIZE = 30
 
 /** Unread threads are counted up to this number, which a badge shows as "9+". */
-export const MAX_COUNTED_THREADS = 10
+const MAX_COUNTED_THREADS = 10
 
 /** Selects the entries that have a message, latest first. */
 export function queryInbox(ownerKey: string, searchPrefix: string | null): Query<InboxEntry> {

@@ -4,7 +4,7 @@ import { idSchema } from "../common/fields"
 import type { Student } from "../school/student"
 
 /** A thread joins one adult and one teacher about one child. */
-export type ThreadMemberIds = { childId: string; adultId: string; teacherId: string }
+type ThreadMemberIds = { childId: string; adultId: string; teacherId: string }
 
 // No user id or child id contains two underscores in a row.
 const ID_SEPARATOR = "__"

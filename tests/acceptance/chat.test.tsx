@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native"
-import { createChatFixture } from "../functions/chat/chatFixture"
+import { createChatFixture } from "../support/chat"
 import { fillField, pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"

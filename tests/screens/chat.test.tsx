@@ -1,6 +1,6 @@
 import { chatReportsCollection, getThreadId } from "@najma/domain"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
-import { type ChatFixture, createChatFixture } from "../functions/chat/chatFixture"
+import { type ChatFixture, createChatFixture } from "../support/chat"
 import { createTestFamily, createTestStaff } from "../support/builders"
 import { fillField, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"

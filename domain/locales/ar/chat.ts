@@ -86,15 +86,9 @@ export const chat = {
 	work: {
 		messages: "الرسائل",
 		writeToFamilies: "التواصل مع أهالي طلابك",
-		unreadThreads_zero: "لا محادثات غير مقروءة",
-		unreadThreads_one: "محادثة واحدة غير مقروءة",
-		unreadThreads_two: "محادثتان غير مقروءتين",
-		unreadThreads_few: "{{count}} محادثات غير مقروءة",
-		unreadThreads_many: "{{count}} محادثة غير مقروءة",
-		unreadThreads_other: "{{count}} محادثة غير مقروءة",
-		manyUnreadThreads: "{{limit}} محادثات غير مقروءة أو أكثر",
-		hasOpenReports: "بانتظار مراجعتك",
-		noOpenReports: "لا شيء للمراجعة",
+		unreadThreads: "محادثات غير مقروءة: {{countText}}",
+		openReports: "بانتظار مراجعتك: {{countText}}",
+		reportsHint: "من الأهالي والمعلّمين",
 	},
 	notifications: {
 		message: "رسالة من {{sender}} بشأن {{child}}",

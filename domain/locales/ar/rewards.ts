@@ -130,7 +130,7 @@ export const rewards = {
 		clapperBoard: "مشوار إلى السينما",
 		camping: "ليلة تخييم",
 		ferrisWheel: "يوم في الملاهي",
-		crown: "لقب نجم الشهر",
+		crown: "تاج الشهر",
 	},
 	ledger: { redemption: "هدية", refund: "نجوم مستردّة", goalReward: "مكافأة هدف" },
 	notifications: {

@@ -3,8 +3,8 @@ export const chat = {
 	offline: "Messages send when you’re back",
 	relations: {
 		teacher: "{{child}}’s teacher",
-		parent: "{{child}}’s parent",
-		guardian: "{{child}}’s guardian",
+		parent: "Parent of {{child}}",
+		guardian: "Guardian of {{child}}",
 	},
 	states: { queued: "Queued", sent: "Sent", read: "Read", failed: "Not sent" },
 	inbox: {
@@ -59,7 +59,7 @@ export const chat = {
 		reason: "What’s wrong?",
 		chooseReason: "Choose a reason",
 		reasons: {
-			abuse: "Abuse or harassment",
+			abuse: "Harassment",
 			inappropriate: "Inappropriate content",
 			spam: "Spam or advertising",
 			other: "Something else",
@@ -90,11 +90,9 @@ export const chat = {
 	work: {
 		messages: "Messages",
 		writeToFamilies: "Write to your students’ families",
-		unreadThreads_one: "{{count}} unread conversation",
-		unreadThreads_other: "{{count}} unread conversations",
-		manyUnreadThreads: "{{limit}} or more unread conversations",
-		hasOpenReports: "Waiting for your review",
-		noOpenReports: "Nothing to review",
+		unreadThreads: "Unread conversations: {{countText}}",
+		openReports: "{{countText}} to review",
+		reportsHint: "From parents and teachers",
 	},
 	notifications: {
 		message: "{{sender}}, about {{child}}",

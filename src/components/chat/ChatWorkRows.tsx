@@ -1,9 +1,8 @@
-import { MAX_COUNTED_THREADS, queryChatReports } from "@najma/domain"
+import { getChatKey, queryChatReports, queryUnreadInboxEntries } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useUnreadThreadCount } from "../../hooks/chat/useUnreadThreadCount"
 import { useStaffUser } from "../../hooks/useCurrentUser"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { useRowCountText } from "../../hooks/useRowCountText"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
@@ -12,15 +11,11 @@ import { IllustrationTile } from "../ui/Tile"
 function MessagesRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const count = useUnreadThreadCount()
-	const unreadText =
-		count < MAX_COUNTED_THREADS
-			? t("chat.work.unreadThreads", { count })
-			: t("chat.work.manyUnreadThreads", { limit: count })
+	const { data: countText } = useRowCountText(queryUnreadInboxEntries(getChatKey(useStaffUser())))
 	return (
 		<ListRow
 			title={t("chat.work.messages")}
-			subtitle={count > 0 ? unreadText : t("chat.work.writeToFamilies")}
+			subtitle={countText ? t("chat.work.unreadThreads", { countText }) : t("chat.work.writeToFamilies")}
 			leading={<IllustrationTile name="speechBalloon" />}
 			onPress={() => navigation.navigate("Chat")}
 		/>
@@ -30,16 +25,11 @@ function MessagesRow(): ReactElement {
 function ReportsRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { data: openReports } = useLiveQuery({
-		...queryChatReports(useStaffUser().schoolId, "open"),
-		limit: 1,
-	})
+	const { data: countText } = useRowCountText(queryChatReports(useStaffUser().schoolId, "open"))
 	return (
 		<ListRow
 			title={t("chat.reports.title")}
-			subtitle={
-				openReports && t(openReports.length > 0 ? "chat.work.hasOpenReports" : "chat.work.noOpenReports")
-			}
+			subtitle={countText ? t("chat.work.openReports", { countText }) : t("chat.work.reportsHint")}
 			leading={<IllustrationTile name="shield" />}
 			onPress={() => navigation.navigate("ChatReports")}
 		/>

@@ -14,8 +14,8 @@ function FamilyEmptyState(): ReactElement {
 		<QueryView result={useChildren()} empty={<NoChildrenState />}>
 			{() => (
 				<EmptyState
-					illustration="speechBalloon"
-					satellites={["school", "hourglassNotDone"]}
+					illustration="school"
+					satellites={["speechBalloon", "hourglassNotDone"]}
 					title={t(`chat.inbox.${reason}Title`)}
 					message={t(`chat.inbox.${reason}Message`)}
 				/>
@@ -32,8 +32,8 @@ export function InboxEmptyState({ isSearching }: { isSearching: boolean }): Reac
 	const reason = isSearching ? "noMatch" : "emptyTeacher"
 	return (
 		<EmptyState
-			illustration={isSearching ? "magnifyingGlassTiltedLeft" : "speechBalloon"}
-			satellites={["envelope", "houseWithGarden"]}
+			illustration={isSearching ? "magnifyingGlassTiltedLeft" : "houseWithGarden"}
+			satellites={["speechBalloon", "backpack"]}
 			title={t(`chat.inbox.${reason}Title`)}
 			message={t(`chat.inbox.${reason}Message`)}
 			action={{

@@ -68,6 +68,8 @@ export function MessageList({ messages, history, timeZone, ref }: Props): ReactE
 				minIndexForVisible: 0,
 				autoscrollToTopThreshold: AUTO_SCROLL_DISTANCE,
 			}}
+			// On Android, clipping a row breaks the selection of its text.
+			removeClippedSubviews={false}
 			keyboardShouldPersistTaps="handled"
 			showsVerticalScrollIndicator={false}
 			ListFooterComponent={<HistoryStatus history={history} />}

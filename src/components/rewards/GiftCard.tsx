@@ -29,7 +29,7 @@ export function GiftCard({ gift, onEdit, children }: Props): ReactElement {
 				<Illustration name={gift.illustration} size={60} />
 				{onEdit && (
 					<View style={styles.editBadge}>
-						<Icon name="pencil" size={14} color="textSecondary" />
+						<Icon name="create-outline" size={18} color="textSecondary" />
 					</View>
 				)}
 			</View>

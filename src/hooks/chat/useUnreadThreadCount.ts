@@ -3,7 +3,7 @@ import { useCurrentUser } from "../useCurrentUser"
 import { useLiveQuery } from "../useLiveQuery"
 import { useTeacherEntries } from "./useTeacherEntries"
 
-/** Returns the number of threads with unread messages, up to MAX_COUNTED_THREADS. */
+/** Returns the Chat tab's badge: the number of threads with unread messages. */
 export function useUnreadThreadCount(): number {
 	// The tab badge is always mounted, so this saves the teachers for offline use before Chat is first opened.
 	useTeacherEntries()

@@ -10,6 +10,7 @@ import { AppText } from "../../components/ui/AppText"
 import { Avatar } from "../../components/ui/Avatar"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { Column, Row } from "../../components/ui/Layout"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
 import { theme } from "../../helpers/theme"
@@ -62,8 +63,8 @@ function ThreadContent({ entry }: { entry: InboxEntry }): ReactElement {
 					<QueryView result={history} skeleton={<ThreadSkeleton />}>
 						{() => (
 							<EmptyState
-								illustration="speechBalloon"
-								satellites={["school", "houseWithGarden"]}
+								illustration="handshake"
+								satellites={["school", "houseWithGarden", "speechBalloon"]}
 								title={t("chat.thread.emptyTitle")}
 								message={t("chat.thread.emptyMessage", { name: entry.contactName })}
 							/>
@@ -78,15 +79,7 @@ function ThreadContent({ entry }: { entry: InboxEntry }): ReactElement {
 export function ThreadScreen({ route }: StaticScreenProps<{ threadId: string }>): ReactElement {
 	const { t } = useLocale()
 	const result = useInboxEntry(route.params.threadId)
-	if (result.data) return <ThreadContent key={result.data.id} entry={result.data} />
-
-	return (
-		<Screen title={t("chat.title")}>
-			<QueryView result={result} skeleton={<ThreadSkeleton />}>
-				{() => null}
-			</QueryView>
-		</Screen>
-	)
+	return <QueryScreen title={t("chat.title")} result={result} skeleton={<ThreadSkeleton />}>{(entry) => <ThreadContent key={entry.id} entry={entry} />}</QueryScreen>
 }
 
 const styles = StyleSheet.create({

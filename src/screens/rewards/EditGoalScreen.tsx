@@ -2,8 +2,7 @@ import { childrenCollection, goalsCollection } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { GoalForm } from "../../components/rewards/GoalForm"
-import { QueryView } from "../../components/ui/QueryView"
-import { Screen } from "../../components/ui/Screen"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { combineResults, useLiveDocument } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 
@@ -11,12 +10,5 @@ export function EditGoalScreen({ route }: StaticScreenProps<{ goalId: string }>)
 	const { t } = useLocale()
 	const goal = useLiveDocument(goalsCollection, route.params.goalId)
 	const child = useLiveDocument(childrenCollection, goal.data?.childId ?? null)
-	const result = combineResults({ goal, child })
-	if (result.data) return <GoalForm {...result.data} />
-
-	return (
-		<Screen title={t("rewards.goals.edit")}>
-			<QueryView result={result}>{() => null}</QueryView>
-		</Screen>
-	)
+	return <QueryScreen title={t("rewards.goals.edit")} result={combineResults({ goal, child })}>{(data) => <GoalForm {...data} />}</QueryScreen>
 }

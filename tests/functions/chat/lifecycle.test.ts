@@ -10,7 +10,7 @@ import { runLifecycleHooks } from "../../../functions/src/lifecycle"
 import { leaveSchool } from "../../../functions/src/school/enrollment"
 import { createTestStaff } from "../../support/builders"
 import { createTestServer } from "../../support/server"
-import { type ChatFixture, createChatFixture } from "./chatFixture"
+import { type ChatFixture, createChatFixture } from "../../support/chat"
 
 const server = createTestServer()
 let fixture: ChatFixture

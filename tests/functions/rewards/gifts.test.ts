@@ -7,7 +7,7 @@ import {
 } from "../../../functions/src/rewards/giftReservations"
 import { createTestChild, createTestFamily } from "../../support/builders"
 import { createTestServer } from "../../support/server"
-import { createRewardsFixture, type RewardsFixture } from "./rewardsFixture"
+import { createRewardsFixture, type RewardsFixture } from "../../support/rewards"
 
 const server = createTestServer()
 let fixture: RewardsFixture

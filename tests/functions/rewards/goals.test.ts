@@ -2,7 +2,7 @@ import { certificatesCollection, type OperationInput, parentWalletsCollection } 
 import { postStarEntry } from "../../../functions/src/rewards/starLedger"
 import { leaveSchool } from "../../../functions/src/school/enrollment"
 import { createTestServer, TEST_NOW } from "../../support/server"
-import { createRewardsFixture, REWARD_ENTRY, type RewardsFixture } from "./rewardsFixture"
+import { createRewardsFixture, REWARD_ENTRY, type RewardsFixture } from "../../support/rewards"
 
 const server = createTestServer()
 const MONEY_REWARD = { type: "wallet", amountMinor: 2000 } as const

@@ -7,10 +7,10 @@ import {
 	localizeText,
 	type OperationInput,
 } from "@najma/domain"
-import { postStarEntry } from "../../../functions/src/rewards/starLedger"
-import { postParentWalletEntry } from "../../../functions/src/wallet/ledger"
-import { createTestFamily } from "../../support/builders"
-import type { TestServer } from "../../support/server"
+import { postStarEntry } from "../../functions/src/rewards/starLedger"
+import { postParentWalletEntry } from "../../functions/src/wallet/ledger"
+import { createTestFamily } from "./builders"
+import type { TestServer } from "./server"
 
 export const REWARD_ENTRY = {
 	type: "reward",

@@ -7,9 +7,9 @@ import {
 	messagesCollection,
 	type User,
 } from "@najma/domain"
-import { updateTeacherDirectory } from "../../../functions/src/chat/teacherDirectory"
-import { createTestFamily, createTestStaff } from "../../support/builders"
-import type { TestServer } from "../../support/server"
+import { updateTeacherDirectory } from "../../functions/src/chat/teacherDirectory"
+import { createTestFamily, createTestStaff } from "./builders"
+import type { TestServer } from "./server"
 
 const WRITE_BATCH_SIZE = 500
 
