@@ -11,3 +11,8 @@ input,
 textarea {
 	outline: none;
 }
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+	field-sizing: content;
+}

@@ -1,5 +1,5 @@
 import type { IllustrationName } from "@najma/domain"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { type FieldValues, useController } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
@@ -20,11 +20,13 @@ export function IllustrationField<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactElement {
 	const { t } = useLocale()
 	const { field } = useController({ control, name })
+	// The initial choice comes first, so that it is in view.
+	const [initialOption] = useState<IllustrationName>(field.value)
 
 	return (
 		<Field label={t("common.field.picture")}>
 			<ScrollRow>
-				{options.map((option, index) => (
+				{[...new Set([initialOption, ...options])].map((option, index) => (
 					<Touchable
 						key={option}
 						role="radio"

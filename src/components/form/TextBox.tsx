@@ -1,6 +1,6 @@
 import { hasArabicLetters } from "@najma/domain"
 import { type ReactElement, type ReactNode, type Ref, useState } from "react"
-import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from "react-native"
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle, type ViewStyle } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { IconButton } from "../ui/IconButton"
@@ -24,6 +24,7 @@ export type TextBoxProps = TextInputProps & {
 	leading?: ReactNode
 	trailing?: ReactNode
 	hasError?: boolean
+	boxStyle?: ViewStyle
 	ref?: Ref<TextInput>
 }
 
@@ -32,6 +33,7 @@ export function TextBox({
 	leading,
 	trailing,
 	hasError,
+	boxStyle,
 	style,
 	onFocus,
 	onBlur,
@@ -54,6 +56,7 @@ export function TextBox({
 			gap="sm"
 			style={[
 				styles.box,
+				boxStyle,
 				kind === "password" && styles.passwordBox,
 				isFocused && styles.focused,
 				hasError && styles.invalid,

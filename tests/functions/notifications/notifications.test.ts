@@ -110,6 +110,17 @@ describe("markAllNotificationsRead", () => {
 	})
 })
 
+describe("a removed guardian's feed", () => {
+	it("holds only the notice of the removal", async () => {
+		const { parent, guardian } = await createTestFamily(server)
+		await createTestNotification(server, guardian)
+
+		await server.callFunction(parent, "removeGuardian", { guardianId: guardian.id })
+
+		expect(await server.listNotifications(guardian)).toMatchObject([{ kind: "guardianRemoved" }])
+	})
+})
+
 describe("registerDevice", () => {
 	it("moves a shared phone to the account that registered last", async () => {
 		const { parent, child } = await createTestFamily(server)
