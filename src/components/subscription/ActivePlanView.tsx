@@ -1,4 +1,5 @@
 import { getBillingOrder, getFirstName, type Subscription } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -21,6 +22,7 @@ import { PlusHeroCard } from "./PlusHeroCard"
 
 export function ActivePlanView({ subscription }: { subscription: Subscription }): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
 	const { billingGateway } = useServices()
 	const callFunction = useCallFunction()
 	const { formatInstantDay } = useDateFormat()
@@ -74,6 +76,7 @@ export function ActivePlanView({ subscription }: { subscription: Subscription })
 								title={t("subscription.features.report.title")}
 								subtitle={t("subscription.active.reports")}
 								leading={<IllustrationTile name="chartIncreasing" />}
+								onPress={() => navigation.navigate("Certificates")}
 							/>
 						</RowGroup>
 					</>
