@@ -77,7 +77,7 @@ describe("the family's pickup", () => {
 		expect(await screen.findByText("2.4 km away")).toBeVisible()
 	})
 
-	it("arrives by hand with neither location nor map", async () => {
+	it("reports arrival manually with neither location nor map", async () => {
 		const { parent } = await createActivePickup(server)
 		await renderApp({
 			user: parent,
@@ -143,7 +143,7 @@ describe("the officer's queue", () => {
 		expect(await screen.findByText("Already handed over")).toBeVisible()
 	})
 
-	it("asks for a second look when a sibling is added during confirmation", async () => {
+	it("refuses the handover when a sibling is added during confirmation", async () => {
 		const { parent, sibling, officer, handover, groupId } = await createActivePickup(server)
 		await scanText(officer, encodeHandoverQr(handover))
 		await screen.findByText("Layla Haddad")

@@ -83,7 +83,7 @@ export const dismissal = {
 		show: "رمزك عند البوابة",
 		spoken: "رمز التسليم {{digits}}",
 		enlarge: "يعرض الرمز بحجم أكبر",
-		hidden: "لا يرى رمز التسليم إلا {{name}} وصاحب الحساب.",
+		hidden: "رمز التسليم لدى {{name}}.",
 		lockedTitle: "الرمز مقفل",
 		lockedOwn: "أُدخل رمز خاطئ خمس مرات.",
 		lockedOther: "أُدخل رمز خاطئ خمس مرات. بإمكان {{name}} طلب رمز جديد.",

@@ -80,7 +80,7 @@ export const dismissal = {
 		show: "Show this at the gate",
 		spoken: "Handover code {{digits}}",
 		enlarge: "Shows a larger code",
-		hidden: "Only {{name}} and the account owner can see the handover code.",
+		hidden: "{{name}} has the handover code.",
 		lockedTitle: "This code is locked",
 		lockedOwn: "A wrong code was entered five times.",
 		lockedOther: "A wrong code was entered five times. {{name}} can get a new one.",

@@ -16,7 +16,8 @@ import { buildTimeSlot } from "./timeSlots"
 
 /** A school has too many adults for one transaction, so each page commits on its own. */
 async function notifyEnrolledAdults(database: Database, event: SchoolEvent): Promise<void> {
-	const content = await buildNotificationContent(database, "eventCreated", event)
+	const { timeZone } = await database.get(schoolsCollection, event.schoolId)
+	const content = buildNotificationContent("eventCreated", event, timeZone)
 	for await (const adults of database.listPages(queryEnrolledAdults(event.schoolId))) {
 		const adultIds = adults.map(({ id }) => id)
 		await database.runTransaction((transaction) => notifyUsers(transaction, adultIds, content))

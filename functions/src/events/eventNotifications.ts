@@ -13,19 +13,17 @@ import {
 	schoolsCollection,
 	type VirtualClass,
 } from "@najma/domain"
-import type { DocumentReader } from "../core/documentReader"
 import type { Transaction } from "../core/transaction"
 import { type NotificationContent, notifyUsers } from "../notifications/notifyUsers"
 
 type ClassKind = Extract<NotificationKind, `virtualClass${string}`>
 type EventKind = Extract<NotificationKind, `event${string}`>
 
-export async function buildNotificationContent(
-	reader: DocumentReader,
+export function buildNotificationContent(
 	kind: ClassKind | EventKind,
 	slot: VirtualClass | SchoolEvent,
-): Promise<NotificationContent> {
-	const { timeZone } = await reader.get(schoolsCollection, slot.schoolId)
+	timeZone: string,
+): NotificationContent {
 	const { date, startTime } = getSlotTimes(slot, timeZone)
 	return {
 		kind,
@@ -67,11 +65,15 @@ export async function notifyGrade(
 	kind: ClassKind,
 	virtualClass: VirtualClass,
 ): Promise<void> {
-	const [students, content] = await Promise.all([
+	const [students, { timeZone }] = await Promise.all([
 		transaction.list(queryGradeStudents(virtualClass.schoolId, virtualClass.grade)),
-		buildNotificationContent(transaction, kind, virtualClass),
+		transaction.get(schoolsCollection, virtualClass.schoolId),
 	])
-	await notifyFamilies(transaction, students.map(getChildScope), content)
+	await notifyFamilies(
+		transaction,
+		students.map(getChildScope),
+		buildNotificationContent(kind, virtualClass, timeZone),
+	)
 }
 
 export async function notifyRegistrants(
@@ -79,9 +81,9 @@ export async function notifyRegistrants(
 	kind: EventKind,
 	event: SchoolEvent,
 ): Promise<void> {
-	const [registrations, content] = await Promise.all([
+	const [registrations, { timeZone }] = await Promise.all([
 		transaction.list(queryEventRegistrations(event.schoolId, event.id)),
-		buildNotificationContent(transaction, kind, event),
+		transaction.get(schoolsCollection, event.schoolId),
 	])
-	await notifyFamilies(transaction, registrations, content)
+	await notifyFamilies(transaction, registrations, buildNotificationContent(kind, event, timeZone))
 }

@@ -3,6 +3,7 @@ import {
 	countFreeSeats,
 	eventRegistrationsCollection,
 	eventsCollection,
+	familiesCollection,
 	getChildScope,
 	getEventRegistrationId,
 	type HandlerInput,
@@ -38,6 +39,8 @@ export async function registerForEvent(
 					transaction.find(eventRegistrationsCollection, getEventRegistrationId(eventId, childId)),
 				),
 			),
+			// Loaded in this round trip for `notifyFamilies`.
+			transaction.get(familiesCollection, caller.familyId),
 		])
 		for (const child of children) {
 			if (child.schoolId !== event.schoolId) {
@@ -46,7 +49,8 @@ export async function registerForEvent(
 			requireConfirmedEnrollment(child)
 		}
 		const newChildren = children.filter((_, index) => registrations[index] === null)
-		if (newChildren.length === 0) return
+		const [firstChild] = newChildren
+		if (!firstChild) return
 		requireOpenRegistration(event, transaction.now)
 		requireFreeSeats(event, newChildren.length)
 
@@ -63,7 +67,7 @@ export async function registerForEvent(
 				createdAt: transaction.now.toISOString(),
 			})
 		}
-		const content = await buildNotificationContent(transaction, "eventRegistered", event)
+		const content = buildNotificationContent("eventRegistered", event, firstChild.timeZone)
 		await notifyFamilies(transaction, newChildren.map(getChildScope), content, caller.id)
 	})
 }

@@ -16,7 +16,7 @@ export const GEOFENCES = [
 export function SchoolMarker(): ReactElement {
 	return (
 		<View style={[styles.circle, styles.school]}>
-			<Illustration name="school" size={28} />
+			<Illustration name="school" size={24} />
 		</View>
 	)
 }
@@ -33,7 +33,7 @@ export function PickerMarker(): ReactElement {
 
 const styles = StyleSheet.create({
 	circle: { alignItems: "center", justifyContent: "center", borderRadius: theme.radius.pill },
-	school: { width: 44, height: 44, backgroundColor: surface },
+	school: { width: 36, height: 36, backgroundColor: surface },
 	halo: { width: 66, height: 66, backgroundColor: `${primary}2E` },
 	picker: { width: 50, height: 50, borderWidth: 4, borderColor: surface, backgroundColor: primary },
 })

@@ -8,7 +8,7 @@ import { AppText } from "../ui/AppText"
 import { Icon } from "../ui/Icon"
 import { Column, Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
-import { AvatarStack } from "./AvatarStack"
+import { AvatarCluster } from "./AvatarCluster"
 import { PICKUP_STATUS_STYLES } from "./pickupStatus"
 
 export function PickupHistoryRow({ group }: { group: PickupGroup }): ReactElement {
@@ -19,7 +19,7 @@ export function PickupHistoryRow({ group }: { group: PickupGroup }): ReactElemen
 
 	return (
 		<ListRow
-			leading={<AvatarStack people={group.children} size={32} />}
+			leading={<AvatarCluster people={group.children} />}
 			title={formatFirstNames(group.children, t)}
 			subtitle={
 				<Row gap="xs">

@@ -5,7 +5,6 @@ import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
-import { Icon } from "../ui/Icon"
 import { Column, Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
@@ -35,7 +34,6 @@ export function PickupMembers({ group }: { group: PickupGroup }): ReactElement {
 				leading={<Avatar person={picker} size={56} />}
 				title={picker.name}
 				subtitle={t(picker.isOwner ? "dismissal.roles.parent" : "dismissal.roles.guardian")}
-				trailing={group.status === "handed_over" && <Icon name="shield-checkmark" size={26} color="green" />}
 			/>
 		</RowGroup>
 	)

@@ -14,7 +14,7 @@ import { ValueRow } from "../ui/ValueRow"
 import { PickupMembers } from "./PickupMembers"
 
 const OUTCOME_STYLES = {
-	handedOver: { tone: "green", icon: "checkmark" },
+	handedOver: { tone: "green", icon: "shield-checkmark" },
 	cancelled: { tone: "neutral", icon: "close" },
 	alreadyHandedOver: { tone: "red", icon: "hand-left" },
 	refused: { tone: "red", icon: "hand-left" },

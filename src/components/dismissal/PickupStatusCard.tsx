@@ -69,10 +69,14 @@ export function PickupStatusCard({ group, distanceMeters, positionUpdatedAt, act
 				<AppText bold size="small" style={styles.names}>
 					{formatFirstNames(group.children, t)}
 				</AppText>
-				{action}
+				{action && <Column style={styles.action}>{action}</Column>}
 			</Row>
 		</Card>
 	)
 }
 
-const styles = StyleSheet.create({ names: { flexGrow: 1, flexBasis: 64 } })
+const styles = StyleSheet.create({
+	// The names take the free width, unless the action wraps onto a line of its own.
+	names: { flexGrow: 100, flexBasis: 64 },
+	action: { flexGrow: 1 },
+})

@@ -3,9 +3,11 @@ import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
+import { Avatar } from "../ui/Avatar"
+import { Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
-import { AvatarStack } from "./AvatarStack"
+import { AvatarCluster } from "./AvatarCluster"
 import { PICKUP_STATUS_STYLES } from "./pickupStatus"
 
 type Props = { group: PickupGroup; statusTime: string }
@@ -14,22 +16,26 @@ export const QueueRow = memo(function QueueRow({ group, statusTime }: Props): Re
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { labelKey, tone, icon } = PICKUP_STATUS_STYLES[group.status]
+	const picker = getPicker(group, t)
 	const separator = t("common.listSeparator")
 
 	return (
 		<ListRow
-			leading={<AvatarStack people={group.children} size={group.children.length > 1 ? 36 : 48} />}
+			leading={<AvatarCluster people={group.children} />}
 			title={
 				group.children.length > 1 ? formatFirstNames(group.children, t) : (group.children[0]?.name ?? "")
 			}
 			subtitle={
 				<>
-					<AppText size="small" color="textSecondary" numberOfLines={2}>
-						{getPicker(group, t).name}
-					</AppText>
 					<AppText size="caption" color="textSecondary">
 						{t("common.grade", { grade: group.children.map(({ grade }) => grade).join(separator) })}
 					</AppText>
+					<Row gap="xs">
+						<Avatar person={picker} size={20} />
+						<AppText size="small" numberOfLines={2}>
+							{picker.name}
+						</AppText>
+					</Row>
 				</>
 			}
 			trailing={

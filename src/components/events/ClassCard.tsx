@@ -53,12 +53,7 @@ export function ClassCard({
 				</Column>
 				{avatar}
 			</Row>
-			<Column gap="xs">
-				<IconText icon="calendar-outline" text={slotText} color={detailColor} />
-				{isFeatured && phase === "upcoming" && !isJoinable && (
-					<IconText icon="lock-closed-outline" text={t("events.classes.joinHint")} color={detailColor} />
-				)}
-			</Column>
+			<IconText icon="calendar-outline" text={slotText} color={detailColor} />
 			<Row wrap gap="sm" justify="space-between">
 				{phase === "upcoming" ? (
 					<Pill

@@ -6,9 +6,9 @@ import { PickupFrame } from "../../components/dismissal/PickupFrame"
 import { PickupReceipt } from "../../components/dismissal/PickupReceipt"
 import { NEW_PICKUP, PickupSwitcher } from "../../components/dismissal/PickupSwitcher"
 import { StartPickupView } from "../../components/dismissal/StartPickupView"
-import { NoChildrenState } from "../../components/family/NoChildrenState"
+import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { Button } from "../../components/ui/Button"
-import { QueryView } from "../../components/ui/QueryView"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { SkeletonBlock, SkeletonRows } from "../../components/ui/Skeleton"
 import { useOpenPickups, useRecentPickups } from "../../hooks/dismissal/usePickups"
 import { useChildren } from "../../hooks/family/useChildren"
@@ -46,7 +46,8 @@ function PickupContent({ familyChildren, openGroups }: ContentProps): ReactEleme
 		? undefined
 		: (openGroups.find(({ id }) => id === selection) ?? ownGroups[0] ?? openGroups[0])
 	// Selecting the default group keeps it on screen, as a receipt, once it is handed over.
-	if (group && selection === null) setSelection(group.id)
+	const needsSelection = selection === null || recentGroups.some(({ id }) => id === selection)
+	if (group && group.id !== selection && needsSelection) setSelection(group.id)
 
 	const switcher = (
 		<PickupSwitcher
@@ -76,8 +77,15 @@ function PickupContent({ familyChildren, openGroups }: ContentProps): ReactEleme
 }
 
 export function PickupScreen(): ReactElement {
-	const result = combineResults<ContentProps>({ familyChildren: useChildren(), openGroups: useOpenPickups() })
-	if (!result.error && result.data?.familyChildren.length) return <PickupContent {...result.data} />
+	const { t } = useLocale()
+	const childrenResult = useChildren()
+	const result = combineResults<ContentProps>({
+		familyChildren: childrenResult,
+		openGroups: useOpenPickups(),
+	})
+	const hasConfirmedChild = childrenResult.data?.some(
+		({ enrollmentStatus }) => enrollmentStatus === "confirmed",
+	)
 
 	const skeleton = (
 		<>
@@ -86,10 +94,16 @@ export function PickupScreen(): ReactElement {
 		</>
 	)
 	return (
-		<PickupFrame>
-			<QueryView result={result} skeleton={skeleton}>
-				{() => <NoChildrenState />}
-			</QueryView>
-		</PickupFrame>
+		<SelectedChildGate
+			title={t("dismissal.title")}
+			requiresEnrollment={!hasConfirmedChild}
+			skeleton={skeleton}
+		>
+			{() => (
+				<QueryScreen title={t("dismissal.title")} result={result} skeleton={skeleton}>
+					{(data) => <PickupContent {...data} />}
+				</QueryScreen>
+			)}
+		</SelectedChildGate>
 	)
 }

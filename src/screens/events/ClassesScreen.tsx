@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Linking } from "react-native"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
 import { ClassCard } from "../../components/events/ClassCard"
+import { IconText } from "../../components/events/IconText"
 import { JoinClassButton } from "../../components/events/JoinClassButton"
 import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
@@ -33,7 +34,12 @@ function ChildClasses({ child }: { child: Child }): ReactElement {
 			<PagedList
 				result={result}
 				layout="cards"
-				header={<ChildPicker />}
+				header={
+					<>
+						<ChildPicker />
+						{nextClass && <IconText icon="information-circle-outline" text={t("events.classes.joinHint")} />}
+					</>
+				}
 				skeleton={<CardSkeletons height={170} />}
 				renderRow={(virtualClass) => (
 					<ClassCard
