@@ -12,6 +12,8 @@ export const purchaseStatusSchema = z.enum(["awaiting", "approved", "declined", 
 
 const purchaseSchema = storeOrderSchema.extend({
 	channel: z.enum(["app", "nfc"]),
+	/** False in the app, and for a counter sale to a student whom the clerk found by name. */
+	wasCardRead: z.boolean(),
 	status: purchaseStatusSchema,
 	declineReason: z.enum(["declined", "expired", "cancelled"]).nullable(),
 	/** The deadline of the owner's decision; null for a purchase within the daily limit. */
@@ -22,6 +24,11 @@ const purchaseSchema = storeOrderSchema.extend({
 export type Purchase = z.infer<typeof purchaseSchema>
 export type PurchaseDeclineReason = NonNullable<Purchase["declineReason"]>
 export const purchasesCollection = defineCollection("purchases", purchaseSchema)
+
+/** Returns the origin that lists and the ledger name. It is "card" only when a card was read. */
+export function getPurchaseSource({ wasCardRead }: Purchase): "card" | "store" {
+	return wasCardRead ? "card" : "store"
+}
 
 export function exceedsDailyLimit(child: Child, totalMinor: number, localDate: string): boolean {
 	return getSpentMinor(child, localDate) + totalMinor > child.dailyLimitMinor

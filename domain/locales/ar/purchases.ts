@@ -5,9 +5,9 @@ export const purchases = {
 	itemsAndMore_few: "{{items}} و{{count}} أصناف أخرى",
 	itemsAndMore_many: "{{items}} و{{count}} صنفًا آخر",
 	itemsAndMore_other: "{{items}} و{{count}} صنف آخر",
-	source: { nfc: "بطاقة المدرسة", app: "متجر المدرسة", meal: "المقصف", refund: "مبلغ مسترد" },
+	source: { card: "بطاقة المدرسة", store: "متجر المدرسة", meal: "المقصف", refund: "مبلغ مسترد" },
 	title: "المتجر والمقصف",
-	offline: "الطلبات والموافقات تحتاج إلى اتصال",
+	offline: "الدفع يحتاج إلى اتصال",
 	formerStudent: "من الطلاب السابقين",
 	status: {
 		awaiting: "بقي {{minutes}} د",
@@ -29,6 +29,7 @@ export const purchases = {
 	spending: {
 		balance: "رصيد {{name}}",
 		today: "مصروف اليوم {{spent}} من {{limit}}",
+		ownBalance: "رصيدي",
 		alwaysAsk: "مصروف اليوم {{spent}}. كل شراء يحتاج إلى موافقة.",
 		progress: "مصروف اليوم",
 		editLimit: "تعديل الحد",
@@ -106,7 +107,9 @@ export const purchases = {
 		updated: "آخر تحديث",
 		mealDate: "غداء يوم",
 		channel: "طريقة الشراء",
-		channels: { nfc: "بطاقة NFC", app: "التطبيق" },
+		identifiedBy: "التعرّف عبر",
+		byName: "الاسم، من دون البطاقة",
+		channels: { nfc: "NFC", app: "التطبيق" },
 		purchaseHints: {
 			awaiting: "يتجاوز حدّ اليوم، ولن يُخصم شيء قبل الموافقة.",
 			approved: "تم الدفع، والطلب ينتظر في متجر المدرسة.",
@@ -175,6 +178,7 @@ export const purchases = {
 		title: "وجبات الغداء",
 		serve: "تقديم",
 		served: "تم تقديم الغداء",
+		toPrepare: "للتحضير: {{qty}}",
 		servedOf: "قُدّم {{servedQty}} من {{qty}}",
 		emptyTitle: "لا وجبات لهذا اليوم",
 		emptyMessage: "يمكن للأهل الطلب حتى 8:00 صباحًا من اليوم نفسه.",

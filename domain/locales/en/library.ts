@@ -2,7 +2,7 @@ export const library = {
 	title: "Library",
 	searchPlaceholder: "Search by title or author",
 	browse: "Find a book",
-	allGenres: "All genres",
+	allGenres: "Every genre",
 	genres: {
 		stories: "Stories",
 		adventure: "Adventure",

@@ -1,9 +1,9 @@
 export const purchases = {
 	itemsAndMore_one: "{{items}} and {{count}} more",
 	itemsAndMore_other: "{{items}} and {{count}} more",
-	source: { nfc: "School card", app: "School store", meal: "Cafeteria", refund: "Refund" },
+	source: { card: "School card", store: "School store", meal: "Cafeteria", refund: "Refund" },
 	title: "Store & cafeteria",
-	offline: "Orders and approvals need a connection",
+	offline: "Payments need a connection",
 	formerStudent: "Former student",
 	status: {
 		awaiting: "{{minutes}} min left",
@@ -25,6 +25,7 @@ export const purchases = {
 	spending: {
 		balance: "{{name}}’s balance",
 		today: "{{spent}} of {{limit}} spent today",
+		ownBalance: "My balance",
 		alwaysAsk: "{{spent}} spent today. Every purchase needs approval.",
 		progress: "Spent today",
 		editLimit: "Edit limit",
@@ -102,7 +103,9 @@ export const purchases = {
 		updated: "Last update",
 		mealDate: "Lunch for",
 		channel: "Channel",
-		channels: { nfc: "NFC card", app: "App" },
+		identifiedBy: "Identified by",
+		byName: "Name, without the card",
+		channels: { nfc: "NFC", app: "App" },
 		purchaseHints: {
 			awaiting: "Over today’s limit. Nothing is charged until it’s approved.",
 			approved: "Paid. It’s waiting at the school store.",
@@ -171,6 +174,7 @@ export const purchases = {
 		title: "Lunches",
 		serve: "Serve",
 		served: "Lunch served",
+		toPrepare: "{{qty}} to prepare",
 		servedOf: "{{servedQty}} of {{qty}} served",
 		emptyTitle: "No lunches for this day",
 		emptyMessage: "Parents can order until 8:00 am on the day.",

@@ -10,12 +10,10 @@ async function sendLoanReminder(transaction: Transaction, loanId: string): Promi
 	if (!loan?.nextReminderAt || loan.nextReminderAt > now.toISOString()) return
 
 	const { dueDate, timeZone } = loan
-	transaction.update(loansCollection, loanId, { nextReminderAt: getNextLoanReminder(dueDate, timeZone, now) })
-	await notifyAboutLoan(
-		transaction,
-		getLocalDate(now, timeZone) > dueDate ? "bookOverdue" : "bookDueSoon",
-		loan,
-	)
+	const isOverdue = getLocalDate(now, timeZone) > dueDate
+	const nextReminderAt = isOverdue ? null : getNextLoanReminder(dueDate, timeZone, now)
+	transaction.update(loansCollection, loanId, { nextReminderAt })
+	await notifyAboutLoan(transaction, isOverdue ? "bookOverdue" : "bookDueSoon", loan)
 }
 
 export function sendLoanReminders({ database, clock }: ServerContext): Promise<void> {

@@ -18,8 +18,9 @@ export function buyStoreItems(
 			transaction.find(purchasesCollection, purchaseId),
 			transaction.get(childrenCollection, caller.id),
 		])
-		return getPurchaseResult(
-			existingPurchase ?? (await createPurchase(transaction, { purchaseId, child, channel: "app", items })),
-		)
+		if (existingPurchase) return getPurchaseResult(existingPurchase)
+
+		const request = { purchaseId, child, channel: "app", wasCardRead: false, items } as const
+		return getPurchaseResult(await createPurchase(transaction, request))
 	})
 }

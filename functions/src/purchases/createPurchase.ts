@@ -20,10 +20,9 @@ import { buildStoreOrder, describeOrder } from "./orderPayments"
 import { payPurchase, updatePurchase } from "./purchaseTransitions"
 import { getCatalogueItems } from "./storeDocuments"
 
-type PurchaseRequest = {
+type PurchaseRequest = Pick<Purchase, "channel" | "wasCardRead"> & {
 	purchaseId: string
 	child: Child
-	channel: Purchase["channel"]
 	items: RequestedLine[]
 }
 
@@ -65,13 +64,14 @@ async function requestApproval(transaction: Transaction, child: Child, purchase:
 /** Creates a purchase that is paid at once within the daily limit, and awaits the owner above it. */
 export async function createPurchase(
 	transaction: Transaction,
-	{ purchaseId, child, channel, items }: PurchaseRequest,
+	{ purchaseId, child, channel, wasCardRead, items }: PurchaseRequest,
 ): Promise<Purchase> {
 	requireConfirmedEnrollment(child)
 	const storeItems = getStoreItems(await getCatalogueItems(transaction, child.schoolId))
 	const purchase: Purchase = {
 		...buildStoreOrder(purchaseId, child, priceOrderLines(items, storeItems), transaction.now),
 		channel,
+		wasCardRead,
 		status: "awaiting",
 		declineReason: null,
 		expiresAt: null,

@@ -10,7 +10,6 @@ import {
 	getOrderTotalMinor,
 	localizeText,
 	type OrderLine,
-	type Purchase,
 	type StoreOrder,
 	summarizeOrderLines,
 } from "@najma/domain"
@@ -67,7 +66,7 @@ async function alertOnLowBalance(transaction: Transaction, child: Child, debitMi
 export async function chargeOrder(
 	transaction: Transaction,
 	order: StoreOrder,
-	source: Purchase["channel"] | "meal",
+	source: "card" | "store" | "meal",
 ): Promise<void> {
 	const child = await transaction.get(childrenCollection, order.childId)
 	await postChildWalletEntry(transaction, child.id, {

@@ -2,6 +2,7 @@ import {
 	AppError,
 	childrenCollection,
 	getLocalDate,
+	getPurchaseSource,
 	getSpentMinor,
 	type Purchase,
 	type PurchaseDeclineReason,
@@ -52,7 +53,7 @@ export async function payPurchase(
 	status: "approved" | "completed",
 ): Promise<void> {
 	const paidDate = getLocalDate(transaction.now, purchase.timeZone)
-	await chargeOrder(transaction, purchase, purchase.channel)
+	await chargeOrder(transaction, purchase, getPurchaseSource(purchase))
 	await addDailySpending(transaction, purchase.childId, paidDate, purchase.totalMinor)
 	updatePurchase(transaction, purchase.id, { status, paidDate })
 }

@@ -29,7 +29,9 @@ export function recordNfcSale(
 		])
 		if (existingPurchase) return getPurchaseResult(existingPurchase)
 
-		if (cardNumber !== null) requireUsableCard(account, cardNumber)
-		return getPurchaseResult(await createPurchase(transaction, { purchaseId, child, channel: "nfc", items }))
+		const wasCardRead = cardNumber !== null
+		if (wasCardRead) requireUsableCard(account, cardNumber)
+		const request = { purchaseId, child, channel: "nfc", wasCardRead, items } as const
+		return getPurchaseResult(await createPurchase(transaction, request))
 	})
 }

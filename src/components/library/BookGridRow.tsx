@@ -1,6 +1,7 @@
 import type { Book } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { AppText } from "../ui/AppText"
@@ -32,11 +33,11 @@ export function BookGridRow({ books }: { books: Book[] }): ReactElement {
 				<Touchable
 					key={book.id}
 					onPress={() => navigation.navigate("BookDetail", { bookId: book.id })}
-					style={{ width, gap: theme.spacing.xs }}
+					style={[styles.book, { width }]}
 				>
 					<BookCover book={book} width={width} />
-					<Column>
-						<AppText bold size="small" align="center" numberOfLines={1}>
+					<Column style={styles.caption}>
+						<AppText bold size="small" align="center" numberOfLines={2}>
 							{book.title}
 						</AppText>
 						<AppText size="caption" color="textSecondary" align="center" numberOfLines={1}>
@@ -62,3 +63,8 @@ export function BookGridSkeleton(): ReactElement {
 		</Row>
 	)
 }
+
+const styles = StyleSheet.create({
+	book: { gap: theme.spacing.xs, paddingBottom: theme.spacing.xs },
+	caption: { flexGrow: 1 },
+})

@@ -8,20 +8,19 @@ export function DueDatePill({ loan: { dueDate, timeZone } }: { loan: Loan }): Re
 	const { t, language } = useLocale()
 	const daysLeft = countDaysBetween(useToday(timeZone), dueDate)
 
-	if (daysLeft < 0)
-		return <Pill tone="red" icon="alert-circle" label={t("library.due.overdue", { count: -daysLeft })} />
+	if (daysLeft < 0) return <Pill tone="red" label={t("library.due.overdue", { count: -daysLeft })} />
 	if (daysLeft <= 1)
 		return (
 			<Pill
 				tone="orange"
-				icon="time"
+
 				label={t(daysLeft === 0 ? "library.due.today" : "library.due.tomorrow")}
 			/>
 		)
 	return (
 		<Pill
 			tone="blue"
-			icon="calendar"
+
 			label={t("library.due.onDate", { date: formatDate(dueDate, language, "dayMonth") })}
 		/>
 	)

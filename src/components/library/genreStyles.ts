@@ -9,11 +9,11 @@ type GenreStyle = {
 
 export const GENRE_STYLES: Record<BookGenre, GenreStyle> = {
 	stories: { tone: "pink", illustrations: ["teddyBear", "houseWithGarden", "balloon"] },
-	adventure: { tone: "orange", illustrations: ["worldMap", "camping", "airplane"] },
+	adventure: { tone: "orange", illustrations: ["worldMap", "globeShowingEuropeAfrica", "gemStone"] },
 	fantasy: { tone: "violet", illustrations: ["magicWand", "castle", "crown"] },
 	mystery: { tone: "neutral", illustrations: ["magnifyingGlassTiltedLeft", "key", "puzzlePiece"] },
 	science: { tone: "blue", illustrations: ["rocket", "telescope", "microscope"] },
-	nature: { tone: "green", illustrations: ["deciduousTree", "tropicalFish", "seedling"] },
+	nature: { tone: "green", illustrations: ["deciduousTree", "seedling", "sun"] },
 	history: { tone: "gold", illustrations: ["scroll", "camel", "hourglassNotDone"] },
 	religion: { tone: "green", illustrations: ["mosque", "crescentMoon"] },
 	poetry: { tone: "violet", illustrations: ["musicalNotes", "sparkles", "sun"] },

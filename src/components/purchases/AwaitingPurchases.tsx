@@ -2,6 +2,7 @@ import {
 	type Child,
 	getDecisionMinutesLeft,
 	getOrderIllustration,
+	getPurchaseSource,
 	type Purchase,
 	queryAwaitingPurchases,
 	summarizeOrderLines,
@@ -32,7 +33,7 @@ function AwaitingPurchaseCard({ child, purchase }: { child: Child; purchase: Pur
 	const openOrder = useOpenOrder()
 
 	return (
-		<Card style={styles.card}>
+		<Card style={[styles.card, !isOwner && styles.withoutButtons]}>
 			<Row justify="space-between">
 				<AppText role="heading" bold>
 					{t(isOwner ? "purchases.awaiting.ownerTitle" : "purchases.awaiting.title")}
@@ -45,7 +46,7 @@ function AwaitingPurchaseCard({ child, purchase }: { child: Child; purchase: Pur
 				subtitle={
 					<>
 						<AppText size="small" color="textSecondary">
-							{t(`purchases.source.${purchase.channel}`)}
+							{t(`purchases.source.${getPurchaseSource(purchase)}`)}
 						</AppText>
 						<AllergenWarning items={purchase.items} childAllergens={child.allergens} />
 					</>
@@ -75,4 +76,5 @@ export function AwaitingPurchases({ child }: { child: Child }): ReactElement {
 
 const styles = StyleSheet.create({
 	card: { gap: 0, borderWidth: 2, borderColor: theme.colors.warningBorder },
+	withoutButtons: { paddingBottom: theme.spacing.xs },
 })

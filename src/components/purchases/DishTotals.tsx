@@ -21,7 +21,10 @@ export function DishTotals({ orders }: { orders: MealOrder[] }): ReactElement {
 								<AppText bold>{name[language]}</AppText>
 							</Column>
 							<AppText size="small" color="textSecondary">
-								{t("purchases.meals.servedOf", { servedQty, qty })}
+								{t(servedQty === 0 ? "purchases.meals.toPrepare" : "purchases.meals.servedOf", {
+									servedQty,
+									qty,
+								})}
 							</AppText>
 						</Row>
 						<ProgressBar

@@ -22,7 +22,7 @@ const STATUS_STYLES = {
 	expired: { tone: "neutral", icon: "time" },
 	cancelled: { tone: "neutral", icon: "close-circle" },
 	refunded: { tone: "violet", icon: "arrow-undo" },
-	placed: { tone: "blue", icon: "restaurant" },
+	placed: { tone: "blue", icon: "calendar" },
 	served: { tone: "green", icon: "checkmark-circle" },
 	uncollected: { tone: "gold", icon: "alert-circle" },
 } satisfies Record<string, { tone: Tone; icon: IconName }>

@@ -22,7 +22,7 @@ export function SchoolCardRow({ account, action }: Props): ReactElement {
 			{account?.cardNumber ? (
 				<ListRow
 					leading={account.isCardFrozen ? <IconTile name="snow" tone="blue" size={48} /> : cardTile}
-					title={t(account.isCardFrozen ? "purchases.card.frozenTitle" : "purchases.source.nfc")}
+					title={t(account.isCardFrozen ? "purchases.card.frozenTitle" : "purchases.source.card")}
 					subtitle={t("purchases.card.endsIn", {
 						suffix: isolateLeftToRight(account.cardNumber.slice(-VISIBLE_CHARACTER_COUNT)),
 					})}

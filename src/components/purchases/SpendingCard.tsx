@@ -1,5 +1,6 @@
 import { type Child, getFirstName, getSpentMinor } from "@najma/domain"
 import type { ReactElement } from "react"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 import { useMoneyFormat } from "../../hooks/wallet/useMoneyFormat"
@@ -14,6 +15,7 @@ type Props = { child: Child; onEditLimit?: () => void }
 /** The child's photo and balance, with today's spending against the daily limit. */
 export function SpendingCard({ child, onEditLimit }: Props): ReactElement {
 	const { t } = useLocale()
+	const isChild = useCurrentUser().role === "child"
 	const formatMoney = useMoneyFormat()
 	const { currency, dailyLimitMinor } = child
 	const spentMinor = getSpentMinor(child, useToday(child.timeZone))
@@ -31,17 +33,14 @@ export function SpendingCard({ child, onEditLimit }: Props): ReactElement {
 				<Avatar person={child} size={52} />
 				<Column fill>
 					<AppText size="small" color="textSecondary" numberOfLines={1}>
-						{t("purchases.spending.balance", { name: getFirstName(child.name) })}
+						{t(isChild ? "purchases.spending.ownBalance" : "purchases.spending.balance", {
+							name: getFirstName(child.name),
+						})}
 					</AppText>
 					<AppText bold size="title">
 						{formatMoney(child.walletMinor, currency)}
 					</AppText>
 				</Column>
-				{onEditLimit && (
-					<AppText bold size="small" color="pink">
-						{t("purchases.spending.editLimit")}
-					</AppText>
-				)}
 			</Row>
 			<Column gap="xs">
 				{dailyLimitMinor > 0 && (
@@ -52,9 +51,18 @@ export function SpendingCard({ child, onEditLimit }: Props): ReactElement {
 						accessibilityLabel={t("purchases.spending.progress")}
 					/>
 				)}
-				<AppText size="small" color="textSecondary">
-					{spendingText}
-				</AppText>
+				<Row>
+					<Column fill>
+						<AppText size="small" color="textSecondary">
+							{spendingText}
+						</AppText>
+					</Column>
+					{onEditLimit && (
+						<AppText bold size="small" color="pink">
+							{t("purchases.spending.editLimit")}
+						</AppText>
+					)}
+				</Row>
 			</Column>
 		</Card>
 	)

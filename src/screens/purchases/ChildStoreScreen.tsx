@@ -70,7 +70,7 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 
 	return (
 		<Screen
-			title={t("purchases.source.app")}
+			title={t("purchases.source.store")}
 			offlineMessage={t("purchases.offline")}
 			footer={cart.lines.length > 0 && footer}
 		>
@@ -107,7 +107,7 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 export function ChildStoreScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<SelectedChildGate title={t("purchases.source.app")} requiresEnrollment skeleton={productSkeleton}>
+		<SelectedChildGate title={t("purchases.source.store")} requiresEnrollment skeleton={productSkeleton}>
 			{(child) => <ChildStore child={child} />}
 		</SelectedChildGate>
 	)

@@ -68,6 +68,12 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
 					label={t("purchases.detail.channel")}
 					value={t(`purchases.detail.channels.${purchase.channel}`)}
 				/>
+				{purchase.channel === "nfc" && (
+					<ValueRow
+						label={t("purchases.detail.identifiedBy")}
+						value={t(purchase.wasCardRead ? "purchases.source.card" : "purchases.detail.byName")}
+					/>
+				)}
 				{purchase.updatedAt !== purchase.createdAt && (
 					<ValueRow label={t("purchases.detail.updated")} value={formatInstant(purchase.updatedAt)} />
 				)}

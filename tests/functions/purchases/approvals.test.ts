@@ -1,0 +1,141 @@
+import { approvalsCollection, childrenCollection, MINUTE_MS, purchasesCollection } from "@najma/domain"
+import { declineExpiredPurchases } from "../../../functions/src/purchases/declineExpiredPurchases"
+import { createTestServer } from "../../support/server"
+import { createTestStore } from "./storeFixture"
+
+const server = createTestServer()
+
+// Earlier than any other file's purchases, so that the job here cannot expire them.
+beforeEach(() => server.clock.setTime("2025-09-02T07:00:00Z"))
+
+async function createAwaitingPurchase() {
+	const store = await createTestStore(server)
+	const { purchaseId } = await store.sellItem("paints")
+	return {
+		...store,
+		purchaseId,
+		decidePurchase: (isApproved: boolean, caller: { id: string } = store.parent) =>
+			server.callFunction(caller, "decidePurchase", { purchaseId, isApproved }),
+		getPurchase: () => server.database.get(purchasesCollection, purchaseId),
+		listApprovals: () => server.listWhere(approvalsCollection, "childId", store.child.id),
+	}
+}
+
+describe("a purchase over the daily limit", () => {
+	it("debits nothing", async () => {
+		const { getChild } = await createAwaitingPurchase()
+		expect(await getChild()).toMatchObject({ walletMinor: 5000, dailySpending: null })
+	})
+
+	it("joins the family's approval queue for 30 minutes", async () => {
+		const { listApprovals, purchaseId } = await createAwaitingPurchase()
+		expect(await listApprovals()).toMatchObject([
+			{ kind: "purchase", refId: purchaseId, amountMinor: 1800, expiresAt: "2025-09-02T07:30:00.000Z" },
+		])
+	})
+
+	it("cannot be handed over", async () => {
+		const { clerk, purchaseId } = await createAwaitingPurchase()
+		await expect(server.callFunction(clerk, "handOverPurchase", { purchaseId })).rejects.toMatchObject({
+			code: "order-not-collectable",
+		})
+	})
+
+	it("is refused while five others are waiting", async () => {
+		const store = await createTestStore(server, {
+			child: { approvalCounts: { task: 0, gift: 0, goal: 0, purchase: 5 } },
+		})
+		await expect(store.sellItem("paints")).rejects.toMatchObject({ code: "too-many-purchase-requests" })
+	})
+})
+
+describe("decidePurchase", () => {
+	it("debits once when an approval is retried", async () => {
+		const { decidePurchase, getChild } = await createAwaitingPurchase()
+		await decidePurchase(true)
+		await decidePurchase(true)
+		expect(await getChild()).toMatchObject({
+			walletMinor: 3200,
+			dailySpending: { amountMinor: 1800 },
+			approvalCounts: { purchase: 0 },
+		})
+	})
+
+	it.each([
+		[true, "purchaseApproved"],
+		[false, "purchaseDeclined"],
+	])("notifies the child when isApproved is %s", async (isApproved, kind) => {
+		const { decidePurchase, listNotificationKinds, child } = await createAwaitingPurchase()
+		await decidePurchase(isApproved)
+		expect(await listNotificationKinds(child)).toEqual([kind])
+	})
+
+	it.each([true, false])("empties the approval queue when isApproved is %s", async (isApproved) => {
+		const { decidePurchase, listApprovals } = await createAwaitingPurchase()
+		await decidePurchase(isApproved)
+		expect(await listApprovals()).toEqual([])
+	})
+
+	it("refuses an approval at 30 minutes although the job has not run", async () => {
+		const { decidePurchase, getChild } = await createAwaitingPurchase()
+		server.clock.advanceTime(30 * MINUTE_MS)
+		await expect(decidePurchase(true)).rejects.toMatchObject({ code: "purchase-expired" })
+		expect(await getChild()).toMatchObject({ walletMinor: 5000 })
+	})
+
+	it("refuses an approval after the child cancelled the request", async () => {
+		const { decidePurchase, child, purchaseId } = await createAwaitingPurchase()
+		await server.callFunction(child, "cancelPurchaseRequest", { purchaseId })
+		await expect(decidePurchase(true)).rejects.toMatchObject({ code: "purchase-already-decided" })
+	})
+
+	it("leaves the purchase awaiting when the wallet has become short", async () => {
+		const { decidePurchase, getPurchase, child } = await createAwaitingPurchase()
+		await server.updateDocument(childrenCollection, child.id, { walletMinor: 1500 })
+		await expect(decidePurchase(true)).rejects.toMatchObject({ details: { shortfallMinor: 300 } })
+		expect(await getPurchase()).toMatchObject({ status: "awaiting" })
+	})
+
+	it.each(["guardian", "child", "clerk"] as const)("refuses the %s", async (role) => {
+		const fixture = await createAwaitingPurchase()
+		await expect(fixture.decidePurchase(true, fixture[role])).rejects.toMatchObject({
+			code: "permission-denied",
+		})
+	})
+
+	it("refuses another family's parent", async () => {
+		const [{ decidePurchase }, otherStore] = await Promise.all([
+			createAwaitingPurchase(),
+			createTestStore(server),
+		])
+		await expect(decidePurchase(true, otherStore.parent)).rejects.toMatchObject({ code: "not-found" })
+	})
+})
+
+describe("declineExpiredPurchases", () => {
+	it.each([
+		[29, { status: "awaiting", declineReason: null }],
+		[30, { status: "declined", declineReason: "expired" }],
+	])("after %i minutes leaves %j", async (minuteCount, expectedFields) => {
+		const { getPurchase } = await createAwaitingPurchase()
+		server.clock.advanceTime(minuteCount * MINUTE_MS)
+		await declineExpiredPurchases(server)
+		expect(await getPurchase()).toMatchObject(expectedFields)
+	})
+
+	it("notifies the owner once when it runs twice", async () => {
+		const { listNotificationKinds, parent } = await createAwaitingPurchase()
+		server.clock.advanceTime(31 * MINUTE_MS)
+		await declineExpiredPurchases(server)
+		await declineExpiredPurchases(server)
+		expect(await listNotificationKinds(parent)).toEqual(["purchaseAwaiting", "purchaseExpired"])
+	})
+
+	it("leaves an approved purchase as it is", async () => {
+		const { decidePurchase, getPurchase } = await createAwaitingPurchase()
+		await decidePurchase(true)
+		server.clock.advanceTime(31 * MINUTE_MS)
+		await declineExpiredPurchases(server)
+		expect(await getPurchase()).toMatchObject({ status: "approved" })
+	})
+})

@@ -1,0 +1,195 @@
+import {
+	AppError,
+	cataloguesCollection,
+	getOrderableMealDates,
+	getParentWalletId,
+	parentWalletsCollection,
+} from "@najma/domain"
+import { fireEvent, screen } from "@testing-library/react-native"
+import { CARD_NUMBER, createTestStore } from "../functions/purchases/storeFixture"
+import { tapCard } from "../support/cardReader"
+import { fillField, pressButton, pressRole } from "../support/interactions"
+import { renderApp } from "../support/renderApp"
+import { connectAppServer } from "../support/server"
+
+const OFFLINE_MESSAGE = "You’re offline. Try this again when you’re connected."
+
+const server = connectAppServer()
+
+describe("a parent", () => {
+	it("approves a purchase that is over the limit", async () => {
+		const store = await createTestStore(server)
+		await store.sellItem("paints")
+		await renderApp({ user: store.parent, path: "store" })
+		await screen.findByText("Over today’s limit")
+
+		await pressButton("Approve")
+
+		expect(await screen.findByText("SAR 18.00 of SAR 10.00 spent today")).toBeOnTheScreen()
+	})
+
+	it("cannot approve while offline", async () => {
+		const store = await createTestStore(server)
+		await store.sellItem("paints")
+		const { setConnected } = await renderApp({ user: store.parent, path: "store" })
+		await screen.findByText("Over today’s limit")
+		await setConnected(false)
+
+		await pressButton("Approve")
+
+		expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
+		expect(await store.getChild()).toMatchObject({ walletMinor: 5000 })
+	})
+
+	it("orders lunch after covering the child's shortfall", async () => {
+		const store = await createTestStore(server, { child: { walletMinor: 50 } })
+		const { familyId, schoolId, currency } = store.child
+		await server.setDocuments(parentWalletsCollection, [
+			{ id: getParentWalletId(familyId, schoolId), familyId, schoolId, currency, balanceMinor: 1000 },
+		])
+		await renderApp({ user: store.parent, path: "store" })
+		await pressButton("Add one: Falafel box")
+		await pressButton(/^Order for/)
+
+		await pressButton("Send SAR 3.00")
+
+		expect(await screen.findByText("Ordered")).toBeOnTheScreen()
+	})
+
+	it("cancels a lunch order", async () => {
+		const store = await createTestStore(server)
+		const { mealOrderId } = await store.orderMeal(getOrderableMealDates(store.school, new Date())[1]!)
+		await renderApp({ user: store.parent, path: `meals/${mealOrderId}` })
+		await pressButton("Cancel order")
+
+		await pressButton("Cancel and refund")
+
+		expect(await screen.findByText("The money is back in the wallet.")).toBeOnTheScreen()
+	})
+
+	it("sees a dish flagged after saving an allergy", async () => {
+		const { parent } = await createTestStore(server)
+		await renderApp({ user: parent, path: "store" })
+		await pressButton("Limit & allergies")
+		await pressRole("checkbox", "Sesame")
+
+		await pressButton("Save")
+
+		expect(await screen.findByText("Has sesame")).toBeOnTheScreen()
+	})
+
+	it("freezes a lost card", async () => {
+		const { parent } = await createTestStore(server)
+		await renderApp({ user: parent, path: "store" })
+
+		await pressButton("Freeze")
+
+		expect(await screen.findByText("Card frozen")).toBeOnTheScreen()
+	})
+})
+
+describe("a child", () => {
+	it("asks a parent for an item that is over the limit", async () => {
+		const { child } = await createTestStore(server)
+		await renderApp({ user: child, path: "store" })
+		await pressButton("Add one: Watercolour set")
+
+		await pressButton("Ask a parent")
+
+		expect(await screen.findByText(/Nothing is charged until it’s approved/)).toBeOnTheScreen()
+	})
+})
+
+describe("a clerk", () => {
+	it("reads the next card after a sale without a tap", async () => {
+		const { clerk } = await createTestStore(server)
+		const { services } = await renderApp({ user: clerk, path: "sales" })
+		await tapCard(services, CARD_NUMBER)
+		await pressButton(/^Apple juice/)
+		await pressButton("Charge Layla")
+
+		await tapCard(services, "FFFF0000")
+
+		expect(await screen.findByText(/This card isn’t registered at this school/)).toBeOnTheScreen()
+	})
+
+	it("sells through a keyboard-mode reader on a phone without NFC", async () => {
+		const { clerk } = await createTestStore(server)
+		await renderApp({
+			user: clerk,
+			path: "sales",
+			prepareServices: ({ cardReader }) =>
+				jest.spyOn(cardReader, "readCard").mockRejectedValue(new AppError("nfc-unsupported", "no reader")),
+		})
+		await screen.findByText(/This phone can’t read cards/)
+		await pressRole("tab", "Card reader")
+		await fillField("Card number", "04:a2:5b:1c")
+
+		fireEvent(screen.getByLabelText("Card number"), "submitEditing")
+
+		expect(await screen.findByRole("button", { name: "Charge Layla" })).toBeOnTheScreen()
+	})
+
+	it("is told to hold a sale that is over the limit", async () => {
+		const { clerk } = await createTestStore(server)
+		await renderApp({ user: clerk, path: "sales" })
+		await pressRole("tab", "By name")
+		await pressButton(/Layla Haddad/)
+		await pressButton(/^Watercolour set/)
+
+		await pressButton("Charge Layla")
+
+		expect(await screen.findByText("Don’t hand it over yet")).toBeOnTheScreen()
+	})
+
+	it("cannot charge while offline", async () => {
+		const store = await createTestStore(server)
+		const { services, setConnected } = await renderApp({ user: store.clerk, path: "sales" })
+		await tapCard(services, CARD_NUMBER)
+		await pressButton(/^Apple juice/)
+		await setConnected(false)
+
+		await pressButton("Charge Layla")
+
+		expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
+		expect(await store.getChild()).toMatchObject({ walletMinor: 5000 })
+	})
+
+	it("hands over a purchase that was paid in the app", async () => {
+		const { clerk, child } = await createTestStore(server)
+		await server.callFunction(child, "buyStoreItems", {
+			requestId: "app",
+			items: [{ itemId: "juice", qty: 1 }],
+		})
+		await renderApp({ user: clerk, path: "sales/uncollected" })
+
+		await pressButton("Hand over")
+
+		expect(await screen.findByText("Nothing to hand over")).toBeOnTheScreen()
+	})
+
+	it("adds a school's first store item", async () => {
+		const { clerk, school } = await createTestStore(server)
+		await server.database.deleteWhere(cataloguesCollection, "id", school.id)
+		await renderApp({ user: clerk, path: "sales/items" })
+		await pressButton("Add an item")
+		await fillField("Name in English", "Pencil")
+		await fillField("Price", "٢٫٥")
+
+		await pressButton("Save")
+
+		expect(await screen.findByRole("button", { name: /Pencil/ })).toHaveTextContent(/SAR 2\.50/)
+	})
+
+	it("assigns the card that is tapped", async () => {
+		const { clerk, child } = await createTestStore(server)
+		const { services } = await renderApp({ user: clerk, path: `sales/cards/${child.id}` })
+
+		await tapCard(services, "BEEF0001")
+
+		await screen.findByText("Card assigned to Layla")
+		expect(await server.callFunction(clerk, "findCardHolder", { cardNumber: "BEEF0001" })).toMatchObject({
+			id: child.id,
+		})
+	})
+})
