@@ -15,6 +15,8 @@ export const SEED_ACCOUNTS = {
 	clerk: { id: "samir", name: "Samir Nassar", description: "clerk" },
 	librarian: { id: "mona", name: "Mona Khalil", description: "librarian" },
 	officer: { id: "khalid", name: "Khalid Al Harbi", description: "dismissal officer" },
+	newStaff: { id: "yasser", name: "Yasser Hamdan", description: "staff, no school" },
+	pendingStaff: { id: "reem", name: "Reem Al Qahtani", description: "staff, not approved yet" },
 }
 
 export type SeedAccountName = keyof typeof SEED_ACCOUNTS

@@ -16,7 +16,7 @@ export async function createJoinableSchool(server: TestServer, fields: Partial<S
 export async function createBareAuthUser(server: TestServer) {
 	const id = randomUUID()
 	const email = `${id}@example.com`
-	await server.auth.createUser({ uid: id, email, password: TEST_PASSWORD })
+	await server.auth.createUser({ uid: id, email, password: TEST_PASSWORD, emailVerified: true })
 	return { id, email }
 }
 

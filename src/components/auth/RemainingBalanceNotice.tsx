@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useLocale } from "../../hooks/useLocale"
+import { useParentWallets } from "../../hooks/wallet/useParentWallets"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 
@@ -10,8 +11,9 @@ import { Notice } from "../ui/Notice"
 export function RemainingBalanceNotice(): ReactElement | null {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
+	const { data: parentWallets = [] } = useParentWallets()
 	const { data: children = [] } = useChildren()
-	const amounts = [...getFamilyBalances([], children)].map(([currency, amountMinor]) =>
+	const amounts = [...getFamilyBalances(parentWallets, children)].map(([currency, amountMinor]) =>
 		formatMoney(amountMinor, currency, language),
 	)
 
@@ -26,7 +28,7 @@ export function RemainingBalanceNotice(): ReactElement | null {
 				label={t("auth.deleteAccount.openWallet")}
 				variant="surface"
 				size="small"
-				onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
+				onPress={() => navigation.navigate("Tabs", { screen: "Wallet" }, { pop: true })}
 			/>
 		</Notice>
 	)

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
+import { SubscriptionSettingsRow } from "../subscription/SubscriptionSettingsRow"
 import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 import { QueryView } from "../ui/QueryView"
@@ -63,7 +64,7 @@ export function FamilySettingsSection(): ReactElement {
 								onPress={() => navigation.navigate("Guardians")}
 							/>
 						)}
-						{!isOwner && <LeaveFamilyRow />}
+						{isOwner ? <SubscriptionSettingsRow /> : <LeaveFamilyRow />}
 					</RowGroup>
 				)}
 			</QueryView>

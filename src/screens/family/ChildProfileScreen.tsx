@@ -22,6 +22,12 @@ export function ChildProfileScreen(): ReactElement {
 					<ChildProfileCard child={child} />
 					<RowGroup>
 						<ListRow
+							title={t("family.me.certificates")}
+							subtitle={t("family.me.certificatesHint")}
+							leading={<IllustrationTile name="trophy" size={40} />}
+							onPress={() => navigation.navigate("Certificates")}
+						/>
+						<ListRow
 							title={t("family.me.starHistory")}
 							subtitle={t("family.me.starHistoryHint")}
 							leading={<IllustrationTile name="glowingStar" size={40} />}

@@ -12,23 +12,35 @@ import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
 import { IconTile } from "../../components/ui/Tile"
+import { CurrencySettingsRow } from "../../components/wallet/CurrencySettingsRow"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 
 export function SettingsScreen(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { role } = useCurrentUser()
+	const { role, permissions } = useCurrentUser()
 
 	return (
 		<Screen title={t("family.settings.title")}>
 			<ProfileCard />
 			<VerifyEmailNotice />
 			{role !== "staff" && <FamilySettingsSection />}
+			{permissions.includes("admin") && (
+				<RowGroup>
+					<ListRow
+						title={t("family.settings.schoolSettings")}
+						subtitle={t("family.settings.schoolSettingsHint")}
+						leading={<IconTile name="school" tone="violet" />}
+						onPress={() => navigation.navigate("SchoolSettings")}
+					/>
+				</RowGroup>
+			)}
 
 			<SectionHeader title={t("family.settings.preferences")} />
 			<RowGroup>
 				<LanguageSettingsRow />
+				{role !== "staff" && <CurrencySettingsRow />}
 				<PushSettingsRow />
 			</RowGroup>
 
