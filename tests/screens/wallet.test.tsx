@@ -1,4 +1,5 @@
-import { type Child, DEEP_LINK_PREFIX } from "@najma/domain"
+import { randomUUID } from "node:crypto"
+import { type Child, DEEP_LINK_PREFIX, getLocalDate } from "@najma/domain"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { walletAdapters } from "../../src/adapters/wallet"
 import { createTestFamily, createTestStaff } from "../support/builders"
@@ -91,6 +92,28 @@ describe("the low-balance sheet", () => {
 		await completeCheckout("Top up SAR 5.00", "Approve payment")
 
 		await expectBalances(child, { parentMinor: 0, childMinor: 0, savingsMinor: 1000 })
+	})
+
+	it("lets a guardian ask the owner to top up", async () => {
+		const { parent, guardian, child } = await createFundedFamily(server, { parentMinor: 500 })
+		const { taskIds } = await server.callFunction(parent, "createTask", {
+			requestId: randomUUID(),
+			childIds: [child.id],
+			title: "Help wash the car",
+			dueDate: getLocalDate(server.clock.getNow(), child.timeZone),
+			reward: { type: "wallet", amountMinor: 2000 },
+		})
+		await server.callFunction(child, "submitTask", { taskId: taskIds[0]!, childId: child.id, revision: 0 })
+		await renderApp({ user: guardian })
+		await pressButton(/^Approve/)
+
+		await pressButton("Ask Sara to top up")
+
+		await waitFor(async () =>
+			expect(await server.listNotifications(parent)).toContainEqual(
+				expect.objectContaining({ kind: "topUpRequested" }),
+			),
+		)
 	})
 })
 

@@ -1,4 +1,6 @@
+import type { Collection, CurrencyCode, User } from "@najma/domain"
 import type { Page } from "playwright-core"
+import { SEED_ACCOUNTS } from "../../seed/accounts"
 import { type Scenario, tapButton } from "../scenario"
 
 async function submitAmount(
@@ -19,6 +21,14 @@ async function openLowBalanceSheet(page: Page): Promise<void> {
 
 async function disableCardPayments(page: Page): Promise<void> {
 	await page.evaluate(() => (najmaPreview.services.paymentGateway.isAvailable = false))
+}
+
+function setGuardianCurrency(page: Page, currency: CurrencyCode | null): Promise<void> {
+	return page.evaluate(
+		({ userId, fields }) =>
+			najmaPreview.services.backend.updateDocument({ name: "users" } as Collection<User>, userId, fields),
+		{ userId: SEED_ACCOUNTS.guardian.id, fields: { currency } },
+	)
 }
 
 export const scenarios: Scenario[] = [
@@ -80,6 +90,23 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "wallet",
 		runSteps: (page) => disableCardPayments(page).then(() => openLowBalanceSheet(page)),
+	},
+	{
+		name: "low-child-balance",
+		account: "parent",
+		path: "wallet/child",
+		async runSteps(page) {
+			await submitAmount(page, /^Save$/, "400", "Put into savings")
+			await page.getByText("Balance too low").waitFor()
+		},
+	},
+	{
+		name: "display-currency",
+		account: "guardian",
+		path: "wallet",
+		runSteps: (page) => setGuardianCurrency(page, "KWD"),
+		revertSteps: (page) => setGuardianCurrency(page, null),
+		variants: ["narrow"],
 	},
 	{ name: "child-for-owner", account: "parent", path: "wallet/child", variants: ["narrow"] },
 	{ name: "child-for-guardian", account: "guardian", path: "wallet" },

@@ -2,7 +2,6 @@ export const wallet = {
 	title: "Wallet",
 	yourWallet: "Your wallet",
 	childWallet: "{{name}}’s wallet",
-	separator: " · ",
 	amount: "Amount",
 	available: "{{amount}} available",
 	savedAmount: "{{amount}} saved",
@@ -49,16 +48,17 @@ export const wallet = {
 			checkout: "Waiting for your payment…",
 			verifying: "Verifying your payment…",
 			delayed: "Still verifying, we’ll notify you. There’s no need to pay again.",
+			interrupted: "The payment page stopped working. If you paid, we’ll add the money and notify you.",
 			refused: "The payment was refused and nothing was added. Try again or use another card.",
 			cancelled: "You cancelled the payment. Nothing was charged.",
 		},
 	},
 	shortfall: {
 		title: "Balance too low:\nneed {{amount}} more",
-		topUpMessage: "Nothing has moved. Top up and we’ll finish this straight away.",
+		topUpMessage: "Nothing has moved. Top up and we’ll finish this for you.",
 		officeMessage: "Nothing has moved. Try again once your wallet is topped up.",
 		guardianMessage: "Nothing has moved. This can go ahead once the family wallet is topped up.",
-		childMessage: "Nothing has moved. Send {{name}} the difference and we’ll finish this straight away.",
+		childMessage: "Nothing has moved. Send {{name}} the difference and we’ll finish this for you.",
 		cost: "Amount needed",
 		askOwner: "Ask {{name}} to top up",
 		ownerAsked: "We’ve asked {{name}} to top up",
@@ -115,9 +115,7 @@ export const wallet = {
 	office: {
 		title: "School office",
 		workRow: "Cash top-ups and withdrawals",
-		waiting_one: "{{count}} withdrawal waiting",
-		waiting_other: "{{count}} withdrawals waiting",
-		waitingMany: "{{limit}} or more withdrawals waiting",
+		waiting: "Withdrawals to pay out: {{countText}}",
 		tabs: { requests: "To pay out", history: "History" },
 		empty: {
 			requests: {

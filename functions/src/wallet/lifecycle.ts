@@ -5,7 +5,6 @@ import {
 	getFirstName,
 	localizeText,
 	savingsGoalsCollection,
-	topUpsCollection,
 	walletTransactionsCollection,
 } from "@najma/domain"
 import type { Database } from "../core/database"
@@ -92,7 +91,6 @@ export const walletLifecycle: LifecycleHooks = {
 	async onFamilyDelete({ database }, familyId) {
 		await cancelOpenPayouts(database, familyId)
 		await database.updateWhere(cashTransactionsCollection, "familyId", familyId, { ownerName: null })
-		await database.deleteWhere(topUpsCollection, "familyId", familyId)
 		await anonymiseEntries(database, "familyId", familyId)
 	},
 }

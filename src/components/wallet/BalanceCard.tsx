@@ -55,7 +55,7 @@ export function BalanceCard({ label, balanceMinor, currency, illustration, child
 						{language === "en" && symbol}
 						<AppText
 							bold
-							size={amountText.length > MAX_DISPLAY_SIZE_LENGTH ? "headline" : "display"}
+							size={isConverted || amountText.length > MAX_DISPLAY_SIZE_LENGTH ? "headline" : "display"}
 							color="textInverse"
 							numberOfLines={1}
 							adjustsFontSizeToFit

@@ -45,8 +45,8 @@ export function ParentWalletCard({ wallet, canTopUp }: Props): ReactElement {
 					/>
 				)}
 			</Row>
-			<TopUpSheet wallet={wallet} isVisible={openSheet === "topUp"} onClose={() => setOpenSheet(null)} />
-			<PayoutSheet wallet={wallet} isVisible={openSheet === "payout"} onClose={() => setOpenSheet(null)} />
+			{openSheet === "topUp" && <TopUpSheet wallet={wallet} onClose={() => setOpenSheet(null)} />}
+			{openSheet === "payout" && <PayoutSheet wallet={wallet} onClose={() => setOpenSheet(null)} />}
 		</BalanceCard>
 	)
 }

@@ -1,19 +1,14 @@
-import { formatMoney, type ParentWallet } from "@najma/domain"
+import type { ParentWallet } from "@najma/domain"
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
-import { Sheet } from "../ui/Sheet"
-import { AmountForm, type AmountRequest } from "./AmountForm"
+import { type AmountRequest, AmountSheet } from "./AmountSheet"
 
-type Props = { wallet: ParentWallet; isVisible: boolean; onClose: () => void }
+type Props = { wallet: ParentWallet; onClose: () => void }
 
-export function PayoutSheet({
-	wallet: { schoolId, currency, balanceMinor },
-	isVisible,
-	onClose,
-}: Props): ReactElement {
-	const { t, language } = useLocale()
+export function PayoutSheet({ wallet: { schoolId, currency, balanceMinor }, onClose }: Props): ReactElement {
+	const { t } = useLocale()
 	const callFunction = useCallFunction()
 
 	async function requestPayout({ requestId, amountMinor }: AmountRequest): Promise<void> {
@@ -23,19 +18,15 @@ export function PayoutSheet({
 	}
 
 	return (
-		<Sheet
-			isVisible={isVisible}
-			onClose={onClose}
+		<AmountSheet
 			title={t("wallet.payout.title")}
 			message={t("wallet.payout.message")}
-		>
-			<AmountForm
-				currency={currency}
-				suggestedAmounts={[balanceMinor]}
-				hint={t("wallet.available", { amount: formatMoney(balanceMinor, currency, language) })}
-				submitLabel={t("wallet.payout.submit")}
-				onSubmit={requestPayout}
-			/>
-		</Sheet>
+			currency={currency}
+			suggestedAmounts={[balanceMinor]}
+			availableMinor={balanceMinor}
+			submitLabel={t("wallet.payout.submit")}
+			onSubmit={requestPayout}
+			onClose={onClose}
+		/>
 	)
 }

@@ -81,7 +81,7 @@ export function SavingsGoalCard({ child, goal, canManage }: Props): ReactElement
 					onPress={() => setOpenSheet("close")}
 				/>
 			</Sheet>
-			<SavingsSheet child={child} goal={goal} isVisible={openSheet === "move"} onClose={closeSheet} />
+			{openSheet === "move" && <SavingsSheet child={child} goal={goal} onClose={closeSheet} />}
 			<CloseSavingsGoalSheet
 				child={child}
 				goal={goal}

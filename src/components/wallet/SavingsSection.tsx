@@ -1,24 +1,24 @@
-import type { Child } from "@najma/domain"
+import type { Child, SavingsGoal } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
-import { useSavingsGoal } from "../../hooks/wallet/useSavingsGoal"
 import { ListRow } from "../ui/ListRow"
-import { QueryView } from "../ui/QueryView"
 import { RowGroup } from "../ui/RowGroup"
-import { SkeletonRows } from "../ui/Skeleton"
 import { IllustrationTile } from "../ui/Tile"
 import { SavingsGoalCard } from "./SavingsGoalCard"
 
+type Props = { child: Child; goal: SavingsGoal | null }
+
 /** The child's savings goal, or an invitation to start one. A guardian only views it. */
-export function SavingsSection({ child }: { child: Child }): ReactElement {
+export function SavingsSection({ child, goal }: Props): ReactElement | null {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const canManage = useCurrentUser().role !== "guardian"
-	const goalResult = useSavingsGoal(child)
 
-	const invitation = canManage && (
+	if (goal) return <SavingsGoalCard child={child} goal={goal} canManage={canManage} />
+	if (!canManage) return null
+	return (
 		<RowGroup>
 			<ListRow
 				title={t("wallet.savings.emptyTitle")}
@@ -27,10 +27,5 @@ export function SavingsSection({ child }: { child: Child }): ReactElement {
 				onPress={() => navigation.navigate("SavingsGoal")}
 			/>
 		</RowGroup>
-	)
-	return (
-		<QueryView isCompact result={goalResult} skeleton={<SkeletonRows rowCount={1} />}>
-			{(goal) => (goal ? <SavingsGoalCard child={child} goal={goal} canManage={canManage} /> : invitation)}
-		</QueryView>
 	)
 }

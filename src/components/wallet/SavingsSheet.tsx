@@ -5,23 +5,26 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useFundedAction } from "../../hooks/wallet/useFundedAction"
 import { SegmentedTabs } from "../ui/SegmentedTabs"
-import { Sheet } from "../ui/Sheet"
-import { AmountForm, type AmountRequest } from "./AmountForm"
+import { type AmountRequest, AmountSheet } from "./AmountSheet"
 
-type FormProps = { child: Child; onClose: () => void }
+type Props = { child: Child; goal: SavingsGoal; onClose: () => void }
 
 const DIRECTIONS = ["deposit", "withdrawal"] as const
 
-function SavingsForm({ child, onClose }: FormProps): ReactElement {
+export function SavingsSheet({ child, goal, onClose }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
 	const runFundedAction = useFundedAction()
 	const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>("deposit")
-	const { currency } = child
-	const availableMinor = direction === "deposit" ? child.walletMinor : child.savingsMinor
+	const { id: childId, currency } = child
 
 	async function moveSavings({ requestId, amountMinor }: AmountRequest): Promise<void> {
-		await callFunction("moveSavings", { requestId, childId: child.id, direction, amountMinor })
+		await callFunction("moveSavings", {
+			requestId: `${requestId}-${direction}`,
+			childId,
+			direction,
+			amountMinor,
+		})
 		showSuccessToast(
 			t(`wallet.savings.${direction}.success`, { amount: formatMoney(amountMinor, currency, language) }),
 		)
@@ -29,33 +32,20 @@ function SavingsForm({ child, onClose }: FormProps): ReactElement {
 	}
 
 	return (
-		<>
+		<AmountSheet
+			title={goal.title}
+			currency={currency}
+			suggestedAmounts={getSuggestedAmounts(currency, "savings")}
+			availableMinor={direction === "deposit" ? child.walletMinor : child.savingsMinor}
+			submitLabel={t(`wallet.savings.${direction}.submit`)}
+			onSubmit={(request) => runFundedAction(() => moveSavings(request), goal.title)}
+			onClose={onClose}
+		>
 			<SegmentedTabs
 				tabs={DIRECTIONS.map((value) => ({ value, label: t(`wallet.savings.${value}.action`) }))}
 				selectedValue={direction}
 				onSelect={setDirection}
 			/>
-			<AmountForm
-				key={direction}
-				currency={currency}
-				suggestedAmounts={getSuggestedAmounts(currency, "savings")}
-				hint={t("wallet.available", { amount: formatMoney(availableMinor, currency, language) })}
-				submitLabel={t(`wallet.savings.${direction}.submit`)}
-				onSubmit={(request) => runFundedAction(() => moveSavings(request))}
-			/>
-		</>
-	)
-}
-
-export function SavingsSheet({
-	child,
-	goal,
-	isVisible,
-	onClose,
-}: FormProps & { goal: SavingsGoal; isVisible: boolean }): ReactElement {
-	return (
-		<Sheet isVisible={isVisible} onClose={onClose} title={goal.title}>
-			<SavingsForm child={child} onClose={onClose} />
-		</Sheet>
+		</AmountSheet>
 	)
 }

@@ -29,8 +29,8 @@ export function TopUpProgress({ state, children }: Props): ReactElement {
 	}
 	return (
 		<>
-			{state === "refused" && (
-				<Notice tone="red" icon="alert-circle" message={t("wallet.topUp.states.refused")} />
+			{(state === "refused" || state === "interrupted") && (
+				<Notice tone="red" icon="alert-circle" message={t(`wallet.topUp.states.${state}`)} />
 			)}
 			{state === "cancelled" && <Notice message={t("wallet.topUp.states.cancelled")} />}
 			{children}

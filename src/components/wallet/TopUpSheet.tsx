@@ -1,45 +1,64 @@
-import { getSuggestedAmounts, type ParentWallet } from "@najma/domain"
-import type { ReactElement } from "react"
+import { formatMoney, getSuggestedAmounts, type ParentWallet } from "@najma/domain"
+import { type ReactElement, useState } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
 import { useTopUp } from "../../hooks/wallet/useTopUp"
 import { Button } from "../ui/Button"
 import { Sheet } from "../ui/Sheet"
-import { AmountForm } from "./AmountForm"
+import { AmountSheet } from "./AmountSheet"
 import { TopUpProgress } from "./TopUpProgress"
 
-type FormProps = { wallet: ParentWallet; onClose: () => void }
+type Props = { wallet: ParentWallet; onClose: () => void }
 
-function TopUpForm({ wallet, onClose }: FormProps): ReactElement {
-	const { t } = useLocale()
-	const { state, runTopUp } = useTopUp(onClose)
-	return (
-		<AmountForm
-			currency={wallet.currency}
-			suggestedAmounts={getSuggestedAmounts(wallet.currency, "topUp")}
-			submitLabel={t("wallet.topUp.submit")}
-			onSubmit={({ amountMinor }) => runTopUp({ ...wallet, amountMinor })}
-			renderSubmit={(submitButton) => <TopUpProgress state={state}>{submitButton}</TopUpProgress>}
-		/>
-	)
-}
-
-export function TopUpSheet({ wallet, isVisible, onClose }: FormProps & { isVisible: boolean }): ReactElement {
-	const { t } = useLocale()
+/** Asks for an amount, then shows the progress of its payment. */
+export function TopUpSheet({ wallet: { schoolId, currency }, onClose }: Props): ReactElement {
+	const { t, language } = useLocale()
 	const { isAvailable } = useServices().paymentGateway
+	const { state, runTopUp } = useTopUp(onClose)
+	const [submittedMinor, setSubmittedMinor] = useState(0)
+
+	function payAmount(amountMinor: number): Promise<void> {
+		setSubmittedMinor(amountMinor)
+		return runTopUp({ schoolId, currency, amountMinor })
+	}
+
+	if (!isAvailable) {
+		return (
+			<Sheet
+				isVisible
+				onClose={onClose}
+				illustration="school"
+				title={t("wallet.topUp.title")}
+				message={t("errors.payment-unavailable")}
+			>
+				<Button label={t("common.done")} onPress={onClose} />
+			</Sheet>
+		)
+	}
+	if (state === "idle") {
+		return (
+			<AmountSheet
+				title={t("wallet.topUp.title")}
+				message={t("wallet.topUp.message")}
+				currency={currency}
+				suggestedAmounts={getSuggestedAmounts(currency, "topUp")}
+				submitLabel={t("wallet.topUp.submit")}
+				onSubmit={({ amountMinor }) => payAmount(amountMinor)}
+				onClose={onClose}
+			/>
+		)
+	}
 	return (
 		<Sheet
-			isVisible={isVisible}
+			isVisible
 			onClose={onClose}
-			title={t("wallet.topUp.title")}
-			message={t(isAvailable ? "wallet.topUp.message" : "errors.payment-unavailable")}
-			illustration={isAvailable ? undefined : "school"}
+			illustration="creditCard"
+			title={t("wallet.topUp.actionWithAmount", { amount: formatMoney(submittedMinor, currency, language) })}
 		>
-			{isAvailable ? (
-				<TopUpForm wallet={wallet} onClose={onClose} />
-			) : (
-				<Button label={t("common.done")} onPress={onClose} />
-			)}
+			<TopUpProgress state={state}>
+				<Button requiresNetwork label={t("common.retry")} onPress={() => payAmount(submittedMinor)} />
+			</TopUpProgress>
+			<Button variant="plain" label={t("common.close")} onPress={onClose} />
 		</Sheet>
 	)
 }

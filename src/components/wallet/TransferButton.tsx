@@ -6,10 +6,9 @@ import { useLocale } from "../../hooks/useLocale"
 import { useFundedAction } from "../../hooks/wallet/useFundedAction"
 import { useParentWallets } from "../../hooks/wallet/useParentWallets"
 import { Button } from "../ui/Button"
-import { Sheet } from "../ui/Sheet"
-import { AmountForm, type AmountRequest } from "./AmountForm"
+import { type AmountRequest, AmountSheet } from "./AmountSheet"
 
-type Props = Pick<ComponentProps<typeof Button>, "variant" | "size" | "fill" | "icon"> & {
+type Props = Pick<ComponentProps<typeof Button>, "variant" | "size" | "fill" | "icon" | "disabled"> & {
 	child: Child
 	direction: "toChild" | "fromChild"
 }
@@ -24,7 +23,6 @@ export function TransferButton({ child, direction, ...buttonProps }: Props): Rea
 	const [isSheetVisible, setIsSheetVisible] = useState(false)
 	const { id: childId, schoolId, currency } = child
 	const parentWallet = useParentWallets().data?.find((wallet) => wallet.schoolId === schoolId)
-	const availableMinor = direction === "toChild" ? parentWallet?.balanceMinor : child.walletMinor
 	const name = getFirstName(child.name)
 	const title = t(`wallet.transfer.${direction}.title`, { name })
 
@@ -35,6 +33,10 @@ export function TransferButton({ child, direction, ...buttonProps }: Props): Rea
 		setIsSheetVisible(false)
 	}
 
+	function runFundedTransfer(request: AmountRequest): Promise<void> {
+		return runFundedAction(() => transferMoney(request), t("wallet.entries.to", { name }))
+	}
+
 	return (
 		<>
 			<Button
@@ -43,24 +45,18 @@ export function TransferButton({ child, direction, ...buttonProps }: Props): Rea
 				accessibilityLabel={title}
 				onPress={() => setIsSheetVisible(true)}
 			/>
-			<Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={title}>
-				<AmountForm
+			{isSheetVisible && (
+				<AmountSheet
 					hasNote
+					title={title}
 					currency={currency}
 					suggestedAmounts={getSuggestedAmounts(currency, "transfer")}
-					hint={
-						availableMinor === undefined
-							? undefined
-							: t("wallet.available", { amount: formatMoney(availableMinor, currency, language) })
-					}
+					availableMinor={direction === "toChild" ? parentWallet?.balanceMinor : child.walletMinor}
 					submitLabel={t(`wallet.transfer.${direction}.submit`)}
-					onSubmit={
-						direction === "toChild"
-							? (request) => runFundedAction(() => transferMoney(request))
-							: transferMoney
-					}
+					onSubmit={direction === "toChild" ? runFundedTransfer : transferMoney}
+					onClose={() => setIsSheetVisible(false)}
 				/>
-			</Sheet>
+			)}
 		</>
 	)
 }

@@ -1,4 +1,4 @@
-import { queryWalletHistory, type WalletTransaction } from "@najma/domain"
+import { type AppError, joinDetails, queryWalletHistory, type WalletTransaction } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
@@ -10,10 +10,17 @@ import { PagedList } from "../ui/PagedList"
 import { IllustrationTile } from "../ui/Tile"
 import { SignedAmount } from "./SignedAmount"
 
-type Props = { account: "parent" | "child"; ownerId: string; timeZone: string | undefined; header: ReactNode }
+type Props = {
+	account: "parent" | "child"
+	ownerId: string
+	timeZone: string | undefined
+	header: ReactNode
+	/** A failed read of the header. It takes the place of the rows, so that the screen shows one error. */
+	headerError?: AppError
+}
 
 /** A wallet's ledger by day, newest first, below `header`. */
-export function WalletHistory({ account, ownerId, timeZone, header }: Props): ReactElement {
+export function WalletHistory({ account, ownerId, timeZone, header, headerError }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const { formatInstantDay, formatInstantTime } = useDateFormat(timeZone)
 	const entries = usePagedQuery(queryWalletHistory(useFamilyUser().familyId, account, ownerId))
@@ -22,9 +29,7 @@ export function WalletHistory({ account, ownerId, timeZone, header }: Props): Re
 		return (
 			<ListRow
 				title={entry.title[language]}
-				subtitle={[entry.subtitle[language], formatInstantTime(entry.createdAt)]
-					.filter(Boolean)
-					.join(t("wallet.separator"))}
+				subtitle={joinDetails(entry.subtitle[language], formatInstantTime(entry.createdAt))}
 				leading={<IllustrationTile name={entry.illustration} />}
 				trailing={<SignedAmount amountMinor={entry.amountMinor} currency={entry.currency} />}
 			/>
@@ -33,7 +38,7 @@ export function WalletHistory({ account, ownerId, timeZone, header }: Props): Re
 
 	return (
 		<PagedList
-			result={entries}
+			result={{ ...entries, error: entries.error ?? headerError }}
 			header={header}
 			getSectionTitle={({ createdAt }) => formatInstantDay(createdAt)}
 			renderRow={renderEntry}

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useStaffUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
-import { usePagedQuery } from "../../hooks/usePagedQuery"
+import { useRowCountText } from "../../hooks/useRowCountText"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
 import { IllustrationTile } from "../ui/Tile"
@@ -13,23 +13,14 @@ export function WalletWorkRows(): ReactElement | null {
 	const navigation = useNavigation()
 	const { schoolId, permissions } = useStaffUser()
 	const isAdmin = permissions.includes("admin")
-	const { data: requests = [], hasNextPage } = usePagedQuery(
-		isAdmin ? querySchoolPayoutRequests(schoolId) : null,
-	)
-
-	function getSubtitle(): string {
-		if (hasNextPage) return t("wallet.office.waitingMany", { limit: requests.length })
-		return requests.length > 0
-			? t("wallet.office.waiting", { count: requests.length })
-			: t("wallet.office.workRow")
-	}
+	const { data: countText } = useRowCountText(isAdmin ? querySchoolPayoutRequests(schoolId) : null)
 
 	if (!isAdmin) return null
 	return (
 		<RowGroup>
 			<ListRow
 				title={t("wallet.office.title")}
-				subtitle={getSubtitle()}
+				subtitle={countText ? t("wallet.office.waiting", { countText }) : t("wallet.office.workRow")}
 				leading={<IllustrationTile name="dollarBanknote" />}
 				onPress={() => navigation.navigate("SchoolOffice")}
 			/>

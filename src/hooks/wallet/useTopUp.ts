@@ -7,7 +7,8 @@ import { useLocale } from "../useLocale"
 import { useServices } from "../useServices"
 import { usePaymentPolling } from "./usePaymentPolling"
 
-export type TopUpState = "idle" | "checkout" | "verifying" | "delayed" | "verified" | "refused" | "cancelled"
+export type TopUpState =
+	"idle" | "checkout" | "verifying" | "delayed" | "verified" | "refused" | "cancelled" | "interrupted"
 
 type TopUpRequest = Pick<ParentWallet, "schoolId" | "currency"> & { amountMinor: number }
 
@@ -22,9 +23,10 @@ export function useTopUp(onVerified: () => unknown): {
 	const pollPayment = usePaymentPolling()
 	const [state, setState] = useState<TopUpState>("idle")
 
-	async function collectPayment({ schoolId, currency, amountMinor }: TopUpRequest): Promise<TopUpState> {
-		// Each attempt is a payment of its own. One that is never paid moves nothing and expires.
-		const { topUpId } = await callFunction("startTopUp", { requestId: randomUUID(), schoolId, amountMinor })
+	async function collectPayment(
+		topUpId: string,
+		{ currency, amountMinor }: TopUpRequest,
+	): Promise<TopUpState> {
 		setState("checkout")
 		const checkoutResult = await paymentGateway.openCheckout({ reference: topUpId, amountMinor, currency })
 
@@ -38,13 +40,17 @@ export function useTopUp(onVerified: () => unknown): {
 	}
 
 	async function runTopUp(request: TopUpRequest): Promise<void> {
-		const finalState = await collectPayment(request).finally(() => setState("idle"))
+		const { schoolId, currency, amountMinor } = request
+		// Each attempt is a payment of its own. One that is never paid moves nothing and expires.
+		const { topUpId } = await callFunction("startTopUp", { requestId: randomUUID(), schoolId, amountMinor })
+		const finalState = await collectPayment(topUpId, request).catch((error: unknown): TopUpState => {
+			console.warn(`topUpId=${topUpId}: the checkout failed`, error)
+			return "interrupted"
+		})
 		setState(finalState)
 		if (finalState !== "verified") return
 
-		showSuccessToast(
-			t("wallet.topUp.success", { amount: formatMoney(request.amountMinor, request.currency, language) }),
-		)
+		showSuccessToast(t("wallet.topUp.success", { amount: formatMoney(amountMinor, currency, language) }))
 		await onVerified()
 	}
 

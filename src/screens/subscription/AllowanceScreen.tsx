@@ -5,35 +5,43 @@ import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { AllowanceForm } from "../../components/subscription/AllowanceForm"
 import { StopAllowanceButton } from "../../components/subscription/StopAllowanceButton"
 import { EmptyState } from "../../components/ui/EmptyState"
-import { QueryView } from "../../components/ui/QueryView"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useAllowance } from "../../hooks/subscription/useAllowance"
 import { useLocale } from "../../hooks/useLocale"
 
-function ChildAllowance({ child }: { child: Child }): ReactElement {
+function PlusRequiredView({ child, isPaused }: { child: Child; isPaused: boolean }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const result = useAllowance(child)
-
-	if (result.data?.hasPlus) return <AllowanceForm child={child} allowance={result.data.allowance} />
+	const variant = isPaused ? "paused" : "offer"
 	return (
 		<Screen title={t("subscription.allowance.title")}>
-			<QueryView result={result}>
-				{({ allowance }) => (
-					<EmptyState
-						illustration="coin"
-						satellites={["crown", "spiralCalendar", "purse"]}
-						title={t(allowance ? "subscription.allowance.pausedTitle" : "subscription.allowance.offerTitle")}
-						message={t(
-							allowance ? "subscription.allowance.pausedMessage" : "subscription.allowance.offerMessage",
-						)}
-						action={{ label: t("subscription.seePlans"), onPress: () => navigation.navigate("Subscription") }}
-					>
-						{allowance && <StopAllowanceButton child={child} />}
-					</EmptyState>
-				)}
-			</QueryView>
+			<EmptyState
+				illustration="coin"
+				satellites={["crown", "spiralCalendar", "purse"]}
+				title={t(`subscription.allowance.${variant}Title`)}
+				message={t(`subscription.allowance.${variant}Message`)}
+				action={{ label: t("subscription.seePlans"), onPress: () => navigation.navigate("Subscription") }}
+			>
+				{isPaused && <StopAllowanceButton child={child} />}
+			</EmptyState>
 		</Screen>
+	)
+}
+
+function ChildAllowance({ child }: { child: Child }): ReactElement {
+	const { t } = useLocale()
+	const result = useAllowance(child)
+	return (
+		<QueryScreen title={t("subscription.allowance.title")} result={result}>
+			{({ allowance, hasPlus }) =>
+				hasPlus ? (
+					<AllowanceForm child={child} allowance={allowance} />
+				) : (
+					<PlusRequiredView child={child} isPaused={allowance !== null} />
+				)
+			}
+		</QueryScreen>
 	)
 }
 

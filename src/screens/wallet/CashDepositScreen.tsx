@@ -5,8 +5,7 @@ import { StudentSearch } from "../../components/school/StudentSearch"
 import { AppText } from "../../components/ui/AppText"
 import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
-import { Sheet } from "../../components/ui/Sheet"
-import { AmountForm, type AmountRequest } from "../../components/wallet/AmountForm"
+import { type AmountRequest, AmountSheet } from "../../components/wallet/AmountSheet"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -29,19 +28,15 @@ function CashDepositSheet({ student, currency, onClose }: SheetProps): ReactElem
 	}
 
 	return (
-		<Sheet
-			isVisible
-			onClose={onClose}
+		<AmountSheet
 			title={t("wallet.office.depositTitle", { name: student.name })}
 			message={t("wallet.office.depositMessage")}
-		>
-			<AmountForm
-				currency={currency}
-				suggestedAmounts={getSuggestedAmounts(currency, "topUp")}
-				submitLabel={t("wallet.office.addToWallet")}
-				onSubmit={recordDeposit}
-			/>
-		</Sheet>
+			currency={currency}
+			suggestedAmounts={getSuggestedAmounts(currency, "topUp")}
+			submitLabel={t("wallet.office.addToWallet")}
+			onSubmit={recordDeposit}
+			onClose={onClose}
+		/>
 	)
 }
 

@@ -4,8 +4,10 @@ import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { AllowanceRow } from "../../components/subscription/AllowanceRow"
 import { Row } from "../../components/ui/Layout"
+import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
+import { SkeletonRows } from "../../components/ui/Skeleton"
 import { IllustrationTile } from "../../components/ui/Tile"
 import { ChildBalanceCard } from "../../components/wallet/ChildBalanceCard"
 import { SavingsSection } from "../../components/wallet/SavingsSection"
@@ -14,46 +16,64 @@ import { WalletHistory } from "../../components/wallet/WalletHistory"
 import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
+import { useSavingsGoal } from "../../hooks/wallet/useSavingsGoal"
+
+function ChildWallet({ child }: { child: Child }): ReactElement {
+	const { t } = useLocale()
+	const isOwner = useCurrentUser().role === "parent"
+	const goalResult = useSavingsGoal(child)
+	const title = isOwner ? t("wallet.childWallet", { name: getFirstName(child.name) }) : t("wallet.title")
+
+	const header = (
+		<>
+			<ChildPicker />
+			<ChildBalanceCard child={child} />
+			{!goalResult.error && (
+				<QueryView result={goalResult} skeleton={<SkeletonRows rowCount={1} />}>
+					{(goal) => <SavingsSection child={child} goal={goal} />}
+				</QueryView>
+			)}
+			{isOwner && (
+				<RowGroup>
+					<AllowanceRow
+						child={child}
+						title={t("subscription.allowance.title")}
+						leading={<IllustrationTile name="spiralCalendar" />}
+					/>
+				</RowGroup>
+			)}
+		</>
+	)
+	const footer = isOwner && (
+		<Row>
+			<TransferButton
+				child={child}
+				direction="fromChild"
+				variant="surface"
+				disabled={child.walletMinor === 0}
+			/>
+			<TransferButton fill child={child} direction="toChild" icon="send" />
+		</Row>
+	)
+	return (
+		<Screen title={title} isScrollable={false} footer={footer}>
+			<WalletHistory
+				account="child"
+				ownerId={child.id}
+				timeZone={child.timeZone}
+				header={header}
+				headerError={goalResult.error}
+			/>
+		</Screen>
+	)
+}
 
 /** The selected child's wallet, as the child, a guardian or the owner sees it. */
 export function ChildWalletScreen(): ReactElement {
 	const { t } = useLocale()
-	const isOwner = useCurrentUser().role === "parent"
-
-	function renderWallet(child: Child): ReactElement {
-		const header = (
-			<>
-				<ChildPicker />
-				<ChildBalanceCard child={child} />
-				<SavingsSection child={child} />
-				{isOwner && (
-					<RowGroup>
-						<AllowanceRow
-							child={child}
-							title={t("subscription.allowance.title")}
-							leading={<IllustrationTile name="spiralCalendar" />}
-						/>
-					</RowGroup>
-				)}
-			</>
-		)
-		const footer = isOwner && (
-			<Row>
-				{child.walletMinor > 0 && <TransferButton child={child} direction="fromChild" variant="surface" />}
-				<TransferButton fill child={child} direction="toChild" icon="send" />
-			</Row>
-		)
-		const title = isOwner ? t("wallet.childWallet", { name: getFirstName(child.name) }) : t("wallet.title")
-		return (
-			<Screen title={title} isScrollable={false} footer={footer}>
-				<WalletHistory account="child" ownerId={child.id} timeZone={child.timeZone} header={header} />
-			</Screen>
-		)
-	}
-
 	return (
 		<SelectedChildGate title={t("wallet.title")} skeleton={<WalletSkeleton />}>
-			{renderWallet}
+			{(child) => <ChildWallet child={child} />}
 		</SelectedChildGate>
 	)
 }

@@ -2,7 +2,7 @@ import type { ParentWallet } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { NoChildrenState } from "../../components/family/NoChildrenState"
 import { Chip, ScrollRow } from "../../components/ui/Chip"
-import { QueryView } from "../../components/ui/QueryView"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { ChildBalanceRow } from "../../components/wallet/ChildBalanceRow"
@@ -23,21 +23,16 @@ function SchoolChip({ wallet, ...chipProps }: SchoolChipProps): ReactElement {
 	return <Chip {...chipProps} role="radio" label={school?.name[language] ?? wallet.currency} />
 }
 
-/** The owner's Wallet tab: the wallet at one school, the children there, and its history. */
-export function ParentWalletScreen(): ReactElement {
+function ParentWallets({ wallets }: { wallets: ParentWallet[] }): ReactElement {
 	const { t } = useLocale()
-	const walletsResult = useParentWallets()
 	const { data: children = [] } = useChildren()
 	const [selectedWalletId, setSelectedWalletId] = useState<string | null>(null)
-	const wallets = walletsResult.data ?? []
 	const wallet = wallets.find(({ id }) => id === selectedWalletId) ?? wallets[0]
 
-	if (!wallet || walletsResult.error) {
+	if (!wallet) {
 		return (
 			<Screen title={t("wallet.title")}>
-				<QueryView result={walletsResult} skeleton={<WalletSkeleton />}>
-					{() => <NoChildrenState />}
-				</QueryView>
+				<NoChildrenState />
 			</Screen>
 		)
 	}
@@ -77,5 +72,16 @@ export function ParentWalletScreen(): ReactElement {
 				header={header}
 			/>
 		</Screen>
+	)
+}
+
+/** The owner's Wallet tab: the wallet at one school, the children there, and its history. */
+export function ParentWalletScreen(): ReactElement {
+	const { t } = useLocale()
+	const walletsResult = useParentWallets()
+	return (
+		<QueryScreen title={t("wallet.title")} result={walletsResult} skeleton={<WalletSkeleton />}>
+			{(wallets) => <ParentWallets wallets={wallets} />}
+		</QueryScreen>
 	)
 }

@@ -14,8 +14,7 @@ import { IllustrationField } from "../../components/form/IllustrationField"
 import { MoneyField } from "../../components/form/MoneyField"
 import { TextField } from "../../components/form/TextField"
 import { Notice } from "../../components/ui/Notice"
-import { QueryView } from "../../components/ui/QueryView"
-import { Screen } from "../../components/ui/Screen"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -81,12 +80,11 @@ function SavingsGoalForm({ child, goal }: { child: Child; goal: SavingsGoal | nu
 
 function SavingsGoalLoader({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
-	const goal = useSavingsGoal(child)
-	if (goal.data !== undefined) return <SavingsGoalForm child={child} goal={goal.data} />
+	const goalResult = useSavingsGoal(child)
 	return (
-		<Screen title={t("wallet.savings.title")}>
-			<QueryView result={goal}>{() => null}</QueryView>
-		</Screen>
+		<QueryScreen title={t("wallet.savings.title")} result={goalResult}>
+			{(goal) => <SavingsGoalForm child={child} goal={goal} />}
+		</QueryScreen>
 	)
 }
 

@@ -22,7 +22,7 @@ export function SchoolOfficeScreen(): ReactElement {
 	const navigation = useNavigation()
 	const now = useNow()
 	const { schoolId } = useStaffUser()
-	const { formatInstant } = useDateFormat(useSchool(schoolId).data?.timeZone)
+	const { formatInstantDay, formatInstantTime } = useDateFormat(useSchool(schoolId).data?.timeZone)
 	const [tab, setTab] = useState<(typeof TABS)[number]>("requests")
 	const [selectedTransaction, setSelectedTransaction] = useState<CashTransaction | null>(null)
 	const cashTransactions = usePagedQuery(
@@ -50,10 +50,11 @@ export function SchoolOfficeScreen(): ReactElement {
 						onSelect={setTab}
 					/>
 				}
+				getSectionTitle={({ updatedAt }) => formatInstantDay(updatedAt)}
 				renderRow={(row) => (
 					<CashTransactionRow
 						cashTransaction={row}
-						timeText={formatInstant(row.updatedAt)}
+						timeText={formatInstantTime(row.updatedAt)}
 						now={now}
 						onPress={() => setSelectedTransaction(row)}
 					/>

@@ -1,39 +1,45 @@
-import { createMoneyTextSchema, type CurrencyCode, formatAmount, noteSchema } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import {
+	createMoneyTextSchema,
+	type CurrencyCode,
+	formatAmount,
+	formatMoney,
+	noteSchema,
+} from "@najma/domain"
+import type { ReactElement } from "react"
 import * as z from "zod"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
+import { FormSheet } from "../form/FormSheet"
 import { MoneyField } from "../form/MoneyField"
 import { TextField } from "../form/TextField"
 import { Button } from "../ui/Button"
 import { Row } from "../ui/Layout"
-import { ErrorNotice } from "../ui/Notice"
+import type { SheetProps } from "../ui/Sheet"
 
 export type AmountRequest = { requestId: string; amountMinor: number; note: string }
 
-type Props = {
+type Props = Omit<SheetProps, "isVisible"> & {
 	currency: CurrencyCode
 	suggestedAmounts: number[]
 	submitLabel: string
-	hint?: string
+	/** The balance that the amount comes from. */
+	availableMinor?: number
 	hasNote?: boolean
 	onSubmit: (request: AmountRequest) => Promise<void>
-	/** Wraps or replaces the submit button. */
-	renderSubmit?: (submitButton: ReactElement) => ReactNode
 }
 
-/** The content of a sheet that asks for an amount in the settlement currency. */
-export function AmountForm({
+/** Asks for an amount in the settlement currency. It is open while mounted, and shows `children` above the field. */
+export function AmountSheet({
 	currency,
 	suggestedAmounts,
-	submitLabel,
-	hint,
+	availableMinor,
 	hasNote = false,
 	onSubmit,
-	renderSubmit = (submitButton) => submitButton,
+	children,
+	...sheetProps
 }: Props): ReactElement {
-	const { t } = useLocale()
+	const { t, language } = useLocale()
 	const { requestId } = useRequestId()
 	const form = useZodForm({
 		schema: z.object({ amountMinor: createMoneyTextSchema(currency), note: noteSchema }),
@@ -41,9 +47,15 @@ export function AmountForm({
 		// The same amount again is a retry; a different amount is a new request.
 		onSubmit: (values) => onSubmit({ ...values, requestId: `${requestId}-${values.amountMinor}` }),
 	})
+	const suggestedTexts = suggestedAmounts.map((amountMinor) => formatAmount(amountMinor, currency))
+	const hint =
+		availableMinor === undefined
+			? undefined
+			: t("wallet.available", { amount: formatMoney(availableMinor, currency, language) })
 
 	return (
-		<>
+		<FormSheet {...sheetProps} form={form}>
+			{children}
 			<MoneyField
 				control={form.control}
 				name="amountMinor"
@@ -52,29 +64,18 @@ export function AmountForm({
 				currency={currency}
 			/>
 			<Row gap="sm">
-				{suggestedAmounts
-					.map((amountMinor) => formatAmount(amountMinor, currency))
-					.map((amountText) => (
-						<Button
-							key={amountText}
-							fill
-							label={amountText}
-							variant="muted"
-							size="small"
-							onPress={() => form.setValue("amountMinor", amountText, { shouldValidate: true })}
-						/>
-					))}
+				{suggestedTexts.map((amountText) => (
+					<Button
+						key={amountText}
+						fill
+						label={amountText}
+						variant="muted"
+						size="small"
+						onPress={() => form.setValue("amountMinor", amountText, { shouldValidate: true })}
+					/>
+				))}
 			</Row>
 			{hasNote && <TextField control={form.control} name="note" label={t("wallet.transfer.note")} />}
-			<ErrorNotice error={form.submitError} />
-			{renderSubmit(
-				<Button
-					label={submitLabel}
-					requiresNetwork
-					isLoading={form.isSubmitting}
-					onPress={form.submitForm}
-				/>,
-			)}
-		</>
+		</FormSheet>
 	)
 }
