@@ -91,5 +91,8 @@ export async function seedChat(context: SeedContext): Promise<void> {
 		reason: "spam",
 		note: "I asked once already, and the adverts keep coming.",
 	})
-	await context.callFunction(teacher, "setContactBlocked", { threadId: getSeedThreadId(REPORTED_THREAD), isBlocked: true })
+	await context.callFunction(teacher, "setContactBlocked", {
+		threadId: getSeedThreadId(REPORTED_THREAD),
+		isBlocked: true,
+	})
 }

@@ -1,6 +1,7 @@
 import * as z from "zod"
 import type { User } from "../auth/user"
 import { idSchema } from "../common/fields"
+import type { Child } from "../family/child"
 import type { Student } from "../school/student"
 
 /** A thread joins one adult and one teacher about one child. */
@@ -33,7 +34,7 @@ export function getChatKey(user: User): string {
 	return `${user.role === "staff" ? user.schoolId : user.familyId}:${user.id}`
 }
 
-export function isTeacherOf(user: User, student: Student): boolean {
+export function isTeacherOf(user: User, student: Pick<Student, "schoolId" | "grade">): boolean {
 	return (
 		user.schoolId === student.schoolId &&
 		user.permissions.includes("teacher") &&
@@ -41,7 +42,8 @@ export function isTeacherOf(user: User, student: Student): boolean {
 	)
 }
 
-/** True while the adult is in the student's family and the teacher teaches the student's grade. */
-export function isThreadOpen(student: Student, adult: User, teacher: User): boolean {
-	return adult.role !== "child" && adult.familyId === student.familyId && isTeacherOf(teacher, student)
+/** True while the child is enrolled, the adult is in the child's family and the teacher teaches the child's grade. */
+export function isThreadOpen(child: Child, adult: User, teacher: User): boolean {
+	const isFamilyAdult = adult.role !== "child" && adult.familyId === child.familyId
+	return child.enrollmentStatus === "confirmed" && isFamilyAdult && isTeacherOf(teacher, child)
 }

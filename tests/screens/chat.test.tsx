@@ -1,7 +1,7 @@
 import { chatReportsCollection, getThreadId } from "@najma/domain"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
-import { type ChatFixture, createChatFixture } from "../support/chat"
 import { createTestFamily, createTestStaff } from "../support/builders"
+import { type ChatFixture, createChatFixture } from "../support/chat"
 import { fillField, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"

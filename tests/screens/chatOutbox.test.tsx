@@ -1,4 +1,10 @@
-import { AppError, getLocalDate, type OperationInput, type OperationName, tasksCollection } from "@najma/domain"
+import {
+	AppError,
+	getLocalDate,
+	type OperationInput,
+	type OperationName,
+	tasksCollection,
+} from "@najma/domain"
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { signInWithEmailAndPassword, signOut } from "firebase/auth"
@@ -61,10 +67,20 @@ describe("a restart", () => {
 	async function queueTaskSubmission() {
 		const { parent, child } = fixture
 		const dueDate = getLocalDate(server.clock.getNow(), child.timeZone)
-		const { taskIds } = await server.callFunction(parent, "createTask", { requestId: "task", childIds: [child.id], title: "Make my bed", dueDate, reward: { type: "none" } })
+		const { taskIds } = await server.callFunction(parent, "createTask", {
+			requestId: "task",
+			childIds: [child.id],
+			title: "Make my bed",
+			dueDate,
+			reward: { type: "none" },
+		})
 		const taskId = taskIds[0]!
 		const outbox = await loadOutbox(createAccountStorage(parent.id), server.clock.getNow)
-		await outbox.enqueueItem({ id: taskId, operation: "submitTask", input: { taskId, childId: child.id, revision: 0 } })
+		await outbox.enqueueItem({
+			id: taskId,
+			operation: "submitTask",
+			input: { taskId, childId: child.id, revision: 0 },
+		})
 		return taskId
 	}
 

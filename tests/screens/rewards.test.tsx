@@ -82,7 +82,11 @@ describe("the parent's rewards", () => {
 	})
 
 	it("copies a granted gift on Offer again", async () => {
-		await server.callFunction(fixture.parent, "redeemGiftForChild", { giftId: await fixture.createGift(), revision: 0, childId: fixture.child.id })
+		await server.callFunction(fixture.parent, "redeemGiftForChild", {
+			giftId: await fixture.createGift(),
+			revision: 0,
+			childId: fixture.child.id,
+		})
 		await openRewards("rewards/gifts")
 
 		await pressButton("Offer Ice cream again")

@@ -15,7 +15,9 @@ async function queueMessage(page: Page): Promise<void> {
 
 /** Readdresses the message to an administrator, who teaches no grade, so the server refuses it. */
 async function failMessage(page: Page): Promise<void> {
-	await page.route("**/handleChatRequest", (route) => route.continue({ postData: route.request().postData()?.replace("__huda", "__faisal") }))
+	await page.route("**/handleChatRequest", (route) =>
+		route.continue({ postData: route.request().postData()?.replace("__huda", "__faisal") }),
+	)
 	await sendMessage(page)
 	await page.getByText("Not sent").waitFor()
 }

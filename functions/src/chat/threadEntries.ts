@@ -1,13 +1,13 @@
 import {
 	AppError,
 	buildInboxEntry,
+	childrenCollection,
 	getChatKey,
 	getInboxEntryId,
 	inboxEntriesCollection,
 	type InboxEntry,
 	isThreadOpen,
 	parseThreadId,
-	studentsCollection,
 	type User,
 	usersCollection,
 } from "@najma/domain"
@@ -18,17 +18,17 @@ type OpenThread = { adultEntry: InboxEntry; teacherEntry: InboxEntry }
 /** Returns both entries, stored or not, with the members' current details; null when the thread is closed. */
 export async function findOpenThread(reader: DocumentReader, threadId: string): Promise<OpenThread | null> {
 	const { childId, adultId, teacherId } = parseThreadId(threadId)
-	const [student, adult, teacher, storedAdultEntry, storedTeacherEntry] = await Promise.all([
-		reader.find(studentsCollection, childId),
+	const [child, adult, teacher, storedAdultEntry, storedTeacherEntry] = await Promise.all([
+		reader.find(childrenCollection, childId),
 		reader.find(usersCollection, adultId),
 		reader.find(usersCollection, teacherId),
 		reader.find(inboxEntriesCollection, getInboxEntryId(threadId, adultId)),
 		reader.find(inboxEntriesCollection, getInboxEntryId(threadId, teacherId)),
 	])
-	if (!student || !adult || !teacher || !isThreadOpen(student, adult, teacher)) return null
+	if (!child || !adult || !teacher || !isThreadOpen(child, adult, teacher)) return null
 	return {
-		adultEntry: buildInboxEntry(adult, teacher, student, storedAdultEntry),
-		teacherEntry: buildInboxEntry(teacher, adult, student, storedTeacherEntry),
+		adultEntry: buildInboxEntry(adult, teacher, child, storedAdultEntry),
+		teacherEntry: buildInboxEntry(teacher, adult, child, storedTeacherEntry),
 	}
 }
 

@@ -1,6 +1,6 @@
 import { getChatKey, getQueryPrefix, type InboxEntry, matchesSearchText, queryInbox } from "@najma/domain"
+import { useEffect } from "react"
 import { useCurrentUser } from "../useCurrentUser"
-import { combineResults, mapResult } from "../useLiveQuery"
 import { type PagedResult, usePagedQuery } from "../usePagedQuery"
 import { useTeacherEntries } from "./useTeacherEntries"
 
@@ -8,21 +8,24 @@ import { useTeacherEntries } from "./useTeacherEntries"
 export function useInbox(searchText = ""): PagedResult<InboxEntry> {
 	const inbox = usePagedQuery(queryInbox(getChatKey(useCurrentUser()), getQueryPrefix(searchText)))
 	const teachers = useTeacherEntries()
+	const startedEntries = inbox.data?.filter(({ contactName, childName }) =>
+		matchesSearchText(`${contactName} ${childName}`, searchText),
+	)
+
+	// The query matches one word, so the other words can empty a page while a later page has a match.
+	const { hasNextPage, loadNextPage } = inbox
+	const needsNextPage = hasNextPage && startedEntries?.length === 0
+	useEffect(() => {
+		if (needsNextPage) loadNextPage()
+	}, [needsNextPage, loadNextPage])
 
 	// With no saved inbox, the saved teachers still let an adult write offline.
 	if (inbox.error?.code === "offline" && teachers.data?.length) return { ...inbox, ...teachers }
 
-	const result = mapResult(
-		combineResults({ startedEntries: inbox, teacherEntries: teachers }),
-		({ startedEntries, teacherEntries }) => {
-			const isComplete = !inbox.hasNextPage && !inbox.isLoading
-			const unstartedEntries = isComplete
-				? teacherEntries.filter(({ id }) => !startedEntries.some((entry) => entry.id === id))
-				: []
-			return [...startedEntries, ...unstartedEntries].filter(({ contactName, childName }) =>
-				matchesSearchText(`${contactName} ${childName}`, searchText),
-			)
-		},
-	)
-	return { ...inbox, data: result.data, error: result.error }
+	const error = inbox.error ?? teachers.error
+	if (!startedEntries || !teachers.data) return { ...inbox, data: undefined, error }
+
+	const hasEveryPage = !hasNextPage && !inbox.isLoading
+	const unstartedEntries = teachers.data.filter(({ id }) => !startedEntries.some((entry) => entry.id === id))
+	return { ...inbox, data: hasEveryPage ? [...startedEntries, ...unstartedEntries] : startedEntries, error }
 }

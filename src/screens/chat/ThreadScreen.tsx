@@ -79,7 +79,11 @@ function ThreadContent({ entry }: { entry: InboxEntry }): ReactElement {
 export function ThreadScreen({ route }: StaticScreenProps<{ threadId: string }>): ReactElement {
 	const { t } = useLocale()
 	const result = useInboxEntry(route.params.threadId)
-	return <QueryScreen title={t("chat.title")} result={result} skeleton={<ThreadSkeleton />}>{(entry) => <ThreadContent key={entry.id} entry={entry} />}</QueryScreen>
+	return (
+		<QueryScreen title={t("chat.title")} result={result} skeleton={<ThreadSkeleton />}>
+			{(entry) => <ThreadContent key={entry.id} entry={entry} />}
+		</QueryScreen>
+	)
 }
 
 const styles = StyleSheet.create({

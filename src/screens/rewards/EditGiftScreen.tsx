@@ -9,5 +9,9 @@ import { useLocale } from "../../hooks/useLocale"
 export function EditGiftScreen({ route }: StaticScreenProps<{ giftId: string }>): ReactElement {
 	const { t } = useLocale()
 	const result = useLiveDocument(giftsCollection, route.params.giftId)
-	return <QueryScreen title={t("rewards.gifts.edit")} result={result}>{(gift) => <GiftForm gift={gift} />}</QueryScreen>
+	return (
+		<QueryScreen title={t("rewards.gifts.edit")} result={result}>
+			{(gift) => <GiftForm gift={gift} />}
+		</QueryScreen>
+	)
 }

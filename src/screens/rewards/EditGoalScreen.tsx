@@ -10,5 +10,9 @@ export function EditGoalScreen({ route }: StaticScreenProps<{ goalId: string }>)
 	const { t } = useLocale()
 	const goal = useLiveDocument(goalsCollection, route.params.goalId)
 	const child = useLiveDocument(childrenCollection, goal.data?.childId ?? null)
-	return <QueryScreen title={t("rewards.goals.edit")} result={combineResults({ goal, child })}>{(data) => <GoalForm {...data} />}</QueryScreen>
+	return (
+		<QueryScreen title={t("rewards.goals.edit")} result={combineResults({ goal, child })}>
+			{(data) => <GoalForm {...data} />}
+		</QueryScreen>
+	)
 }

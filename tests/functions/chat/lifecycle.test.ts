@@ -2,15 +2,14 @@ import {
 	chatReportsCollection,
 	inboxEntriesCollection,
 	type Permission,
-	studentsCollection,
 	teacherDirectoriesCollection,
 	usersCollection,
 } from "@najma/domain"
 import { runLifecycleHooks } from "../../../functions/src/lifecycle"
 import { leaveSchool } from "../../../functions/src/school/enrollment"
 import { createTestStaff } from "../../support/builders"
-import { createTestServer } from "../../support/server"
 import { type ChatFixture, createChatFixture } from "../../support/chat"
+import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 let fixture: ChatFixture
@@ -77,9 +76,15 @@ describe("renaming a member", () => {
 	})
 
 	it("shows the teacher the child's new name", async () => {
-		await server.updateDocument(studentsCollection, fixture.child.id, { name: "Leila Haddad" })
+		const { id: childId, birthDate } = fixture.child
 
-		await runLifecycleHooks("onChildUpdate", server, { ...fixture.child, name: "Leila Haddad" })
+		await server.callFunction(fixture.parent, "updateChild", {
+			childId,
+			name: "Leila Haddad",
+			birthDate,
+			photoUrl: null,
+			allergens: [],
+		})
 
 		expect(await fixture.findEntry(fixture.teacher)).toMatchObject({ childName: "Leila Haddad" })
 	})

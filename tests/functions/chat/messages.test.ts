@@ -1,7 +1,7 @@
 import { getThreadId, usersCollection } from "@najma/domain"
 import { createTestChild, createTestFamily, createTestStaff } from "../../support/builders"
-import { createTestServer, TEST_NOW } from "../../support/server"
 import { type ChatFixture, createChatFixture } from "../../support/chat"
+import { createTestServer, TEST_NOW } from "../../support/server"
 
 const server = createTestServer()
 let fixture: ChatFixture

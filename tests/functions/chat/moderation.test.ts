@@ -1,7 +1,7 @@
 import { chatReportsCollection, getThreadId, type StaffUser, usersCollection } from "@najma/domain"
 import { createTestChild, createTestSchool, createTestStaff } from "../../support/builders"
-import { createTestServer } from "../../support/server"
 import { type ChatFixture, createChatFixture } from "../../support/chat"
+import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 let fixture: ChatFixture

@@ -6,8 +6,8 @@ import {
 	restoreGiftReservation,
 } from "../../../functions/src/rewards/giftReservations"
 import { createTestChild, createTestFamily } from "../../support/builders"
-import { createTestServer } from "../../support/server"
 import { createRewardsFixture, type RewardsFixture } from "../../support/rewards"
+import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 let fixture: RewardsFixture

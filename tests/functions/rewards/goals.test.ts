@@ -1,8 +1,8 @@
 import { certificatesCollection, type OperationInput, parentWalletsCollection } from "@najma/domain"
 import { postStarEntry } from "../../../functions/src/rewards/starLedger"
 import { leaveSchool } from "../../../functions/src/school/enrollment"
-import { createTestServer, TEST_NOW } from "../../support/server"
 import { createRewardsFixture, REWARD_ENTRY, type RewardsFixture } from "../../support/rewards"
+import { createTestServer, TEST_NOW } from "../../support/server"
 
 const server = createTestServer()
 const MONEY_REWARD = { type: "wallet", amountMinor: 2000 } as const

@@ -1,7 +1,7 @@
 import { giftsCollection, starTransactionsCollection } from "@najma/domain"
 import { createTestChild, createTestFamily } from "../../support/builders"
-import { createTestServer, TEST_NOW } from "../../support/server"
 import { createRewardsFixture, type RewardsFixture } from "../../support/rewards"
+import { createTestServer, TEST_NOW } from "../../support/server"
 
 const server = createTestServer()
 let fixture: RewardsFixture
