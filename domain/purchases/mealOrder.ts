@@ -4,7 +4,7 @@ import { addDays, getInstant, getLocalDate } from "../common/dates"
 import { isSchoolDay, type School } from "../school/school"
 import { type OrderLine, storeOrderSchema } from "./orderLines"
 
-export const MEAL_CUTOFF_TIME = "08:00"
+const MEAL_CUTOFF_TIME = "08:00"
 export const MAX_MEAL_DAYS_AHEAD = 14
 
 const mealOrderSchema = storeOrderSchema.extend({
@@ -44,7 +44,7 @@ export function getMealDisplayStatus(order: MealOrder, now: Date): MealOrder["st
 		: order.status
 }
 
-export type DishTotal = OrderLine & { servedQty: number }
+type DishTotal = OrderLine & { servedQty: number }
 
 /** Adds up the ordered and served quantity of each dish, largest first. */
 export function getDishTotals(orders: Pick<MealOrder, "items" | "status">[]): DishTotal[] {

@@ -1,11 +1,11 @@
 import { DEEP_LINK_PREFIX } from "@najma/domain"
 import { screen, waitFor } from "@testing-library/react-native"
 import type { SentPush } from "../../dev/fakes/server/fakePushSender"
-import { CARD_NUMBER, createTestStore } from "../functions/purchases/storeFixture"
 import { tapCard } from "../support/cardReader"
 import { pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
+import { CARD_NUMBER, createTestStore } from "../support/store"
 
 const server = connectAppServer()
 

@@ -1,7 +1,7 @@
 import { addDays, booksCollection, getLocalDate, loansCollection } from "@najma/domain"
 import { screen, waitFor } from "@testing-library/react-native"
-import { buildTestBook, createTestLibrary } from "../functions/library/libraryFixture"
 import { fillField, pressButton, pressRole } from "../support/interactions"
+import { buildTestBook, createTestLibrary } from "../support/library"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 

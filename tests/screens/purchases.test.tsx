@@ -1,16 +1,19 @@
 import {
+	addDays,
 	AppError,
 	cataloguesCollection,
+	getLocalDate,
 	getOrderableMealDates,
 	getParentWalletId,
+	mealOrdersCollection,
 	parentWalletsCollection,
 } from "@najma/domain"
 import { fireEvent, screen } from "@testing-library/react-native"
-import { CARD_NUMBER, createTestStore } from "../functions/purchases/storeFixture"
 import { tapCard } from "../support/cardReader"
 import { fillField, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
+import { CARD_NUMBER, createTestStore } from "../support/store"
 
 const OFFLINE_MESSAGE = "You’re offline. Try this again when you’re connected."
 
@@ -166,6 +169,30 @@ describe("a clerk", () => {
 		await pressButton("Hand over")
 
 		expect(await screen.findByText("Nothing to hand over")).toBeOnTheScreen()
+	})
+
+	it("serves today's lunch", async () => {
+		const store = await createTestStore(server, { school: { weekendDays: [] } })
+		const today = getLocalDate(new Date(), store.school.timeZone)
+		const { mealOrderId } = await store.orderMeal(addDays(today, 1))
+		await server.updateDocument(mealOrdersCollection, mealOrderId, { date: today })
+		await renderApp({ user: store.clerk, path: "sales/meals" })
+
+		await pressButton("Serve")
+
+		expect(await screen.findByText("1 of 1 served")).toBeOnTheScreen()
+	})
+
+	it("refunds one of today's sales", async () => {
+		const store = await createTestStore(server)
+		await store.sellItem("juice")
+		await renderApp({ user: store.clerk, path: "sales/today" })
+		await pressButton(/Layla Haddad/)
+		await pressButton("Refund")
+
+		await pressButton("Cancel and refund")
+
+		expect(await screen.findByText("The money is back in the wallet.")).toBeOnTheScreen()
 	})
 
 	it("adds a school's first store item", async () => {

@@ -25,6 +25,7 @@ export const scenarios: Scenario[] = [
 	{ name: "history", account: "parent", path: "library/history" },
 	{ name: "book-borrowed", account: "parent", path: "books/mona_treasure" },
 	{ name: "book-available", account: "layla", path: "books/mona_sindbad" },
+	{ name: "work-rows", account: "librarian" },
 	{ name: "desk", account: "librarian", path: "library", variants: ["empty"] },
 	{ name: "desk-loans", account: "librarian", path: "library?tab=open", variants: ["narrow"] },
 	{ name: "desk-overdue", account: "librarian", path: "library?tab=overdue", variants: ["empty"] },

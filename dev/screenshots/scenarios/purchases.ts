@@ -59,6 +59,7 @@ export const scenarios: Scenario[] = [
 		variants: ["narrow"],
 	},
 	{ name: "child-orders", account: "noor", path: "store/orders", variants: ["empty"] },
+	{ name: "work-rows", account: "clerk" },
 	{ name: "sale-ready", account: "clerk", path: "sales", variants: ["offline"] },
 	{
 		name: "sale-unknown-card",

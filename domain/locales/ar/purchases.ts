@@ -229,7 +229,6 @@ export const purchases = {
 		none: "لا شيء في الانتظار",
 	},
 	notifications: {
-		orderBody: "{{items}} · {{total}}",
 		purchaseMade: "عملية شراء في المدرسة من محفظة {{name}}",
 		purchaseAwaiting: "طلب شراء من {{name}} ينتظر موافقتك خلال 30 دقيقة",
 		purchaseApproved: "تمت الموافقة! طلبك بانتظارك في متجر المدرسة",

@@ -221,7 +221,6 @@ export const purchases = {
 		none: "Nothing waiting",
 	},
 	notifications: {
-		orderBody: "{{items}} · {{total}}",
 		purchaseMade: "{{name}} made a purchase at school",
 		purchaseAwaiting: "{{name}} needs your approval within 30 minutes",
 		purchaseApproved: "Approved! Collect it at the school store",

@@ -3,6 +3,7 @@ import {
 	familiesCollection,
 	formatMoney,
 	getFirstName,
+	joinDetails,
 	notificationKinds,
 	type OrderNotificationKind,
 	type StoreOrder,
@@ -30,10 +31,10 @@ export async function notifyAboutOrder(
 		linkParams: { purchaseId: order.id, mealOrderId: order.id },
 		renderText: (t, language) => ({
 			title: t(`purchases.notifications.${kind}`, { name: getFirstName(child.name) }),
-			body: t("purchases.notifications.orderBody", {
-				items: summarizeOrderLines(order.items, language),
-				total: formatMoney(order.totalMinor, order.currency, language),
-			}),
+			body: joinDetails(
+				summarizeOrderLines(order.items, language),
+				formatMoney(order.totalMinor, order.currency, language),
+			),
 		}),
 	})
 }

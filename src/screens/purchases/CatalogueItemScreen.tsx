@@ -1,9 +1,8 @@
 import type { CatalogueItem, CatalogueItemKind } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { CatalogueItemForm } from "../../components/purchases/CatalogueItemForm"
-import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
-import { IconButton } from "../../components/ui/IconButton"
+import { DeleteButton } from "../../components/tasks/DeleteButton"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCatalogue } from "../../hooks/purchases/useCatalogue"
@@ -15,7 +14,6 @@ function RemoveItemButton({ item }: { item: CatalogueItem }): ReactElement {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [isConfirming, setIsConfirming] = useState(false)
 
 	async function removeItem(): Promise<void> {
 		await callFunction("removeCatalogueItem", { itemId: item.id })
@@ -24,24 +22,12 @@ function RemoveItemButton({ item }: { item: CatalogueItem }): ReactElement {
 	}
 
 	return (
-		<>
-			<IconButton
-				icon="trash-outline"
-				accessibilityLabel={t("common.delete")}
-				requiresNetwork
-				onPress={() => setIsConfirming(true)}
-			/>
-			<ConfirmSheet
-				isVisible={isConfirming}
-				illustration={item.illustration}
-				title={t("purchases.catalogue.removeTitle", { name: item.name[language] })}
-				message={t("purchases.catalogue.removeMessage")}
-				confirmLabel={t("common.delete")}
-				isDestructive
-				onConfirm={removeItem}
-				onClose={() => setIsConfirming(false)}
-			/>
-		</>
+		<DeleteButton
+			label={t("common.delete")}
+			title={t("purchases.catalogue.removeTitle", { name: item.name[language] })}
+			message={t("purchases.catalogue.removeMessage")}
+			onDelete={removeItem}
+		/>
 	)
 }
 

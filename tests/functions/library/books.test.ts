@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { addBookSearchFilters, type Book, booksCollection, loansCollection, queryBooks } from "@najma/domain"
+import { buildTestBook, createTestLibrary } from "../../support/library"
 import { createTestServer } from "../../support/server"
-import { buildTestBook, createTestLibrary } from "./libraryFixture"
 
 const server = createTestServer()
 

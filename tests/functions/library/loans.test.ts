@@ -2,8 +2,8 @@ import { booksCollection, childrenCollection, loansCollection, queryChildReturne
 import { libraryLifecycle } from "../../../functions/src/library/lifecycle"
 import { sendLoanReminders } from "../../../functions/src/library/sendLoanReminders"
 import { createTestChild } from "../../support/builders"
+import { buildTestBook, createTestLibrary } from "../../support/library"
 import { createTestServer } from "../../support/server"
-import { buildTestBook, createTestLibrary } from "./libraryFixture"
 
 const server = createTestServer()
 

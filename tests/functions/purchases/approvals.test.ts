@@ -1,7 +1,7 @@
 import { approvalsCollection, childrenCollection, MINUTE_MS, purchasesCollection } from "@najma/domain"
 import { declineExpiredPurchases } from "../../../functions/src/purchases/declineExpiredPurchases"
 import { createTestServer } from "../../support/server"
-import { createTestStore } from "./storeFixture"
+import { createTestStore } from "../../support/store"
 
 const server = createTestServer()
 

@@ -1,6 +1,6 @@
 import { mealOrdersCollection } from "@najma/domain"
 import { createTestServer, TEST_NOW, TEST_TODAY } from "../../support/server"
-import { createTestStore } from "./storeFixture"
+import { createTestStore } from "../../support/store"
 
 const WEDNESDAY = "2027-03-10"
 const WEDNESDAY_NOON = "2027-03-10T09:00:00Z"

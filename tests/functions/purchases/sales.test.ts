@@ -1,6 +1,6 @@
 import { DAY_MS, purchasesCollection, walletTransactionsCollection } from "@najma/domain"
 import { createTestServer, TEST_NOW, TEST_TODAY } from "../../support/server"
-import { createTestStore } from "./storeFixture"
+import { createTestStore } from "../../support/store"
 
 const server = createTestServer()
 

@@ -9,7 +9,7 @@ import { purchasesLifecycle } from "../../../functions/src/purchases/lifecycle"
 import { leaveSchool } from "../../../functions/src/school/enrollment"
 import { createTestChild } from "../../support/builders"
 import { createTestServer } from "../../support/server"
-import { CARD_NUMBER, createTestStore, JUICE } from "./storeFixture"
+import { CARD_NUMBER, createTestStore, JUICE } from "../../support/store"
 
 const server = createTestServer()
 

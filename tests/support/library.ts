@@ -7,8 +7,8 @@ import {
 	getLocalDate,
 	type OperationInput,
 } from "@najma/domain"
-import { createTestFamily, createTestStaff } from "../../support/builders"
-import type { TestServer } from "../../support/server"
+import { createTestFamily, createTestStaff } from "./builders"
+import type { TestServer } from "./server"
 
 export function buildTestBook(schoolId: string, fields: Partial<Book> = {}) {
 	return buildBook({

@@ -9,8 +9,8 @@ import {
 	type School,
 	storeAccountsCollection,
 } from "@najma/domain"
-import { createTestFamily, createTestSchool, createTestStaff } from "../../support/builders"
-import type { TestServer } from "../../support/server"
+import { createTestFamily, createTestSchool, createTestStaff } from "./builders"
+import type { TestServer } from "./server"
 
 export const CARD_NUMBER = "04A25B1C"
 
