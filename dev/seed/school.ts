@@ -27,7 +27,7 @@ const STAFF: SeedStaff[] = [
 	{ account: SEED_ACCOUNTS.clerk, style: MAN, permission: "clerk" },
 	{ account: SEED_ACCOUNTS.librarian, style: WOMAN, permission: "librarian" },
 	{ account: SEED_ACCOUNTS.officer, style: MAN, permission: "dismissal" },
-	{ account: { id: "reem", name: "Reem Al Qahtani" }, style: WOMAN },
+	{ account: SEED_ACCOUNTS.pendingStaff, style: WOMAN },
 ]
 
 export async function getSeedJoinCode({ database }: Pick<SeedContext, "database">): Promise<string> {
@@ -70,5 +70,5 @@ export async function seedSchool(context: SeedContext): Promise<void> {
 		],
 	})
 	for (const member of STAFF) await seedStaff(context, member)
-	await seedAdult(context, { id: "yasser", name: "Yasser Hamdan" }, MAN, "staff")
+	await seedAdult(context, SEED_ACCOUNTS.newStaff, MAN, "staff")
 }

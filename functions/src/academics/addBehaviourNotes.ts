@@ -6,6 +6,7 @@ import {
 	getLocalDate,
 	getRequestDocumentId,
 	type HandlerInput,
+	joinDetails,
 	schoolsCollection,
 	type Student,
 } from "@najma/domain"
@@ -22,7 +23,7 @@ function notifyNote(transaction: Transaction, student: Student, note: BehaviourN
 		namedIds: [note.staffId],
 		renderText: (t) => ({
 			title: t(`academics.notifications.${kind}`, { name: getFirstName(student.name) }),
-			body: [presetId && t(`academics.presets.${presetId}`), text].filter(Boolean).join(" · "),
+			body: joinDetails(presetId && t(`academics.presets.${presetId}`), text),
 		}),
 	})
 }

@@ -6,6 +6,7 @@ import {
 	getChildScope,
 	getRequestDocumentId,
 	type HandlerInput,
+	joinDetails,
 	listDatesInRange,
 	queryOverlappingAbsenceNote,
 } from "@najma/domain"
@@ -53,7 +54,7 @@ export async function sendAbsenceNote(
 			linkParams: { grade: child.grade, date: content.startDate },
 			renderText: (t, language) => ({
 				title: t("academics.notifications.absenceNote", { name: child.name }),
-				body: `${formatDateRange(content, language)} · ${describeAbsence(content, t)}`,
+				body: joinDetails(formatDateRange(content, language), describeAbsence(content, t)),
 			}),
 		})
 	})

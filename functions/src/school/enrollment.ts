@@ -5,6 +5,7 @@ import {
 	familiesCollection,
 	getEnrollmentChild,
 	getEnrollmentParent,
+	joinDetails,
 	type School,
 	studentsCollection,
 	usersCollection,
@@ -78,7 +79,7 @@ export async function requestEnrollment(
 		namedIds: [childId],
 		renderText: (t) => ({
 			title: t("school.notifications.enrollmentRequested"),
-			body: `${child.name} · ${t("common.grade", { grade })}`,
+			body: joinDetails(child.name, t("common.grade", { grade })),
 		}),
 	})
 }

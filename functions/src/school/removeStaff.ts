@@ -1,7 +1,8 @@
-import { type HandlerInput, usersCollection } from "@najma/domain"
+import { type HandlerInput, isPendingStaff, usersCollection } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
 import { runLifecycleHooks } from "../lifecycle"
+import { notifyUsers } from "../notifications/notifyUsers"
 import { requireAnotherAdmin } from "./staff"
 
 /** Removes a staff member or declines a request. The account stays, and can join another school. */
@@ -13,6 +14,17 @@ export async function removeStaff(
 		const member = await getSchoolDocument(transaction, context.caller, usersCollection, userId)
 		await requireAnotherAdmin(transaction, member)
 		transaction.update(usersCollection, userId, { schoolId: null, permissions: [], grades: [] })
+		notifyUsers(transaction, [userId], {
+			kind: "staffAccessChanged",
+			renderText: (t) => ({
+				title: t(
+					isPendingStaff(member)
+						? "school.notifications.staffDeclinedTitle"
+						: "school.notifications.staffRemovedTitle",
+				),
+				body: t("school.notifications.staffRemovedBody"),
+			}),
+		})
 		return member
 	})
 	await runLifecycleHooks("onMemberRemove", context, removedMember)

@@ -32,7 +32,7 @@ export async function setStaffAccess(
 		if (isPendingStaff(member)) {
 			await requireVerifiedEmail(auth, member.id, member.name)
 			notifyUsers(transaction, [member.id], {
-				kind: "staffApproved",
+				kind: "staffAccessChanged",
 				renderText: (t, language) => ({
 					title: t("school.notifications.staffApprovedTitle"),
 					body: t("school.notifications.staffApprovedBody", { school: school.name[language] }),

@@ -1,4 +1,4 @@
-import { getLatestSchoolDay, type School } from "@najma/domain"
+import { getLatestSchoolDay, joinDetails, type School } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useRoster } from "../../hooks/academics/useRoster"
@@ -24,7 +24,7 @@ function AttendanceWorkRow({ school, grade }: { school: School; grade: string })
 	return (
 		<ListRow
 			title={t("academics.attendance.gradeTitle", { grade })}
-			subtitle={roster ? `${formatDay(date)} · ${describeRoster(roster, t)}` : formatDay(date)}
+			subtitle={joinDetails(formatDay(date), roster !== undefined && describeRoster(roster, t))}
 			leading={<IllustrationTile name="clipboard" />}
 			onPress={() => navigation.navigate("Attendance", { grade, date })}
 		/>

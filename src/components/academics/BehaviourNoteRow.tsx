@@ -1,4 +1,4 @@
-import { BEHAVIOUR_PRESETS, type BehaviourNote } from "@najma/domain"
+import { BEHAVIOUR_PRESETS, type BehaviourNote, joinDetails } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
@@ -34,7 +34,7 @@ export function BehaviourNoteRow({ note, timeZone, onPress, onDelete }: Props): 
 						</AppText>
 					)}
 					<AppText size="small" color="textSecondary">
-						{[formatDay(date), staffName].filter(Boolean).join(" · ")}
+						{joinDetails(formatDay(date), staffName)}
 					</AppText>
 				</>
 			}

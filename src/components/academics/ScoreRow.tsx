@@ -44,6 +44,7 @@ export function ScoreRow({ form, student, nextStudent }: Props): ReactElement {
 						placeholder="–"
 						selectTextOnFocus
 						returnKeyType={nextStudent ? "next" : "done"}
+						inputAccessoryViewButtonLabel={t(nextStudent ? "common.next" : "common.done")}
 						submitBehavior={nextStudent ? "submit" : "blurAndSubmit"}
 						onSubmitEditing={() => nextStudent && form.setFocus(`scoresByChildId.${nextStudent.id}`)}
 						hasError={error !== undefined}

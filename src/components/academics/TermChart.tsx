@@ -21,13 +21,15 @@ export function TermChart({ bars }: { bars: TermBar[] }): ReactElement {
 		value: percent ?? 0,
 		frontColor: index === bars.length - 1 ? theme.colors.chartBlue : theme.colors.outline,
 	}))
+	// An empty bar centres the others over their labels; the library applies `initialSpacing` in two nested views.
+	const spacerBar = { value: 0, barWidth: spacing / 4, spacing: spacing / 4 }
 
 	return (
 		<Column gap="xs">
 			<View aria-hidden style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
 				{width > 0 && (
 					<BarChart
-						data={direction === "rtl" ? data.reverse() : data}
+						data={[spacerBar, ...(direction === "rtl" ? data.reverse() : data)]}
 						width={width}
 						height={PLOT_HEIGHT}
 						maxValue={100}
@@ -36,7 +38,7 @@ export function TermChart({ bars }: { bars: TermBar[] }): ReactElement {
 						barBorderTopLeftRadius={theme.spacing.md}
 						barBorderTopRightRadius={theme.spacing.md}
 						spacing={spacing}
-						initialSpacing={spacing / 2}
+						initialSpacing={0}
 						endSpacing={0}
 						hideYAxisText
 						yAxisLabelWidth={0}

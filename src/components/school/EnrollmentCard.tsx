@@ -1,4 +1,4 @@
-import { type Enrollment, formatDate, getFirstName } from "@najma/domain"
+import { type Enrollment, formatDate, getFirstName, joinDetails } from "@najma/domain"
 import type { ReactElement } from "react"
 import { getErrorMessage } from "../../helpers/errorMessages"
 import { showSuccessToast } from "../../helpers/toasts"
@@ -38,8 +38,10 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 						{child.name}
 					</AppText>
 					<AppText size="small" color="textSecondary">
-						{t("common.grade", { grade })} ·{" "}
-						{t("school.enrollments.born", { date: formatDate(child.birthDate, language) })}
+						{joinDetails(
+							t("common.grade", { grade }),
+							t("school.enrollments.born", { date: formatDate(child.birthDate, language) }),
+						)}
 					</AppText>
 				</Column>
 			</Row>

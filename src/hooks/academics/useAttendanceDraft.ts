@@ -19,6 +19,7 @@ type AttendanceDraft = {
 export function useAttendanceDraft(grade: string, date: string, roster: RosterEntry[]): AttendanceDraft {
 	const callFunction = useCallFunction()
 	const [editsByDate, setEditsByDate] = useState<Record<string, StatusesByChildId>>({})
+	const [savedEditsByDate, setSavedEditsByDate] = useState<Record<string, StatusesByChildId | undefined>>({})
 
 	function getStatus({ id, initialStatus }: RosterEntry): AttendanceStatus | null {
 		return editsByDate[date]?.[id] ?? initialStatus
@@ -41,8 +42,8 @@ export function useAttendanceDraft(grade: string, date: string, roster: RosterEn
 
 	async function saveDraft(): Promise<void> {
 		await callFunction("saveAttendance", { grade, date, entries: unsavedEntries })
-		// Taps made while the call was in flight stay in the draft.
-		setEditsByDate((current) => (current[date] === editsByDate[date] ? { ...current, [date]: {} } : current))
+		// The edits stay on screen, because the reply can arrive before the listener's update.
+		setSavedEditsByDate({ ...savedEditsByDate, [date]: editsByDate[date] })
 	}
 
 	return {
@@ -50,7 +51,9 @@ export function useAttendanceDraft(grade: string, date: string, roster: RosterEn
 		setStatus,
 		shownEntries: listStatusEntries(roster),
 		unsavedEntries,
-		hasEdits: Object.values(editsByDate).some((edits) => Object.keys(edits).length > 0),
+		hasEdits: Object.entries(editsByDate).some(
+			([editDate, edits]) => edits !== savedEditsByDate[editDate] && Object.keys(edits).length > 0,
+		),
 		saveDraft,
 	}
 }

@@ -14,7 +14,7 @@ import { StudentsScreen } from "../../screens/school/StudentsScreen"
 import type { ScreenDefinitions } from "../screenDefinition"
 
 export const schoolScreens = {
-	StaffStart: { component: StaffStartScreen, access: ["pendingStaff"] },
+	StaffStart: { component: StaffStartScreen, access: ["pendingStaff"], path: "home" },
 	JoinSchool: { component: JoinSchoolScreen, access: ["pendingStaff"], path: "school/join" },
 	RegisterSchool: { component: RegisterSchoolScreen, access: ["pendingStaff"], path: "school/register" },
 

@@ -1,4 +1,10 @@
-import { BEHAVIOUR_KINDS, type BehaviourKind, behaviourNoteInputSchema, type Student } from "@najma/domain"
+import {
+	BEHAVIOUR_KINDS,
+	type BehaviourKind,
+	behaviourNoteInputSchema,
+	joinDetails,
+	type Student,
+} from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
@@ -43,12 +49,10 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 		form.setValue("presetId", null)
 	}
 
-	const submitLabel = [
+	const submitLabel = joinDetails(
 		t("academics.behaviour.submit"),
 		recipientCount > 0 && t("common.students", { count: recipientCount }),
-	]
-		.filter(Boolean)
-		.join(" · ")
+	)
 	return (
 		<FormScreen form={form} title={t("academics.behaviour.formTitle")} submitLabel={submitLabel}>
 			<SegmentedTabs

@@ -1,4 +1,11 @@
-import { type Assessment, formatPercent, getCurrentTerm, queryAssessments, type School } from "@najma/domain"
+import {
+	type Assessment,
+	formatPercent,
+	getCurrentTerm,
+	joinDetails,
+	queryAssessments,
+	type School,
+} from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { getSubjectIllustration } from "../../components/academics/subjectIllustrations"
@@ -24,7 +31,10 @@ function AssessmentRow({ assessment }: { assessment: Assessment }): ReactElement
 	return (
 		<ListRow
 			title={title}
-			subtitle={`${t("academics.marks.outOf", { maxScore })} · ${t("common.students", { count: markCount })}`}
+			subtitle={joinDetails(
+				t("academics.marks.outOf", { maxScore }),
+				t("common.students", { count: markCount }),
+			)}
 			leading={<IllustrationTile name={getSubjectIllustration(subjectId)} />}
 			trailing={
 				meanPercent !== null && <Pill tone="blue" icon="stats-chart" label={formatPercent(meanPercent)} />

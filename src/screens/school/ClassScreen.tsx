@@ -1,4 +1,4 @@
-import { getLatestSchoolDay, type School } from "@najma/domain"
+import { getLatestSchoolDay, joinDetails, type School } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { AttendanceHero } from "../../components/academics/AttendanceHero"
@@ -49,7 +49,7 @@ function GradeRoster({ school, grade, gradePicker }: GradeRosterProps): ReactEle
 			header={header}
 			empty={<NoStudentsState school={school} />}
 			getSectionTitle={() =>
-				`${t("common.grade", { grade })} · ${t("common.students", { count: entries.length })}`
+				joinDetails(t("common.grade", { grade }), t("common.students", { count: entries.length }))
 			}
 			renderRow={(entry) => (
 				<RosterRow

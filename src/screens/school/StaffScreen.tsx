@@ -1,4 +1,4 @@
-import { isPendingStaff, querySchoolStaff, type User } from "@najma/domain"
+import { isPendingStaff, joinDetails, querySchoolStaff, type User } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { Avatar } from "../../components/ui/Avatar"
@@ -13,13 +13,9 @@ import { useLocale } from "../../hooks/useLocale"
 function StaffRow({ member }: { member: User }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const accessText = [
-		member.permissions.map((permission) => t(`school.permissions.${permission}`)),
-		member.grades,
-	]
-		.filter((names) => names.length > 0)
-		.map((names) => names.join(t("common.listSeparator")))
-		.join(" · ")
+	const permissionNames = member.permissions.map((permission) => t(`school.permissions.${permission}`))
+	const separator = t("common.listSeparator")
+	const accessText = joinDetails(permissionNames.join(separator), member.grades.join(separator))
 
 	return (
 		<ListRow

@@ -1,4 +1,4 @@
-import { formatDate, getWeekday, listDatesInRange, SCHOOL_TIME_ZONES } from "@najma/domain"
+import { formatWeekday, SCHOOL_TIME_ZONES } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useLocale } from "../../../hooks/useLocale"
 import { ChipField } from "../../form/ChipField"
@@ -6,8 +6,7 @@ import { DateField } from "../../form/DateField"
 import { SelectField } from "../../form/SelectField"
 import type { SchoolFieldsProps } from "./schoolForm"
 
-// Any Sunday to Saturday, to name the weekdays.
-const WEEK_DATES = listDatesInRange({ startDate: "2023-01-01", endDate: "2023-01-07" })
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 
 export function HoursFields({ form: { control } }: SchoolFieldsProps): ReactElement {
 	const { t, language } = useLocale()
@@ -23,10 +22,7 @@ export function HoursFields({ form: { control } }: SchoolFieldsProps): ReactElem
 				control={control}
 				name="weekendDays"
 				label={t("school.fields.weekend")}
-				options={WEEK_DATES.map((date) => ({
-					value: getWeekday(date),
-					label: formatDate(date, language, "shortWeekday"),
-				}))}
+				options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language, "shortWeekday") }))}
 			/>
 			<DateField
 				control={control}

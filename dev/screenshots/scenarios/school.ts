@@ -1,0 +1,65 @@
+import type { Page } from "playwright-core"
+import { type Scenario, tapButton } from "../scenario"
+
+async function openLocationStep(page: Page): Promise<void> {
+	await page.getByLabel("Name in English").fill("Al Rawabi School")
+	await page.getByLabel("Name in Arabic").fill("مدرسة الروابي")
+	await tapButton(page, "Next")
+}
+
+async function openYearStep(page: Page): Promise<void> {
+	await openLocationStep(page)
+	await page.getByLabel("Latitude").fill("24.7")
+	await page.getByLabel("Longitude").fill("46.6")
+	await tapButton(page, "Next")
+}
+
+function tapButtons(...names: RegExp[]): Scenario["runSteps"] {
+	return async (page) => {
+		for (const name of names) await tapButton(page, name)
+	}
+}
+
+const SETTINGS = { account: "admin", path: "school/settings" } as const
+const REGISTRATION = { account: "newStaff", path: "school/register" } as const
+
+export const scenarios: Scenario[] = [
+	{ name: "entry-start", account: "newStaff", variants: ["narrow"] },
+	{ name: "entry-join", account: "newStaff", path: "school/join" },
+	{ name: "entry-waiting", account: "pendingStaff" },
+	{ name: "entry-register", ...REGISTRATION, variants: ["tall"] },
+	{ name: "entry-register-location", ...REGISTRATION, runSteps: openLocationStep },
+	{ name: "entry-register-year", ...REGISTRATION, runSteps: openYearStep },
+
+	{
+		name: "class",
+		account: "teacher",
+		path: "class",
+		variants: ["loading", "empty", "error", "offline", "narrow"],
+	},
+	{ name: "student", account: "teacher", path: "students/sara_layla", variants: ["narrow"] },
+	{
+		name: "student-withdraw",
+		account: "admin",
+		path: "students/sara_layla",
+		runSteps: tapButtons(/Move or withdraw/, /Withdraw from/),
+	},
+	{ name: "enrollments", account: "teacher", path: "enrollments", variants: ["empty", "narrow"] },
+	{ name: "enrollments-decline", account: "teacher", path: "enrollments", runSteps: tapButtons(/^Decline/) },
+
+	{ name: "settings", ...SETTINGS, variants: ["tall", "narrow"] },
+	{ name: "settings-code", ...SETTINGS, runSteps: tapButtons(/^Replace/) },
+	{ name: "settings-details", ...SETTINGS, runSteps: tapButtons(/^Name and hours/) },
+	{ name: "settings-grades", ...SETTINGS, runSteps: tapButtons(/^Grades/, /^Add grades/) },
+	{ name: "settings-terms", ...SETTINGS, runSteps: tapButtons(/^Terms/, /^Term 2/) },
+	{ name: "settings-limit", ...SETTINGS, runSteps: tapButtons(/^Daily spending/) },
+	{ name: "admin-staff", account: "admin", path: "staff" },
+	{
+		name: "admin-staff-request",
+		account: "admin",
+		path: "staff/reem",
+		runSteps: (page) => page.getByRole("checkbox", { name: "Teacher" }).click(),
+	},
+	{ name: "admin-students", account: "admin", path: "students" },
+	{ name: "admin-move", account: "admin", path: "move-students/4B" },
+]
