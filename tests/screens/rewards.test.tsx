@@ -33,8 +33,9 @@ describe("the parent's rewards", () => {
 		await pressButton("Edit Ice cream")
 		await fillField("Gift name", "Sundae")
 		await pressButton("Delete gift")
+		await screen.findByText("Delete “Ice cream”?")
 
-		await pressButton("Delete")
+		await pressButton("Delete gift")
 
 		expect(await screen.findByText("No gifts yet")).toBeVisible()
 	})

@@ -1,9 +1,9 @@
-import { getFirstName, type Gift, type Translate, type User } from "@najma/domain"
+import { getFirstName, type Gift, joinDetails, type Translate, type User } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
 
 function formatGiftWithCost(gift: Gift, t: Translate): string {
-	return `${gift.name} · ${t("common.stars", { count: gift.starCost })}`
+	return joinDetails(gift.name, t("common.stars", { count: gift.starCost }))
 }
 
 export function notifyGiftOffered(transaction: Transaction, childIds: string[], gift: Gift): void {

@@ -4,13 +4,14 @@ import {
 	getFirstName,
 	type Goal,
 	type GoalReward,
+	joinDetails,
 	type Translate,
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
 
 function formatGoalWithTarget(goal: Goal, t: Translate): string {
-	return `${goal.title} · ${t("common.stars", { count: goal.targetStars })}`
+	return joinDetails(goal.title, t("common.stars", { count: goal.targetStars }))
 }
 
 export function notifyGoalSet(transaction: Transaction, goal: Goal): void {
@@ -58,7 +59,7 @@ export function notifyGoalRewardDecided(
 			grantedReward
 				? {
 						title: t("rewards.notifications.goalRewardGranted"),
-						body: `${goal.title} · ${formatGoalReward(grantedReward, t, language)}`,
+						body: joinDetails(goal.title, formatGoalReward(grantedReward, t, language)),
 					}
 				: {
 						title: t("rewards.notifications.goalRewardDeclined"),

@@ -32,6 +32,7 @@ export function MessageComposer({ onSend }: { onSend: (text: string) => Promise<
 						hasError={isTooLong}
 						value={draftText}
 						onChangeText={setDraftText}
+						boxStyle={styles.box}
 						style={styles.input}
 					/>
 				</Column>
@@ -51,6 +52,7 @@ export function MessageComposer({ onSend }: { onSend: (text: string) => Promise<
 }
 
 const styles = StyleSheet.create({
+	box: { borderRadius: theme.radius.card },
 	input: { minHeight: theme.size.touchTarget, maxHeight: 132 },
 	sendArea: { minHeight: theme.size.touchTarget + theme.spacing.xs },
 })

@@ -19,8 +19,8 @@ import { ChipField } from "../form/ChipField"
 import { FormScreen } from "../form/FormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
+import { DeleteButton } from "../tasks/DeleteButton"
 import { Avatar } from "../ui/Avatar"
-import { DeleteRewardButton } from "./DeleteRewardButton"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
 /** Edits `gift`, or creates one when it is null. */
@@ -70,9 +70,9 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 			confirmsDiscard={!deletion.isPending}
 			headerActions={
 				gift && (
-					<DeleteRewardButton
+					<DeleteButton
 						label={t("rewards.gifts.delete")}
-						title={gift.name}
+						title={t("rewards.deleteTitle", { title: gift.name })}
 						message={t("rewards.gifts.deleteMessage")}
 						onDelete={() => deletion.runAction(gift.id)}
 					/>

@@ -20,7 +20,7 @@ import { useZodForm } from "../../hooks/useZodForm"
 import { FormScreen } from "../form/FormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
-import { DeleteRewardButton } from "./DeleteRewardButton"
+import { DeleteButton } from "../tasks/DeleteButton"
 import { GoalRewardFields } from "./GoalRewardFields"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
@@ -67,9 +67,9 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 			confirmsDiscard={!deletion.isPending}
 			headerActions={
 				goal && (
-					<DeleteRewardButton
+					<DeleteButton
 						label={t("rewards.goals.delete")}
-						title={goal.title}
+						title={t("rewards.deleteTitle", { title: goal.title })}
 						message={t("rewards.goals.deleteMessage")}
 						onDelete={() => deletion.runAction(goal.id)}
 					/>
