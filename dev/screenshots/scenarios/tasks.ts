@@ -68,6 +68,22 @@ export const scenarios: Scenario[] = [
 		path: PLANTS_PATH,
 		runSteps: (page) => tapButton(page, "Delete task"),
 	},
+	{
+		name: "overview-edit-scope",
+		account: "parent",
+		path: "tasks",
+		async runSteps(page) {
+			await tapControl(page, "tab", /^Pending/)
+			await tapButton(page, /^Read 20 minutes/)
+			await tapButton(page, "Edit")
+		},
+	},
+	{
+		name: "queue-decline",
+		account: "parent",
+		path: "approvals",
+		runSteps: (page) => tapButton(page, /^Decline/),
+	},
 	{ name: "queue", account: "parent", path: "approvals", variants: ["empty", "narrow"] },
 	{
 		name: "queue-approve-all",

@@ -24,7 +24,7 @@ function FirstItem({ item }: { item: QueueItem }): ReactElement {
 	const { t, language } = useLocale()
 	const { formatActionLabel } = useTaskText()
 	const { approveItem, openItem } = useQueueActions()
-	const { details, countdown, isExpired } = useQueueItemDetails(item)
+	const { details, kindLabel, isExpired } = useQueueItemDetails(item)
 	const title = item.title[language]
 
 	return (
@@ -38,9 +38,9 @@ function FirstItem({ item }: { item: QueueItem }): ReactElement {
 					<AppText size="small" color="textInverseSecondary" numberOfLines={2}>
 						{details}
 					</AppText>
-					{countdown !== null && (
+					{kindLabel !== null && (
 						<AppText bold size="small" color="starProgress">
-							{countdown}
+							{kindLabel}
 						</AppText>
 					)}
 				</Column>

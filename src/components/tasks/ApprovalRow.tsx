@@ -8,61 +8,70 @@ import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
+import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
+import { Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 
+/** A task has one button, since it is rejected on its review screen. Other kinds get both decisions below the row. */
 export function ApprovalRow({ item, onDecline }: { item: QueueItem; onDecline: () => void }): ReactElement {
 	const { t, language } = useLocale()
 	const { formatActionLabel } = useTaskText()
 	const { approveItem, openItem } = useQueueActions()
-	const { details, countdown, isExpired } = useQueueItemDetails(item)
+	const { details, kindLabel, isExpired } = useQueueItemDetails(item)
 	const title = item.title[language]
+	const isTask = item.kind === "task"
+	const approveProps = {
+		accessibilityLabel: formatActionLabel(t("common.approve"), title),
+		variant: "success",
+		requiresNetwork: true,
+		disabled: isExpired,
+		onPress: () => approveItem(item),
+	} as const
 
 	return (
-		<ListRow
-			title={title}
-			subtitle={
-				<>
-					<AppText size="small" color="textSecondary">
-						{details}
-					</AppText>
-					{countdown !== null && <Pill label={countdown} tone={isExpired ? "red" : "orange"} icon="time" />}
-				</>
-			}
-			leading={
-				<View>
-					<IllustrationTile name={item.illustration} />
-					<View style={styles.avatar}>
-						<Avatar person={item.child} size={22} />
+		<>
+			<ListRow
+				title={title}
+				subtitle={
+					<>
+						<AppText size="small" color="textSecondary">
+							{details}
+						</AppText>
+						{kindLabel !== null && (
+							<Pill label={kindLabel} tone={item.kind === "purchase" ? "orange" : "violet"} />
+						)}
+					</>
+				}
+				leading={
+					<View>
+						<IllustrationTile name={item.illustration} />
+						<View style={styles.avatar}>
+							<Avatar person={item.child} size={22} />
+						</View>
 					</View>
-				</View>
-			}
-			action={
-				<>
-					{item.kind !== "task" && (
-						<IconButton
-							icon="close"
-							variant="muted"
-							accessibilityLabel={formatActionLabel(t("common.decline"), title)}
-							requiresNetwork
-							disabled={isExpired}
-							onPress={onDecline}
-						/>
-					)}
-					<IconButton
-						icon="checkmark"
-						variant="success"
-						accessibilityLabel={formatActionLabel(t("common.approve"), title)}
+				}
+				action={isTask && <IconButton {...approveProps} icon="checkmark" />}
+				onPress={() => openItem(item)}
+			/>
+			{!isTask && (
+				<Row gap="sm" style={styles.decisions}>
+					<Button
+						label={t("common.decline")}
+						accessibilityLabel={formatActionLabel(t("common.decline"), title)}
+						variant="muted"
+						size="small"
+						fill
 						requiresNetwork
 						disabled={isExpired}
-						onPress={() => approveItem(item)}
+						onPress={onDecline}
 					/>
-				</>
-			}
-			onPress={() => openItem(item)}
-		/>
+					<Button {...approveProps} label={t("common.approve")} size="small" fill />
+				</Row>
+			)}
+		</>
 	)
 }
 
@@ -75,4 +84,5 @@ const styles = StyleSheet.create({
 		borderRadius: theme.radius.pill,
 		backgroundColor: theme.colors.surface,
 	},
+	decisions: { paddingBottom: theme.spacing.md },
 })

@@ -4,30 +4,27 @@ import { useNow } from "../useNow"
 import { getQueueItemReward, type QueueItem } from "./useApprovals"
 import { useTaskText } from "./useTaskText"
 
+type QueueItemDetails = {
+	/** "Layla · SAR 20.00" */
+	details: string
+	/** "Gift request" or "Purchase · 29 min left"; null for a task. */
+	kindLabel: string | null
+	isExpired: boolean
+}
+
 const COUNTDOWN_TICK_MS = 1000
 
-/** Returns "Layla · Purchase · SAR 20.00" and, for a row that expires, the time that it has left. */
-export function useQueueItemDetails(item: QueueItem): {
-	details: string
-	countdown: string | null
-	isExpired: boolean
-} {
+export function useQueueItemDetails(item: QueueItem): QueueItemDetails {
 	const { t } = useLocale()
 	const { formatRewards } = useTaskText()
 	const { kind, child, expiresAt } = item
 	const now = useNow(expiresAt === null ? HOUR_MS : COUNTDOWN_TICK_MS)
-	const details = joinDetails(
-		getFirstName(child.name),
-		kind !== "task" && t(`tasks.queue.kind.${kind}`),
-		formatRewards([getQueueItemReward(item)]),
-	)
-	if (expiresAt === null) return { details, countdown: null, isExpired: false }
+	const details = joinDetails(getFirstName(child.name), formatRewards([getQueueItemReward(item)]))
+	const kindName = kind === "task" ? null : t(`tasks.queue.kind.${kind}`)
+	if (expiresAt === null) return { details, kindLabel: kindName, isExpired: false }
 
 	const minuteCount = Math.ceil((Date.parse(expiresAt) - now.getTime()) / MINUTE_MS)
 	const isExpired = minuteCount <= 0
-	return {
-		details,
-		countdown: isExpired ? t("tasks.queue.expired") : t("tasks.queue.minutesLeft", { minuteCount }),
-		isExpired,
-	}
+	const countdown = isExpired ? t("tasks.queue.expired") : t("tasks.queue.minutesLeft", { minuteCount })
+	return { details, kindLabel: joinDetails(kindName, countdown), isExpired }
 }
