@@ -19,6 +19,7 @@ export function createDevCallables(context: LocalContext): Record<string, unknow
 		}),
 		confirmPendingEnrollments: onCall(() => confirmPendingEnrollments(context)),
 		createDevToken: onCall<{ userId: string }>(({ data }) => createSignInToken(context, data.userId)),
+		getPeakMemoryMb: onCall(() => process.resourceUsage().maxRSS / 1024),
 		listSentPushes: onCall<{ userId: string }>(({ data }) =>
 			context.pushSender.sentPushes.filter(({ userId }) => userId === data.userId),
 		),

@@ -1,9 +1,12 @@
 import {
+	addDays,
 	buildTemplateDraft,
 	CERTIFICATE_TEMPLATES,
 	type CertificateDraft,
+	isSchoolDay,
 	queryCertificateJobs,
 	queryGradeStudents,
+	schoolsCollection,
 } from "@najma/domain"
 import { runCertificateJob } from "../../functions/src/certificates/runCertificateJob"
 import { SEED_ACCOUNTS, SEED_SCHOOL_ID } from "./accounts"
@@ -71,19 +74,38 @@ export function finishCertificateJobs(context: SeedContext): Promise<void> {
 	)
 }
 
+/** Records the last two weeks of the first term, so that its report cards show attendance. */
+async function seedFirstTermAttendance(context: SeedContext, childIds: string[]): Promise<void> {
+	const school = await context.database.get(schoolsCollection, SEED_SCHOOL_ID)
+	const dates = Array.from({ length: 14 }, (_, index) => addDays(context.today, -31 - index))
+	context.setTime(-31, "14:00")
+	for (const [dayIndex, date] of dates.filter((candidate) => isSchoolDay(school, candidate)).entries()) {
+		await context.callFunction(teacher, "saveAttendance", {
+			grade: "4B",
+			date,
+			entries: childIds.map((childId, childIndex) => ({
+				childId,
+				status: childIndex === dayIndex ? "late" : "present",
+			})),
+		})
+	}
+}
+
 export async function seedCertificates(context: SeedContext): Promise<void> {
 	for (const { dayOffset, ...award } of AWARDS) {
 		context.setTime(dayOffset, "12:10")
 		await context.callFunction(award.grade === "6A" ? admin : teacher, "issueCertificates", award)
 	}
 
-	context.setTime(-30, "13:00")
 	const students = await context.database.list(queryGradeStudents(SEED_SCHOOL_ID, "4B"))
+	const childIds = students.map(({ id }) => id)
+	await seedFirstTermAttendance(context, childIds)
+	context.setTime(-30, "13:00")
 	await context.callFunction(teacher, "issueReportCards", {
 		requestId: "reports",
 		grade: "4B",
 		termId: "term1",
-		childIds: students.map(({ id }) => id),
+		childIds,
 		commentsByChildId: {
 			[layla.id]: "Layla asks the best questions, and always helps her table. A lovely term.",
 		},

@@ -1,5 +1,5 @@
 import { seedAcademics } from "./academics"
-import { seedCertificates } from "./certificates"
+import { finishCertificateJobs, seedCertificates } from "./certificates"
 import { seedChat } from "./chat"
 import { seedDismissal } from "./dismissal"
 import { seedEvents } from "./events"
@@ -38,4 +38,5 @@ export async function seedDatabase(areaNames: string[] = []): Promise<void> {
 	for (const [areaName, seedArea] of Object.entries(AREA_SEEDS)) {
 		if (areaNames.length === 0 || areaNames.includes(areaName)) await seedArea(context)
 	}
+	await finishCertificateJobs(context)
 }

@@ -18,7 +18,7 @@ export const uploadDetailsSchema = z.object({
 	kind: certificateKindSchema.exclude(["achievement"]),
 	title: titleSchema,
 })
-export type UploadDetails = z.infer<typeof uploadDetailsSchema>
+type UploadDetails = z.infer<typeof uploadDetailsSchema>
 
 export const uploadedFileSchema = z.object(
 	{ name: z.string().max(1000), base64: z.string() },

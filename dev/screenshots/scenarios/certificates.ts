@@ -1,3 +1,4 @@
+import { DEEP_LINK_PREFIX } from "@najma/domain"
 import type { Page } from "playwright-core"
 import { type Scenario, tapButton } from "../scenario"
 
@@ -21,6 +22,26 @@ async function submitDamagedFile(page: Page): Promise<void> {
 	await tapButton(page, "Send to the family")
 }
 
+/** Opens the certificate through a backend that reports it as not drawn. */
+function openUnfinishedCertificate(page: Page, status: "preparing" | "failed"): Promise<void> {
+	return page.evaluate(
+		({ fields, link }) => {
+			const { backend, pushGateway } = najmaPreview.services
+			const { subscribeToDocument } = backend
+			backend.subscribeToDocument = (collection, id, observer) => {
+				const { onData } = observer
+				if (collection.name === "certificates") {
+					observer.onData = (document, isFromCache) =>
+						onData(document && { ...document, ...fields }, isFromCache)
+				}
+				return subscribeToDocument(collection, id, observer)
+			}
+			pushGateway.tapPush(link)
+		},
+		{ fields: { status, files: null }, link: DEEP_LINK_PREFIX + CERTIFICATE_PATH },
+	)
+}
+
 export const scenarios: Scenario[] = [
 	{
 		name: "list",
@@ -41,6 +62,14 @@ export const scenarios: Scenario[] = [
 		path: CERTIFICATE_PATH,
 		runSteps: (page) => tapButton(page, "Download PDF"),
 	},
+	{
+		name: "zoom",
+		account: "parent",
+		path: REPORT_PATH,
+		runSteps: (page) => tapButton(page, /Term 1 Report/),
+	},
+	{ name: "preparing", account: "parent", runSteps: (page) => openUnfinishedCertificate(page, "preparing") },
+	{ name: "unfinished", account: "parent", runSteps: (page) => openUnfinishedCertificate(page, "failed") },
 	{ name: "report", account: "parent", path: REPORT_PATH, variants: ["tall"] },
 	{ name: "milestone", account: "parent", path: "certificates/sara_layla_tasks1" },
 	{ name: "issued", account: "teacher", path: "certificates", variants: ["empty", "narrow"] },

@@ -13,7 +13,7 @@ export const certificateWording = {
 		title: "نتائج {{term}}",
 		caption: "الصف {{grade}} · العام الدراسي {{schoolYear}}",
 		average: "المعدل",
-		present: "أيام الحضور",
+		present: "حضور",
 		late: "تأخر",
 		absent: "غياب",
 		excused: "غياب بعذر",

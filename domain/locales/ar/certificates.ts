@@ -59,10 +59,18 @@ export const certificates = {
 		offline: "يمكن فتح الملفات التي سبق تنزيلها",
 	},
 	notifications: {
-		certificate: "شهادة جديدة باسم {{name}}",
-		report: "تقرير {{name}} جاهز",
-		achievement: "إنجاز جديد باسم {{name}}",
-		corrected: "صحّحت المدرسة وثيقة تخص {{name}}",
+		adults: {
+			certificate: "شهادة جديدة باسم {{name}}",
+			report: "تقرير {{name}} جاهز",
+			achievement: "إنجاز جديد باسم {{name}}",
+			corrected: "صحّحت المدرسة وثيقة تخص {{name}}",
+		},
+		child: {
+			certificate: "شهادة جديدة باسمك!",
+			report: "تقريرك جاهز",
+			achievement: "إنجاز جديد باسمك!",
+			corrected: "صحّحت المدرسة إحدى وثائقك",
+		},
 	},
 	issued: {
 		newCertificate: "منح شهادة",
@@ -89,6 +97,7 @@ export const certificates = {
 		replace: "استخدام صياغة القالب",
 		keepWording: "الإبقاء على صياغتي",
 		preview: "معاينة",
+		chooseStudents: "اختيار الطلاب ثم المعاينة",
 		previewOf: "معاينة باسم {{name}}",
 		issue_zero: "إصدار الشهادات",
 		issue_one: "إصدار شهادة واحدة",
@@ -133,7 +142,6 @@ export const certificates = {
 		kind: "النوع",
 		title: "العنوان",
 		student: "الطالب أو الطالبة",
-		chooseStudent: "اختيار اسم من القائمة",
 		submit: "إرسال إلى العائلة",
 		sent: "أُرسل إلى العائلة",
 	},

@@ -13,7 +13,7 @@ export const certificateWording = {
 		title: "{{term}} Report",
 		caption: "Grade {{grade}} · School year {{schoolYear}}",
 		average: "Average",
-		present: "Days present",
+		present: "Present",
 		late: "Late",
 		absent: "Absent",
 		excused: "Excused",

@@ -55,10 +55,18 @@ export const certificates = {
 		offline: "Downloaded files still open",
 	},
 	notifications: {
-		certificate: "{{name}} received a certificate",
-		report: "{{name}}’s report is ready",
-		achievement: "{{name}} earned an achievement",
-		corrected: "The school corrected a document for {{name}}",
+		adults: {
+			certificate: "{{name}} received a certificate",
+			report: "{{name}}’s report is ready",
+			achievement: "{{name}} earned an achievement",
+			corrected: "The school corrected a document for {{name}}",
+		},
+		child: {
+			certificate: "You received a certificate!",
+			report: "Your report is ready",
+			achievement: "You earned an achievement!",
+			corrected: "The school corrected one of your documents",
+		},
 	},
 	issued: {
 		newCertificate: "Award a certificate",
@@ -70,7 +78,7 @@ export const certificates = {
 		batchTitle: "Who opened it",
 		summary: "{{date}} · {{openedCount}} of {{certificateCount}} opened",
 		opened: "Opened",
-		notOpened: "Not opened yet",
+		notOpened: "Not opened",
 		openedHint: "A document counts as opened once a parent or guardian has seen it.",
 	},
 	form: {
@@ -86,6 +94,7 @@ export const certificates = {
 		replace: "Use the template’s wording",
 		keepWording: "Keep my wording",
 		preview: "Preview",
+		chooseStudents: "Choose students to preview",
 		previewOf: "Preview for {{name}}",
 		issue_one: "Issue {{count}} certificate",
 		issue_other: "Issue {{count}} certificates",
@@ -119,7 +128,6 @@ export const certificates = {
 		kind: "Type",
 		title: "Title",
 		student: "Student",
-		chooseStudent: "Choose a student",
 		submit: "Send to the family",
 		sent: "Sent to the family",
 	},

@@ -25,13 +25,16 @@ export async function publishCertificate(
 
 	const family = await transaction.get(familiesCollection, certificate.familyId)
 	const event = certificate.revision > 1 ? "corrected" : kind
-	notifyUsers(transaction, [...getAdultIds(family), childId], {
-		kind: `${kind}Issued`,
-		childId,
-		linkParams: { certificateId: id },
-		renderText: (t, language) => ({
-			title: t(`certificates.notifications.${event}`, { name: getFirstName(certificate.childName) }),
-			body: certificate.title[language],
-		}),
-	})
+	const name = getFirstName(certificate.childName)
+	for (const audience of ["adults", "child"] as const) {
+		notifyUsers(transaction, audience === "child" ? [childId] : getAdultIds(family), {
+			kind: `${kind}Issued`,
+			childId,
+			linkParams: { certificateId: id },
+			renderText: (t, language) => ({
+				title: t(`certificates.notifications.${audience}.${event}`, { name }),
+				body: certificate.title[language],
+			}),
+		})
+	}
 }

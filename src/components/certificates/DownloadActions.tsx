@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { useWindowDimensions } from "react-native"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useDownload } from "../../hooks/certificates/useDownload"
 import { useIsOffline } from "../../hooks/useIsOffline"
@@ -10,8 +11,12 @@ import { Icon } from "../ui/Icon"
 import { Row } from "../ui/Layout"
 import { ProgressBar } from "../ui/ProgressBar"
 
+/** Below this width the download label would wrap. */
+const SHARE_ICON_MIN_WIDTH = 350
+
 export function DownloadActions({ file }: { file: RemoteFile }): ReactElement {
 	const { t } = useLocale()
+	const { width, fontScale } = useWindowDimensions()
 	const isOffline = useIsOffline()
 	const { status, ratio, downloadFile, shareFile } = useDownload(file)
 	const isDownloading = status === "downloading"
@@ -48,7 +53,7 @@ export function DownloadActions({ file }: { file: RemoteFile }): ReactElement {
 			<Row align="stretch">
 				<Button
 					label={t("common.share")}
-					icon="share-outline"
+					icon={width / fontScale >= SHARE_ICON_MIN_WIDTH ? "share-outline" : undefined}
 					variant="surface"
 					disabled={isOffline || isDownloading}
 					onPress={shareFile}

@@ -19,7 +19,7 @@ type Props = {
 export function PagePreview({ uri, accessibilityLabel, placeholder }: Props): ReactElement {
 	const { t } = useLocale()
 	const [isZoomed, setIsZoomed] = useState(false)
-	// An uploaded file can have any shape.
+	// An uploaded file can be wider than an A4 page.
 	const [imageAspectRatio, setImageAspectRatio] = useState<number | null>(null)
 	const isImageLoaded = uri !== undefined && imageAspectRatio !== null
 
@@ -30,12 +30,13 @@ export function PagePreview({ uri, accessibilityLabel, placeholder }: Props): Re
 				accessibilityHint={t("certificates.detail.zoom")}
 				disabled={uri === undefined}
 				onPress={() => setIsZoomed(true)}
-				style={[styles.page, { aspectRatio: imageAspectRatio ?? A4_ASPECT_RATIO }]}
+				style={[styles.page, { aspectRatio: Math.max(imageAspectRatio ?? 0, A4_ASPECT_RATIO) }]}
 			>
 				{!isImageLoaded && placeholder}
 				{uri !== undefined && (
 					<Image
 						source={uri}
+						contentFit="contain"
 						onLoad={({ source }) => setImageAspectRatio(source.width / source.height)}
 						style={styles.image}
 					/>

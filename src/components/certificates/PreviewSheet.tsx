@@ -26,7 +26,8 @@ const PAGE_HEIGHT_SHARE = 0.44
 function DraftPage({ preview }: { preview: DraftPreview }): ReactElement {
 	const { t, language } = useLocale()
 	const { height } = useWindowDimensions()
-	const [pageLanguage, setPageLanguage] = useState<Language>(language)
+	const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null)
+	const pageLanguage = selectedLanguage ?? language
 
 	return (
 		<Column align="center" gap="md">
@@ -37,7 +38,7 @@ function DraftPage({ preview }: { preview: DraftPreview }): ReactElement {
 						role="radio"
 						label={getTranslate(option)("common.languageName")}
 						isSelected={option === pageLanguage}
-						onPress={() => setPageLanguage(option)}
+						onPress={() => setSelectedLanguage(option)}
 					/>
 				))}
 			</Row>

@@ -1,4 +1,4 @@
-import { formatPercent, getFirstName, type ReportComments } from "@najma/domain"
+import { formatPercent, getFirstName, isolateLeftToRight, type ReportComments } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { StyleSheet } from "react-native"
@@ -47,7 +47,7 @@ export function ReportCardRow({ student, form, isSelected, onChange }: Props): R
 					<CheckRow
 						label={student.name}
 						description={t("certificates.reportCards.average", {
-							percent: formatPercent(student.meanPercent),
+							percent: isolateLeftToRight(formatPercent(student.meanPercent)),
 						})}
 						leading={avatar}
 						isChecked={isSelected}

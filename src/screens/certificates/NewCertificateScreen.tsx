@@ -70,7 +70,7 @@ function NewCertificateForm({ grade, students }: { grade: string; students: Stud
 		<FormScreen
 			title={t("certificates.issued.newCertificate")}
 			form={form}
-			submitLabel={t("certificates.form.preview")}
+			submitLabel={t(`certificates.form.${childIds.value.length > 0 ? "preview" : "chooseStudents"}`)}
 			confirmsDiscard={preview === null}
 		>
 			<TemplatePicker selectedEmblem={emblem} onSelect={selectTemplate} />

@@ -8,6 +8,7 @@ import { type DraftPreview, PreviewSheet } from "../../components/certificates/P
 import { ReportCardRow } from "../../components/certificates/ReportCardRow"
 import { DiscardGuard } from "../../components/form/DiscardGuard"
 import { Button } from "../../components/ui/Button"
+import { CheckRow } from "../../components/ui/CheckRow"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { ErrorNotice, Notice } from "../../components/ui/Notice"
 import { QueryScreen } from "../../components/ui/QueryScreen"
@@ -80,6 +81,11 @@ function ReportCardsForm({ school, grade }: { school: School; grade: string }): 
 					caption={t("common.students", { count: childIds.length })}
 				/>
 				<RowGroup>
+					<CheckRow
+						label={t("school.students.everyone")}
+						isChecked={childIds.length === markedStudents.length}
+						onChange={(isChecked) => setExcludedIds(isChecked ? [] : childIds)}
+					/>
 					{check.students.map((student) => (
 						<ReportCardRow
 							key={student.id}

@@ -3,9 +3,9 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { FILE_FIELD_BY_ERROR_CODE, FileField } from "../../components/certificates/FileField"
 import { GradeStudentsGate } from "../../components/certificates/GradeStudentsGate"
-import { StudentField } from "../../components/certificates/StudentField"
 import { ChipField } from "../../components/form/ChipField"
 import { FormScreen } from "../../components/form/FormScreen"
+import { SelectField } from "../../components/form/SelectField"
 import { TextField } from "../../components/form/TextField"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -41,7 +41,12 @@ function UploadForm({ grade, students }: { grade: string; students: Student[] })
 			submitLabel={t("certificates.upload.submit")}
 		>
 			<FileField control={form.control} name="file" placeholder={t("certificates.upload.chooseFile")} />
-			<StudentField control={form.control} name="childId" students={students} />
+			<SelectField
+				control={form.control}
+				name="childId"
+				label={t("certificates.upload.student")}
+				options={students.map(({ id, name }) => ({ value: id, label: name }))}
+			/>
 			<ChipField
 				control={form.control}
 				name="kind"

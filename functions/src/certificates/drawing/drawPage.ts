@@ -2,7 +2,7 @@ import { type CertificateContent, formatDate, type Language } from "@najma/domai
 import type { Image, SKRSContext2D } from "@napi-rs/canvas"
 import { type Block, createBox, createSpacer, stackBlocks } from "./blocks"
 import { createCitationBody } from "./citationBody"
-import { drawFrame } from "./frame"
+import { drawFrame, drawWatermark } from "./frame"
 import { CENTER_X, COLORS, getColumnSpan, type Page, PALETTES } from "./page"
 import { drawSeal } from "./seal"
 import { fillStar } from "./shapes"
@@ -16,7 +16,8 @@ const HEADING_CENTER_Y = 76
 const MAIN_TOP = 244
 const MAIN_HEIGHT = 478
 const FOOTER_TOP = 736
-const SCALE_STEP = 0.96
+// Height is not quite proportional to scale, so each attempt aims slightly low.
+const SCALE_MARGIN = 0.98
 
 /** Returns the kind, title and body at the largest scale that fits between the seal and the footer. */
 function createMainBlock(page: Page, content: PageContent, scale = 1): Block {
@@ -40,7 +41,8 @@ function createMainBlock(page: Page, content: PageContent, scale = 1): Block {
 		}),
 		isTable ? createTableBody(page, content, body, scale) : createCitationBody(page, content, body, scale),
 	])
-	return block.height <= MAIN_HEIGHT ? block : createMainBlock(page, content, scale * SCALE_STEP)
+	if (block.height <= MAIN_HEIGHT) return block
+	return createMainBlock(page, content, scale * (MAIN_HEIGHT / block.height) * SCALE_MARGIN)
 }
 
 function drawFooter(page: Page, content: PageContent): void {
@@ -78,6 +80,7 @@ export function drawPage(
 ): void {
 	const page = { context, language, palette: PALETTES[content.kind] }
 	drawFrame(page)
+	if (content.body?.type === "citation") drawWatermark(page)
 	drawSeal(page, emblem)
 
 	const heading = createTextBlock(page, content.heading[language], {

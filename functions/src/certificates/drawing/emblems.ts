@@ -41,7 +41,16 @@ const EMBLEM_ICONS: Record<Emblem, { body: string }> = {
 // About 480 dots per inch at the size that the seal prints it.
 const EMBLEM_PIXELS = 320
 
-export function loadEmblem(emblem: Emblem): Promise<Image> {
+// Each image holds 400 KB of native memory, which the garbage collector is slow to reclaim.
+const imagesByEmblem = new Map<Emblem, Promise<Image>>()
+
+function rasterizeEmblem(emblem: Emblem): Promise<Image> {
 	const attributes = `xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32" width="${EMBLEM_PIXELS}" height="${EMBLEM_PIXELS}"`
 	return loadImage(Buffer.from(`<svg ${attributes}>${EMBLEM_ICONS[emblem].body}</svg>`))
+}
+
+export function loadEmblem(emblem: Emblem): Promise<Image> {
+	const image = imagesByEmblem.get(emblem) ?? rasterizeEmblem(emblem)
+	imagesByEmblem.set(emblem, image)
+	return image
 }

@@ -1,5 +1,5 @@
 import { CENTER_X, COLORS, type Page, PAGE_HEIGHT, PAGE_WIDTH } from "./page"
-import { fillCircle, fillStar, type Point, traceStar } from "./shapes"
+import { fillCircle, fillStar, OCTAGRAM_INNER_RATIO, type Point, traceStar } from "./shapes"
 
 // Home printers leave up to 6 mm (17 points) of each edge blank.
 const BAND_OUTER_INSET = 22
@@ -7,6 +7,8 @@ const BAND_INNER_INSET = 40
 const BAND_CENTER_INSET = (BAND_OUTER_INSET + BAND_INNER_INSET) / 2
 const BAND_STAR_SPACING = 19
 const LATTICE_SPACING = 36
+const WATERMARK_CENTER_Y = 480
+const WATERMARK_RADIUS = 228
 const HEADER_SIDE_BOTTOM = 138
 const HEADER_CURVE_CONTROL_Y = 222
 
@@ -81,4 +83,20 @@ export function drawFrame(page: Page): void {
 			fillStar(context, { x, y, radius: 7.5, innerRatio: 0.58 }, COLORS.goldLight)
 		}
 	}
+}
+
+/** Draws faint nested stars, each touching the inner corners of the one around it. */
+export function drawWatermark({ context, palette }: Page): void {
+	context.save()
+	context.translate(CENTER_X, WATERMARK_CENTER_Y)
+	context.strokeStyle = palette.tint
+	context.lineWidth = 1.1
+	for (let radius = WATERMARK_RADIUS; radius > WATERMARK_RADIUS / 2; radius *= OCTAGRAM_INNER_RATIO) {
+		context.beginPath()
+		traceStar(context, { x: 0, y: 0, radius })
+		traceStar(context, { x: 0, y: 0, radius: radius - 6 })
+		context.stroke()
+		context.rotate(Math.PI / 8)
+	}
+	context.restore()
 }

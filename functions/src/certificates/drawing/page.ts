@@ -5,8 +5,8 @@ import type { SKRSContext2D } from "@napi-rs/canvas"
 export const PAGE_WIDTH = 595
 export const PAGE_HEIGHT = 842
 export const CENTER_X = PAGE_WIDTH / 2
-export const CONTENT_WIDTH = 448
-export const CONTENT_START = (PAGE_WIDTH - CONTENT_WIDTH) / 2
+const CONTENT_WIDTH = 448
+const CONTENT_START = (PAGE_WIDTH - CONTENT_WIDTH) / 2
 
 export const COLORS = {
 	white: "#FFFFFF",

@@ -4,7 +4,7 @@ export type Point = { x: number; y: number }
 type Star = Point & { radius: number; pointCount?: number; innerRatio?: number }
 
 /** The inner radius of the eight-pointed star that two overlapping squares form. */
-const OCTAGRAM_INNER_RATIO = 0.765
+export const OCTAGRAM_INNER_RATIO = 0.765
 
 export function getPolarPoint(center: Point, radius: number, angle: number): Point {
 	return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) }

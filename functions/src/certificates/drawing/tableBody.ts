@@ -4,6 +4,7 @@ import { COLORS, getColumnSpan, insetSpan, type Page, type Span } from "./page"
 import { createTextBlock } from "./text"
 
 const MAX_SINGLE_COLUMN_ROW_COUNT = 8
+const MIDDLE_THIRD = getColumnSpan(1, 3, 0)
 
 /** The share of a row's width that its label and its value take. The bar takes the rest. */
 const ROW_SHARES = { singleColumn: { label: 0.34, value: 0.2 }, twoColumns: { label: 0.56, value: 0.16 } }
@@ -41,7 +42,7 @@ function createRows(page: Page, rows: TableBody["rows"], scale: number): Block {
 
 	const columns = Array.from({ length: columnCount }, (_, columnIndex) => {
 		const columnRows = rows.slice(columnIndex * rowsPerColumn, (columnIndex + 1) * rowsPerColumn)
-		return stackBlocks(columnRows.map((row) => createRow(row, getColumnSpan(columnIndex, columnCount, 22))))
+		return stackBlocks(columnRows.map((row) => createRow(row, getColumnSpan(columnIndex, columnCount, 34))))
 	})
 	return alignBlocks(columns, "top")
 }
@@ -49,7 +50,7 @@ function createRows(page: Page, rows: TableBody["rows"], scale: number): Block {
 function createTotals(page: Page, totals: TableBody["totals"], scale: number): Block {
 	const { language, palette } = page
 	const tiles = totals.map(({ label, value }, index) => {
-		const tileSpan = getColumnSpan(index, totals.length, 8)
+		const tileSpan = totals.length === 1 ? MIDDLE_THIRD : getColumnSpan(index, totals.length, 8)
 		const span = insetSpan(tileSpan, 6)
 		const isHighlighted = index === 0
 		const color = isHighlighted ? COLORS.white : palette.frame

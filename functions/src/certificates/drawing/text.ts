@@ -15,6 +15,7 @@ for (const [family, path] of Object.entries(FONT_PATHS)) GlobalFonts.registerFro
 // The fonts have no glyph for emoji or control characters, which would print as boxes.
 const UNPRINTABLE =
 	/(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\ufe0f|\u20e3|\p{Cc}/gu
+const BREAKING_SPACES = /[^\S\u00a0]+/g
 const SHRINK_FACTOR = 0.94
 const graphemeSegmenter = new Intl.Segmenter()
 
@@ -53,9 +54,9 @@ function fillLines(context: SKRSContext2D, parts: string[], separator: string, m
 	return lines
 }
 
-/** Splits `text` at breaking spaces, and inside any word that is wider than `maxWidth`. */
+/** Splits `text` at spaces, and inside any word that is wider than `maxWidth`. */
 function splitWords(context: SKRSContext2D, text: string, maxWidth: number): string[] {
-	return (text.match(/[\S\u00a0]+/g) ?? []).flatMap((word) => {
+	return text.split(" ").flatMap((word) => {
 		if (context.measureText(word).width <= maxWidth) return [word]
 		const graphemes = Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment)
 		return fillLines(context, graphemes, "", maxWidth)
@@ -63,6 +64,7 @@ function splitWords(context: SKRSContext2D, text: string, maxWidth: number): str
 }
 
 function wrapText(context: SKRSContext2D, text: string, maxWidth: number): string[] {
+	if (context.measureText(text).width <= maxWidth) return [text]
 	return fillLines(context, splitWords(context, text, maxWidth), " ", maxWidth)
 }
 
@@ -79,7 +81,7 @@ function balanceLines(context: SKRSContext2D, lines: string[], maxWidth: number)
 export function createTextBlock(page: Page, rawText: string, style: TextStyle): Block {
 	const { context, language } = page
 	const { maxLineCount = 1, color = COLORS.text, span = CONTENT_SPAN, align = "center" } = style
-	const text = rawText.replace(UNPRINTABLE, " ")
+	const text = rawText.replace(UNPRINTABLE, " ").replace(BREAKING_SPACES, " ").trim()
 	const direction = getDirection(text, language)
 
 	function fitText(size: number): { size: number; lines: string[] } {

@@ -1,5 +1,5 @@
 import { buildProgressReportWording, buildSavingsWording, type TableBody } from "@najma/domain"
-import type { PageContent } from "../../../functions/src/certificates/drawing/drawPage"
+import type { PageContent } from "../../functions/src/certificates/drawing/drawPage"
 
 function repeatText(text: string, length: number) {
 	return text.repeat(length).slice(0, length)
