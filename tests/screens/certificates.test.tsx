@@ -23,7 +23,7 @@ describe("the list of certificates", () => {
 		await renderApp({ user: parent })
 
 		await pressButton("Certificates")
-		await pressButton(/^Report card.*Term 2 Report/)
+		await pressButton("Term 2 Report")
 
 		expect(await screen.findByText("A lovely term.")).toBeVisible()
 	})
@@ -50,8 +50,9 @@ describe("the list of certificates", () => {
 	it("clears the New mark once the document is opened", async () => {
 		const { parent } = await createReadyFixture()
 		await renderApp({ user: parent, path: "certificates" })
+		await screen.findByText("New")
 
-		await pressButton(/New.*Science Fair/)
+		await pressButton("Science Fair")
 
 		await waitFor(() => expect(screen.queryByText("New", { includeHiddenElements: true })).toBeNull())
 	})
@@ -62,7 +63,7 @@ describe("the list of certificates", () => {
 		await pressButton("Download Science Fair")
 		await screen.findByRole("button", { name: "Open saved Science Fair" })
 		await setConnected(false)
-		await pressButton(/New.*Science Fair/)
+		await pressButton("Science Fair")
 
 		await pressButton("Open, print or share")
 

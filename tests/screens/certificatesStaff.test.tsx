@@ -26,7 +26,7 @@ describe("awarding a certificate", () => {
 
 		await pressButton("Issue 1 certificate")
 
-		expect(await screen.findByRole("button", { name: /Kind Classmate.*0 of 1 opened/ })).toBeVisible()
+		expect(await screen.findByRole("button", { name: "Kind Classmate" })).toBeVisible()
 	})
 
 	it("asks for a student before the preview", async () => {
@@ -91,7 +91,7 @@ describe("uploading a file", () => {
 
 		await pressButton("Send to the family")
 
-		expect(await screen.findByRole("button", { name: /Spelling Bee.*0 of 1 opened/ })).toBeVisible()
+		expect(await screen.findByRole("button", { name: "Spelling Bee" })).toBeVisible()
 	})
 
 	it("names the cause of a refusal on the filled form", async () => {

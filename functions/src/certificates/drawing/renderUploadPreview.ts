@@ -1,8 +1,9 @@
 // Import this module lazily: it loads a native library that no other function needs.
 import path from "node:path"
 import { AppError, type ContentType } from "@najma/domain"
-import { type Canvas, createCanvas, loadImage } from "@napi-rs/canvas"
+import { type Canvas, createCanvas } from "@napi-rs/canvas"
 import { readJpegSize, readPngSize } from "./imageSize"
+import { loadUploadedImage } from "./loadUploadedImage"
 import { COLORS } from "./page"
 import { encodePreview, PREVIEW_HEIGHT_PIXELS } from "./renderFiles"
 
@@ -24,7 +25,7 @@ async function drawImage(bytes: Buffer, contentType: ContentType): Promise<Canva
 			`${size.width}x${size.height} exceeds ${MAX_IMAGE_PIXEL_COUNT} pixels`,
 		)
 	}
-	const image = await loadImage(bytes)
+	const image = await loadUploadedImage(bytes)
 	const canvas = createPreviewCanvas(image)
 	const context = canvas.getContext("2d")
 	context.fillStyle = COLORS.white
