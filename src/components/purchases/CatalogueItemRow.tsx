@@ -1,4 +1,4 @@
-import { type CatalogueItem, type CurrencyCode, formatAllergens, formatTaskWeekday } from "@najma/domain"
+import { type CatalogueItem, type CurrencyCode, formatAllergens, formatWeekday } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useLocale } from "../../hooks/useLocale"
@@ -19,7 +19,7 @@ export function CatalogueItemRow({
 	const navigation = useNavigation()
 	const weekdayNames = [...item.weekdays]
 		.sort()
-		.map((weekday) => formatTaskWeekday(weekday, language, "shortWeekday"))
+		.map((weekday) => formatWeekday(weekday, language, "shortWeekday"))
 
 	const subtitle = (
 		<>
