@@ -74,7 +74,7 @@ async function seedPendingFamily(context: SeedContext): Promise<void> {
 		name: "Hana Barakat",
 		grade: "4B",
 		age: 9,
-		style: { top: "bun", backgroundColor: "ffd9e6" },
+		style: { top: "straight01", backgroundColor: "ffd9e6" },
 	}
 	const declinedChild: SeedChild = {
 		id: "lina_sami",

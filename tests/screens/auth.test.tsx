@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { loginCodesCollection, usersCollection } from "@najma/domain"
+import { AppError, loginCodesCollection, usersCollection } from "@najma/domain"
 import { screen, waitFor } from "@testing-library/react-native"
 import { openBrowserAsync } from "expo-web-browser"
 import { listAuthEmails } from "../../dev/scripts/authEmails"
@@ -65,6 +65,17 @@ describe("sign-up", () => {
 		await submitSignUpForm({ email, password: TEST_PASSWORD })
 
 		expect(await screen.findByText("This email already has an account. Sign in instead.")).toBeVisible()
+	})
+
+	it("finishes without a second form when saving the profile is retried", async () => {
+		const { services } = await renderApp()
+		jest.spyOn(services.backend, "invokeCallable").mockRejectedValueOnce(new AppError("network", "timeout"))
+		await pressButton("Create an account")
+		await submitSignUpForm({ email: `${randomUUID()}@example.com`, password: TEST_PASSWORD })
+
+		await pressButton("Retry")
+
+		expect(await screen.findByText("Add your first child")).toBeVisible()
 	})
 
 	it("resumes at the next sign-in after an interruption", async () => {

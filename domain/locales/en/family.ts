@@ -74,7 +74,7 @@ export const family = {
 	},
 	guardians: {
 		title: "Guardians",
-		hint: "Adults who help with tasks and pickup",
+		hint: "Help with tasks and pickup",
 		emptyTitle: "Share the school run",
 		explanation:
 			"A guardian sees your children’s day, approves tasks, messages teachers and does pickup. Only you can move money.",

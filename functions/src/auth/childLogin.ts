@@ -34,7 +34,7 @@ async function getNextStatus(
 	now: Date,
 ): Promise<Redemption["status"]> {
 	if (status === "awaitingOwner") return "awaitingOwner"
-	// The counter is read outside the transaction, so that a flood of writes to it cannot block a right code.
+	// The counter is read outside the transaction, so that write contention on it cannot block a valid code.
 	const needsOwner = status === "issued" && (await isLimitReached(database, PROJECT_LIMIT, now))
 	return needsOwner ? "awaitingOwner" : "used"
 }

@@ -20,7 +20,7 @@ async function isOnlyMember(transaction: Transaction, { schoolId }: StaffUser): 
 	return staff.length === 1 && students.length === 0 && pendingEnrollments.length === 0
 }
 
-/** The last administrator can leave only a school that has nobody else. Its join code then ends, so it stays empty. */
+/** The last administrator can leave only a school with no other member. Its join code is then deleted. */
 export async function endStaffMembership(context: ServerContext, member: StaffUser): Promise<void> {
 	await context.database.runTransaction(async (transaction) => {
 		if (await isOnlyMember(transaction, member)) transaction.delete(joinCodesCollection, member.schoolId)

@@ -13,7 +13,7 @@ import type { FamilyContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { attachGuardian } from "./guardianMembership"
 
-/** Checks that nobody depends on the owner's family, and cancels its invitations so that nobody comes to. */
+/** Requires the family to have no children or guardians, and cancels its open invitations. */
 async function deactivateOwnFamily(transaction: Transaction, { familyId }: FamilyUser): Promise<void> {
 	const [family, invitations] = await Promise.all([
 		transaction.get(familiesCollection, familyId),

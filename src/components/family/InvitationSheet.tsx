@@ -23,7 +23,15 @@ function InvitationCode({ invitation }: Pick<Props, "invitation">): ReactElement
 		<>
 			<HeroCard>
 				<Column>
-					<AppText selectable bold size="display" color="textInverse" align="center">
+					<AppText
+						selectable
+						numberOfLines={1}
+						adjustsFontSizeToFit
+						bold
+						size="display"
+						color="textInverse"
+						align="center"
+					>
 						{formatCode(invitation.code)}
 					</AppText>
 					<AppText size="small" color="textInverseSecondary" align="center">

@@ -27,7 +27,7 @@ export function GradeField({ school }: { school: Pick<School, "name" | "grades">
 	)
 }
 
-/** The fields of `schoolChoiceSchema`, bound to the enclosing FormProvider. A right code reveals the grades. */
+/** The fields of `schoolChoiceSchema`, bound to the enclosing FormProvider. A valid code shows the grades. */
 export function SchoolFields(): ReactElement {
 	const { t } = useLocale()
 	const { control } = useFormContext()

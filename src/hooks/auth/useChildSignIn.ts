@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 3000
 type ChildSignIn = {
 	submitCode: (code: string) => Promise<void>
 	isSubmitting: boolean
-	/** True while a right code waits for the owner to allow it. */
+	/** True while a valid code waits for the owner to allow it. */
 	isAwaitingOwner: boolean
 	error: unknown
 }

@@ -50,7 +50,11 @@ export function ChildSignInScreen(): ReactElement {
 		</>
 	)
 	return (
-		<Screen headerActions={<LanguageButton />} footer={footer}>
+		<Screen
+			headerActions={<LanguageButton />}
+			footer={footer}
+			offlineMessage={t("common.offline.needsConnection")}
+		>
 			<Column align="center">
 				<OrbitIllustration size={160} satellites={["star", "wrappedGift", "rocket"]}>
 					<Logo size={58} />

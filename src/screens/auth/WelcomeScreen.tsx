@@ -46,7 +46,12 @@ export function WelcomeScreen(): ReactElement {
 	)
 
 	return (
-		<Screen title={t("common.appName")} headerActions={<LanguageButton />} footer={footer}>
+		<Screen
+			title={t("common.appName")}
+			headerActions={<LanguageButton />}
+			footer={footer}
+			offlineMessage={t("common.offline.needsConnection")}
+		>
 			<Column align="center" justify="center" gap="md" style={styles.content}>
 				<OrbitIllustration
 					size={illustrationSize}

@@ -2,14 +2,15 @@ import { type Child, getFirstName, schoolChoiceSchema } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { FormProvider } from "react-hook-form"
-import { ChildGate } from "../../components/family/ChildGate"
 import { SchoolFields } from "../../components/family/SchoolFields"
 import { FormScreen } from "../../components/form/FormScreen"
 import { Avatar } from "../../components/ui/Avatar"
 import { ListRow } from "../../components/ui/ListRow"
 import { Notice } from "../../components/ui/Notice"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useChild } from "../../hooks/family/useChild"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -59,5 +60,11 @@ function ChangeSchoolForm({ child }: { child: Child }): ReactElement {
 }
 
 export function ChangeSchoolScreen({ route }: StaticScreenProps<{ childId: string }>): ReactElement {
-	return <ChildGate childId={route.params.childId}>{(child) => <ChangeSchoolForm child={child} />}</ChildGate>
+	const { t } = useLocale()
+	const result = useChild(route.params.childId)
+	return (
+		<QueryScreen title={t("family.changeSchool.title")} result={result}>
+			{(child) => <ChangeSchoolForm child={child} />}
+		</QueryScreen>
+	)
 }

@@ -3,16 +3,17 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { LoginCodeCard } from "../../components/auth/LoginCodeCard"
 import { ChildActions } from "../../components/family/ChildActions"
-import { ChildGate } from "../../components/family/ChildGate"
 import { EnrollmentNotice } from "../../components/family/EnrollmentNotice"
 import { EnrollmentPill } from "../../components/family/EnrollmentPill"
 import { AppText } from "../../components/ui/AppText"
 import { Avatar } from "../../components/ui/Avatar"
 import { Button } from "../../components/ui/Button"
 import { Column, Row } from "../../components/ui/Layout"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { ValueRow } from "../../components/ui/ValueRow"
+import { useChild } from "../../hooks/family/useChild"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
@@ -68,5 +69,11 @@ function ChildDetail({ child }: { child: Child }): ReactElement {
 }
 
 export function ChildDetailScreen({ route }: StaticScreenProps<{ childId: string }>): ReactElement {
-	return <ChildGate childId={route.params.childId}>{(child) => <ChildDetail child={child} />}</ChildGate>
+	const { t } = useLocale()
+	const result = useChild(route.params.childId)
+	return (
+		<QueryScreen title={t("family.settings.family")} result={result}>
+			{(child) => <ChildDetail child={child} />}
+		</QueryScreen>
+	)
 }

@@ -3,11 +3,12 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { FormProvider } from "react-hook-form"
 import { ChildFields } from "../../components/family/ChildFields"
-import { ChildGate } from "../../components/family/ChildGate"
 import { DeclineNotice } from "../../components/family/EnrollmentNotice"
 import { GradeField } from "../../components/family/SchoolFields"
 import { FormScreen } from "../../components/form/FormScreen"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useChild } from "../../hooks/family/useChild"
 import { photoUriSchema, usePhotoUpload } from "../../hooks/family/usePhotoUpload"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -61,5 +62,11 @@ function EditChildForm({ child }: { child: Child }): ReactElement {
 }
 
 export function EditChildScreen({ route }: StaticScreenProps<{ childId: string }>): ReactElement {
-	return <ChildGate childId={route.params.childId}>{(child) => <EditChildForm child={child} />}</ChildGate>
+	const { t } = useLocale()
+	const result = useChild(route.params.childId)
+	return (
+		<QueryScreen title={t("family.editChild.title")} result={result}>
+			{(child) => <EditChildForm child={child} />}
+		</QueryScreen>
+	)
 }

@@ -1,9 +1,9 @@
 import { type Invitation, queryFamilyGuardians, queryFamilyInvitations, type User } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { GuardianRow } from "../../components/family/GuardianRow"
-import { InvitationForm } from "../../components/family/InvitationForm"
 import { InvitationRow } from "../../components/family/InvitationRow"
 import { InvitationSheet } from "../../components/family/InvitationSheet"
+import { InviteGuardianSheet } from "../../components/family/InviteGuardianSheet"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { Notice } from "../../components/ui/Notice"
@@ -11,7 +11,6 @@ import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
-import { Sheet } from "../../components/ui/Sheet"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
 import { combineResults, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
@@ -87,14 +86,7 @@ export function GuardiansScreen(): ReactElement {
 			<QueryView result={result}>
 				{(members) => <GuardianList {...members} onOpenInvitation={openInvitation} />}
 			</QueryView>
-			<Sheet
-				isVisible={isInviting}
-				title={t("family.guardians.invite")}
-				message={t("family.invitation.formMessage")}
-				onClose={() => setIsInviting(false)}
-			>
-				<InvitationForm onCreate={openInvitation} />
-			</Sheet>
+			{isInviting && <InviteGuardianSheet onCreate={openInvitation} onClose={() => setIsInviting(false)} />}
 			{selectedInvitation && (
 				<InvitationSheet
 					invitation={selectedInvitation}

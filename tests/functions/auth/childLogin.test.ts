@@ -10,7 +10,7 @@ import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 const START_TIME = new Date("2026-02-01T07:00:00.000Z")
-// Issued codes are numeric, so this one is well formed and never right.
+// Issued codes are numeric, so this one is well formed and never valid.
 const WRONG_CODE = "XXXXXX"
 
 // Every wrong code raises one project-wide counter, so no other handler test may send one. The cleanup job resets
@@ -122,7 +122,7 @@ describe("the limit per client address", () => {
 		})
 	})
 
-	it("refuses even a right code from a limited address", async () => {
+	it("refuses even a valid code from a limited address", async () => {
 		const { loginCode } = await createFamilyWithCode()
 		await submitWrongCodes(10, "home")
 

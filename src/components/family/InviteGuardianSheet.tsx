@@ -1,15 +1,15 @@
 import { type Invitation, inviteeSchema } from "@najma/domain"
 import type { ReactElement } from "react"
-import { Keyboard } from "react-native"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
+import { FormSheet } from "../form/FormSheet"
 import { TextField } from "../form/TextField"
-import { Button } from "../ui/Button"
-import { ErrorNotice } from "../ui/Notice"
 
-export function InvitationForm({ onCreate }: { onCreate: (invitation: Invitation) => void }): ReactElement {
+type Props = { onCreate: (invitation: Invitation) => void; onClose: () => void }
+
+export function InviteGuardianSheet({ onCreate, onClose }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
@@ -17,14 +17,17 @@ export function InvitationForm({ onCreate }: { onCreate: (invitation: Invitation
 		schema: inviteeSchema,
 		defaultValues: { email: "" },
 		fieldsByErrorCode: { "already-in-family": "email" },
-		async onSubmit({ email }) {
-			onCreate(await callFunction("inviteGuardian", { email, requestId }))
-			Keyboard.dismiss()
-		},
+		onSubmit: async ({ email }) => onCreate(await callFunction("inviteGuardian", { email, requestId })),
 	})
 
 	return (
-		<>
+		<FormSheet
+			form={form}
+			title={t("family.guardians.invite")}
+			message={t("family.invitation.formMessage")}
+			submitLabel={t("family.invitation.create")}
+			onClose={onClose}
+		>
 			<TextField
 				control={form.control}
 				name="email"
@@ -34,13 +37,6 @@ export function InvitationForm({ onCreate }: { onCreate: (invitation: Invitation
 				autoFocus
 				onSubmitEditing={() => form.submitForm()}
 			/>
-			<ErrorNotice error={form.submitError} />
-			<Button
-				label={t("family.invitation.create")}
-				requiresNetwork
-				isLoading={form.isSubmitting}
-				onPress={form.submitForm}
-			/>
-		</>
+		</FormSheet>
 	)
 }
