@@ -2,7 +2,7 @@ import {
 	type Child,
 	childrenCollection,
 	familiesCollection,
-	type HandlerInput,
+	type HandlerInput, loginCodesCollection,
 	usersCollection,
 } from "@najma/domain"
 import type { FirebaseAuthError } from "firebase-admin/auth"
@@ -31,6 +31,8 @@ export async function deleteChild(context: ServerContext, { id: childId, familyI
 		transaction.update(familiesCollection, familyId, { childIds: childIds.filter((id) => id !== childId) })
 		transaction.delete(childrenCollection, childId)
 		transaction.delete(usersCollection, childId)
+		// A code may have been issued while the hooks ran.
+		transaction.delete(loginCodesCollection, childId)
 	})
 }
 
