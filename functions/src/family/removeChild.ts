@@ -2,7 +2,8 @@ import {
 	type Child,
 	childrenCollection,
 	familiesCollection,
-	type HandlerInput, loginCodesCollection,
+	type HandlerInput,
+	loginCodesCollection,
 	usersCollection,
 } from "@najma/domain"
 import type { FirebaseAuthError } from "firebase-admin/auth"

@@ -58,7 +58,7 @@ export const englishLegalTexts: LegalTexts = {
 			},
 			{
 				heading: "Who can see it",
-				body: "You and the guardians you invite can see your children’s information. When you ask to enrol a child, the school sees your name, email and phone number and the child’s name, photo and birth date. After that, staff see only what their job needs. A chat is seen by the adult and the teacher in it, and a message that one of them reports is shown to the school’s administrators.",
+				body: "You and the guardians you invite can see your children’s information. When you ask to enrol a child, the school sees your name, email and phone number and the child’s name, photo and birth date. After that, staff see only what their job needs. A chat is seen by the adult and the teacher in it. If one of them reports it, its recent messages are shown to the school’s administrators.",
 			},
 			{
 				heading: "Location, camera and notifications",
