@@ -52,7 +52,7 @@ export const behaviourNoteInputSchema = z
 	.refine(
 		({ kind, presetId, text }) => (presetId ? BEHAVIOUR_PRESETS[presetId].kind === kind : text !== ""),
 		{
-			path: ["presetId"],
+			path: ["text"],
 			error: "academics.validation.presetOrText",
 		},
 	)

@@ -50,6 +50,14 @@ export function getCountryDefaults(
 	return { currency, timeZone: timeZones[0], weekendDays }
 }
 
+/** Uses the time zone rather than the locale, because phones in many countries are set to en-US. */
+export function guessCountry(deviceTimeZone: string | null): CountryCode {
+	const country = COUNTRY_CODES.find((code) =>
+		DEFAULTS_BY_COUNTRY[code].timeZones.some((timeZone) => timeZone === deviceTimeZone),
+	)
+	return country ?? "SA"
+}
+
 /** About 50 SAR, as a round amount. */
 export const DEFAULT_DAILY_LIMITS_MINOR: Record<CurrencyCode, number> = {
 	SAR: 5000,

@@ -71,6 +71,16 @@ describe("entering marks", () => {
 		expect(await screen.findByText("75%")).toBeVisible()
 	})
 
+	it("shows the limit beside a mark that exceeds it", async () => {
+		const { teacher } = await createTestClass(server)
+		await renderApp({ user: teacher, path: "marks/4B/term2/maths/new" })
+		await fillField("Mark for Layla Haddad", "12")
+
+		await pressButton("Save marks")
+
+		expect(await screen.findByText("Enter 10 or less")).toBeVisible()
+	})
+
 	it("keeps the mark that a colleague entered meanwhile", async () => {
 		const { school, admin, teacher, child } = await createTestClass(server)
 		const [classmate] = await addTestStudents(server, child, 1)

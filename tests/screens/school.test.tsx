@@ -137,9 +137,10 @@ describe("school settings", () => {
 		await renderApp({ user: admin, path: `students/${child.id}` })
 		await pressButton("Move or withdraw")
 		await pressButton("Move to another grade")
+		await pressButton("New grade")
 		await pressRole("radio", "Grade 5A")
 
-		await pressButton("Move to grade 5A")
+		await pressButton("Move selected students")
 
 		await screen.findByText("Moved to grade 5A")
 		expect((await server.database.get(childrenCollection, child.id)).grade).toBe("5A")

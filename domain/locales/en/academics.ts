@@ -88,7 +88,7 @@ export const academics = {
 		name: "Assessment",
 		namePlaceholder: "Quiz 1",
 		maxScore: "Out of",
-		outOf: "Out of {{maxScore}}",
+		outOf: "out of {{maxScore}}",
 		scoreLabel: "Mark for {{name}}",
 		blankHint: "Leave a mark empty if the student missed it. It won’t count as zero.",
 		save: "Save marks",
@@ -98,7 +98,7 @@ export const academics = {
 		deleteMessage: "Its marks are removed for every student. Report cards already issued don’t change.",
 		deleted: "Assessment deleted",
 	},
-	validation: { presetOrText: "Choose one, or write a note" },
+	validation: { presetOrText: "Choose one above, or write a note" },
 	notifications: {
 		present: "Correction: {{name}} was present",
 		late: "{{name}} arrived late",

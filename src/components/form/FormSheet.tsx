@@ -10,12 +10,15 @@ import { Sheet, type SheetProps } from "../ui/Sheet"
 type Props<Input extends FieldValues, Output> = Omit<SheetProps, "isVisible"> & {
 	form: ZodForm<Input, Output>
 	submitLabel: string
+	/** Pass false when submitting only fills another form. */
+	requiresNetwork?: boolean
 }
 
 /** A short form in a sheet, open while mounted. Once the form holds input, only Cancel closes it. */
 export function FormSheet<Input extends FieldValues, Output>({
 	form,
 	submitLabel,
+	requiresNetwork = true,
 	onClose,
 	children,
 	...sheetProps
@@ -32,7 +35,12 @@ export function FormSheet<Input extends FieldValues, Output>({
 			{children}
 			<ErrorNotice error={form.submitError} />
 			<Column gap="xs">
-				<Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+				<Button
+					label={submitLabel}
+					requiresNetwork={requiresNetwork}
+					isLoading={form.isSubmitting}
+					onPress={form.submitForm}
+				/>
 				<Button label={t("common.cancel")} variant="plain" onPress={onClose} />
 			</Column>
 		</Sheet>

@@ -1,4 +1,4 @@
-import { isolateLeftToRight, type User } from "@najma/domain"
+import { isolateLeftToRight, joinDetails, type User } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { Linking } from "react-native"
 import { useLocale } from "../../hooks/useLocale"
@@ -6,14 +6,14 @@ import { AppText } from "../ui/AppText"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
 
-type Props = { person: Pick<User, "name" | "email" | "phone">; leading?: ReactNode }
+type Props = { person: Pick<User, "name" | "email" | "phone">; relation?: string; leading?: ReactNode }
 
-export function ContactRow({ person: { name, email, phone }, leading }: Props): ReactElement {
+export function ContactRow({ person: { name, email, phone }, relation = "", leading }: Props): ReactElement {
 	const { t } = useLocale()
 	const lines = [email, phone].filter((line) => line !== null)
 	return (
 		<ListRow
-			title={name}
+			title={joinDetails(name, relation)}
 			leading={leading}
 			subtitle={lines.map((line) => (
 				<AppText key={line} selectable size="small" color="textSecondary">

@@ -46,7 +46,7 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 				</Column>
 			</Row>
 			<RowGroup variant="muted">
-				<ContactRow person={parent} />
+				<ContactRow person={parent} relation={t("school.contact.parent")} />
 			</RowGroup>
 			{error && (
 				<Notice tone="red" icon="alert-circle" message={getErrorMessage(error, language)}>

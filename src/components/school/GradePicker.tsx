@@ -4,8 +4,11 @@ import { Chip, ScrollRow } from "../ui/Chip"
 
 type Props = { grades: string[]; selectedGrade: string | null; onSelect: (grade: string) => void }
 
-export function GradeChips({ grades, selectedGrade, onSelect }: Props): ReactElement | null {
+/** Chips that choose one grade. It draws nothing when there is only one. */
+export function GradePicker({ grades, selectedGrade, onSelect }: Props): ReactElement | null {
 	const { t } = useLocale()
+	if (grades.length < 2) return null
+
 	return (
 		<ScrollRow>
 			{grades.map((grade) => (
@@ -19,9 +22,4 @@ export function GradeChips({ grades, selectedGrade, onSelect }: Props): ReactEle
 			))}
 		</ScrollRow>
 	)
-}
-
-/** Chips that change the grade on screen. It draws nothing when there is only one. */
-export function GradePicker(props: Props): ReactElement | null {
-	return props.grades.length < 2 ? null : <GradeChips {...props} />
 }

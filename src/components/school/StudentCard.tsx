@@ -49,7 +49,7 @@ export function StudentCard({ student }: { student: Student }): ReactElement {
 					)
 				}
 			/>
-			{enrollment && <ContactRow person={enrollment.parent} />}
+			{enrollment && <ContactRow person={enrollment.parent} relation={t("school.contact.parent")} />}
 		</RowGroup>
 	)
 }

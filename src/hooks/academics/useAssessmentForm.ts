@@ -58,9 +58,15 @@ export function useAssessmentForm(
 
 	// The form can open on saved data, so fields that the user has not edited follow the server.
 	const refreshFields = useEffectEvent(() =>
-		form.reset(savedValues, { keepDirtyValues: true, keepDirty: true }),
+		form.reset(savedValues, {
+			keepDirtyValues: true,
+			keepDirty: true,
+			keepErrors: true,
+			keepIsSubmitted: true,
+		}),
 	)
-	useEffect(() => refreshFields(), [assessment.title, assessment.maxScore, students, marks])
+	const savedValuesJson = JSON.stringify(savedValues)
+	useEffect(() => refreshFields(), [savedValuesJson])
 
 	return form
 }

@@ -40,7 +40,7 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 	})
 	const { control } = form
 	const kind = useController({ control, name: "kind" })
-	const preset = useController({ control, name: "presetId" })
+	const preset = useController({ control, name: "presetId", rules: { deps: "text" } })
 	const recipients = useController({ control, name: "childIds" })
 	const recipientCount = recipients.field.value.length
 
@@ -60,13 +60,8 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 				selectedValue={kind.field.value}
 				onSelect={selectKind}
 			/>
-			<Field error={preset.fieldState.error?.message}>
-				<PresetGrid
-					kind={kind.field.value}
-					selectedId={preset.field.value}
-					onSelect={preset.field.onChange}
-				/>
-			</Field>
+			<PresetGrid kind={kind.field.value} selectedId={preset.field.value} onSelect={preset.field.onChange} />
+
 			<TextField control={control} name="text" label={t("academics.behaviour.text")} multiline />
 			<Field label={t("academics.behaviour.recipients")} error={recipients.fieldState.error?.message}>
 				{null}

@@ -32,8 +32,8 @@ function AssessmentRow({ assessment }: { assessment: Assessment }): ReactElement
 		<ListRow
 			title={title}
 			subtitle={joinDetails(
-				t("academics.marks.outOf", { maxScore }),
 				t("common.students", { count: markCount }),
+				t("academics.marks.outOf", { maxScore }),
 			)}
 			leading={<IllustrationTile name={getSubjectIllustration(subjectId)} />}
 			trailing={

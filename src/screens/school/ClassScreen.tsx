@@ -13,6 +13,7 @@ import { PagedList } from "../../components/ui/PagedList"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
+import { SkeletonBlock } from "../../components/ui/Skeleton"
 import { useRoster } from "../../hooks/academics/useRoster"
 import { useManagedGrades } from "../../hooks/school/useManagedGrades"
 import { usePendingEnrollmentCount } from "../../hooks/school/usePendingEnrollments"
@@ -34,6 +35,7 @@ function GradeRoster({ school, grade, gradePicker }: GradeRosterProps): ReactEle
 	const header = (
 		<>
 			{gradePicker}
+			{roster.isLoading && <SkeletonBlock height={137} />}
 			{entries.length > 0 && <AttendanceHero grade={grade} date={date} roster={entries} />}
 			<ClassShortcuts grade={grade} />
 			{hasRequests && (

@@ -1,70 +1,77 @@
-import type { School } from "@najma/domain"
+import { operations, type School } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
+import { useController, useWatch } from "react-hook-form"
+import * as z from "zod"
 import { Field } from "../../components/form/Field"
-import { GradeChips } from "../../components/school/GradePicker"
+import { FormScreen } from "../../components/form/FormScreen"
+import { SelectField } from "../../components/form/SelectField"
 import { NoStudentsState } from "../../components/school/NoStudentsState"
 import { StudentChecklist } from "../../components/school/StudentChecklist"
-import { Button } from "../../components/ui/Button"
+import { Grid } from "../../components/ui/Grid"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
-import { Screen } from "../../components/ui/Screen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
+import { useZodForm } from "../../hooks/useZodForm"
 
 type Params = { grade?: string; studentId?: string }
 
-function MoveStudentsForm({ school, grade, studentId }: Params & { school: School }): ReactElement {
+const moveFormSchema = operations.moveStudents.input
+	.extend({ sourceGrade: z.string() })
+	.refine(({ grade, sourceGrade }) => grade !== sourceGrade, {
+		path: ["grade"],
+		error: "school.validation.sameGrade",
+	})
+
+function MoveStudentsForm({ school, ...params }: Params & { school: School }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [sourceGrade, setSourceGrade] = useState(grade ?? school.grades[0] ?? null)
-	const [targetGrade, setTargetGrade] = useState<string | null>(null)
-	const [childIds, setChildIds] = useState(studentId ? [studentId] : [])
-	const students = useGradeStudents(sourceGrade)
-	const targetGrades = school.grades.filter((name) => name !== sourceGrade)
+	const form = useZodForm({
+		schema: moveFormSchema,
+		defaultValues: {
+			sourceGrade: params.grade ?? school.grades[0],
+			grade: "",
+			childIds: params.studentId ? [params.studentId] : [],
+		},
+		async onSubmit({ childIds, grade }) {
+			await callFunction("moveStudents", { childIds, grade })
+			showSuccessToast(t("school.move.done", { grade }))
+			navigation.goBack()
+		},
+	})
+	const { control } = form
+	const { field, fieldState } = useController({ control, name: "childIds" })
+	const students = useGradeStudents(useWatch({ control, name: "sourceGrade" }))
+	const options = school.grades.map((grade) => ({ value: grade, label: t("common.grade", { grade }) }))
 
-	function selectSourceGrade(nextGrade: string): void {
-		setSourceGrade(nextGrade)
-		setChildIds([])
-		if (nextGrade === targetGrade) setTargetGrade(null)
-	}
-
-	async function moveStudents(toGrade: string): Promise<void> {
-		await callFunction("moveStudents", { childIds, grade: toGrade })
-		showSuccessToast(t("school.move.done", { grade: toGrade }))
-		navigation.goBack()
-	}
-
-	const moveButton = (
-		<Button
-			label={
-				targetGrade === null ? t("school.move.chooseTarget") : t("school.move.submit", { grade: targetGrade })
-			}
-			detail={t("common.students", { count: childIds.length })}
-			disabled={targetGrade === null || childIds.length === 0}
-			requiresNetwork
-			onPress={() => targetGrade && moveStudents(targetGrade)}
-		/>
-	)
 	return (
-		<Screen title={t("school.move.title")} footer={moveButton}>
-			<Field label={t("school.move.from")}>
-				<GradeChips grades={school.grades} selectedGrade={sourceGrade} onSelect={selectSourceGrade} />
-			</Field>
+		<FormScreen form={form} title={t("school.move.title")} submitLabel={t("school.move.submit")}>
+			<Grid columnCount={2}>
+				<SelectField
+					control={control}
+					name="sourceGrade"
+					label={t("school.move.from")}
+					options={options}
+					onSelect={() => form.setValue("childIds", [])}
+				/>
+				<SelectField control={control} name="grade" label={t("school.move.to")} options={options} />
+			</Grid>
 			<Field
-				label={t("school.move.to")}
-				hint={targetGrades.length === 0 ? t("school.move.noOtherGrade") : undefined}
+				label={t("school.students.title")}
+				hint={t("school.move.hint")}
+				error={fieldState.error?.message}
 			>
-				<GradeChips grades={targetGrades} selectedGrade={targetGrade} onSelect={setTargetGrade} />
+				{null}
 			</Field>
 			<QueryView result={students} empty={<NoStudentsState school={school} />}>
-				{(rows) => <StudentChecklist students={rows} selectedIds={childIds} onChange={setChildIds} />}
+				{(rows) => <StudentChecklist students={rows} selectedIds={field.value} onChange={field.onChange} />}
 			</QueryView>
-		</Screen>
+		</FormScreen>
 	)
 }
 

@@ -1,13 +1,13 @@
 import {
 	buildDefaultSubjects,
 	buildDefaultTerms,
-	COUNTRY_CODES,
 	DEFAULT_DISMISSAL_TIME,
 	DEFAULT_GRADES,
 	getCountryDefaults,
+	guessCountry,
 	schoolFormSchema,
 } from "@najma/domain"
-import { getLocales } from "expo-localization"
+import { getCalendars } from "expo-localization"
 import { type ReactElement, useState } from "react"
 import { FormHeading } from "../../components/auth/FormHeading"
 import { DiscardGuard } from "../../components/form/DiscardGuard"
@@ -38,7 +38,7 @@ const STEPS = [
 ] as const
 
 function buildDefaultValues(today: string): SchoolFormInput {
-	const country = COUNTRY_CODES.find((code) => code === getLocales()[0]?.regionCode) ?? "SA"
+	const country = guessCountry(getCalendars()[0]?.timeZone ?? null)
 	return {
 		...getCountryDefaults(country),
 		country,

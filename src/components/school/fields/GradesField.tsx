@@ -35,6 +35,7 @@ function AddGradesSheet({
 			form={form}
 			title={t("school.fields.addGrades")}
 			submitLabel={t("common.add")}
+			requiresNetwork={false}
 			onClose={onClose}
 		>
 			<TextField

@@ -18,17 +18,17 @@ export function HoursFields({ form: { control } }: SchoolFieldsProps): ReactElem
 				label={t("school.fields.timeZone")}
 				options={SCHOOL_TIME_ZONES.map((value) => ({ value, label: t(`school.timeZones.${value}`) }))}
 			/>
-			<ChipField
-				control={control}
-				name="weekendDays"
-				label={t("school.fields.weekend")}
-				options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language, "shortWeekday") }))}
-			/>
 			<DateField
 				control={control}
 				name="dismissalTime"
 				mode="time"
 				label={t("school.fields.dismissalTime")}
+			/>
+			<ChipField
+				control={control}
+				name="weekendDays"
+				label={t("school.fields.weekend")}
+				options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language, "shortWeekday") }))}
 			/>
 		</>
 	)

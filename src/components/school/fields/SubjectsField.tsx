@@ -17,7 +17,13 @@ function SubjectSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Subject>
 	const form = useZodForm({ schema: subjectInputSchema, defaultValues: item, onSubmit: onSave })
 	const title = t(isNew ? "school.fields.addSubject" : "school.fields.editSubject")
 	return (
-		<FormSheet form={form} title={title} submitLabel={t("common.done")} onClose={onClose}>
+		<FormSheet
+			form={form}
+			requiresNetwork={false}
+			title={title}
+			submitLabel={t("common.done")}
+			onClose={onClose}
+		>
 			<NameFields control={form.control} />
 		</FormSheet>
 	)

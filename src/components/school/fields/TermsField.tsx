@@ -17,7 +17,13 @@ function TermSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Term>): Rea
 	const form = useZodForm({ schema: termInputSchema, defaultValues: item, onSubmit: onSave })
 	const title = t(isNew ? "school.fields.addTerm" : "school.fields.editTerm")
 	return (
-		<FormSheet form={form} title={title} submitLabel={t("common.done")} onClose={onClose}>
+		<FormSheet
+			form={form}
+			requiresNetwork={false}
+			title={title}
+			submitLabel={t("common.done")}
+			onClose={onClose}
+		>
 			<NameFields control={form.control} />
 			<DateField control={form.control} name="startDate" label={t("school.fields.startDate")} />
 			<DateField control={form.control} name="endDate" label={t("school.fields.endDate")} />
