@@ -6,6 +6,7 @@ import {
 	getAdultIds,
 	getChildScope,
 	getSlotTimes,
+	joinDetails,
 	type NotificationKind,
 	queryEventRegistrations,
 	queryGradeStudents,
@@ -35,7 +36,7 @@ export function buildNotificationContent(
 			})
 			return {
 				title: t(`events.notifications.${kind}`, { title: slot.title }),
-				body: "location" in slot ? `${startText} · ${slot.location}` : startText,
+				body: joinDetails(startText, "location" in slot && slot.location),
 			}
 		},
 	}

@@ -5,13 +5,14 @@ import { theme } from "../../helpers/theme"
 import { Avatar } from "../ui/Avatar"
 
 const CLUSTER_SIZE = 56
+const SIBLING_AVATAR_SIZE = 32
 const MAX_AVATAR_COUNT = 4
 const FIRST_AVATAR_RADIANS = -0.75 * Math.PI
 
 /** The first few children's photos in one square, so that list rows align however many there are. */
 export function AvatarCluster({ people }: { people: PickupChild[] }): ReactElement {
 	const shownPeople = people.slice(0, MAX_AVATAR_COUNT)
-	const avatarSize = Math.round(CLUSTER_SIZE / Math.sqrt(shownPeople.length))
+	const avatarSize = shownPeople.length === 1 ? CLUSTER_SIZE : SIBLING_AVATAR_SIZE
 	const orbitRadius = (CLUSTER_SIZE - avatarSize) / Math.SQRT2
 
 	return (

@@ -21,7 +21,7 @@ export function SchoolDismissalCard({ schoolId }: { schoolId: string }): ReactEl
 							<AppText size="small" color="textInverseSecondary">
 								{school.name[language]}
 							</AppText>
-							<AppText bold size="title" color="textInverse">
+							<AppText bold size="subtitle" color="textInverse">
 								{t("dismissal.start.dismissalTime", { time: formatTime(school.dismissalTime, language) })}
 							</AppText>
 						</Column>

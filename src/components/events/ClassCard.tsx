@@ -1,4 +1,4 @@
-import { getSlotPhase, isClassJoinable, isSlotClosed, type VirtualClass } from "@najma/domain"
+import { getSlotPhase, isClassJoinable, isSlotClosed, joinDetails, type VirtualClass } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { formatCountdown } from "../../helpers/countdown"
 import { useSlotText } from "../../hooks/events/useSlotText"
@@ -37,7 +37,7 @@ export function ClassCard({
 	const isJoinable = isClassJoinable(virtualClass, now)
 	const Container = isFeatured ? HeroCard : Card
 	const detailColor = isFeatured ? "textInverseSecondary" : "textSecondary"
-	const hostText = [virtualClass.teacherName, virtualClass.roomName].filter(Boolean).join(" · ")
+	const hostText = joinDetails(virtualClass.teacherName, virtualClass.roomName)
 
 	return (
 		<Container>

@@ -3,7 +3,7 @@ import { useDeviceLocationStore } from "../../stores/deviceLocation"
 import { useCurrentUser } from "../useCurrentUser"
 import { useLiveDocument } from "../useLiveQuery"
 
-export type PickerPosition = Coordinates & { updatedAt: string }
+type PickerPosition = Coordinates & { updatedAt: string }
 
 /** Returns this phone's position for the picker, and the last one sent for the family's other adults. */
 export function usePickerPosition(group: PickupGroup): PickerPosition | null {
