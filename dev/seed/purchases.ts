@@ -25,11 +25,12 @@ async function recordSale(
 	items: RequestedLine[],
 ): Promise<string> {
 	const { familyId } = await database.get(childrenCollection, childId)
+	const cardNumber = SEED_CARDS.find(({ child }) => child.id === childId)?.cardNumber ?? null
 	const { purchaseId } = await callFunction(clerk, "recordNfcSale", {
 		requestId,
 		childId,
 		familyId,
-		cardNumber: null,
+		cardNumber,
 		items,
 	})
 	return purchaseId
