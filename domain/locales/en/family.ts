@@ -145,5 +145,7 @@ export const familyErrors = {
 	"already-in-family": "This person is already in your family",
 	"invitation-invalid": "This code is wrong, has expired, or was sent to another email",
 	"family-not-empty": "Your account has its own children or guardians, so it can’t join another family.",
+	"family-has-balance":
+		"Your wallet still holds money. Ask the school to pay it out before you join another family.",
 	"photo-upload-failed": "The photo didn’t upload. Try again, or remove it and add it later.",
 }

@@ -7,20 +7,25 @@ import {
 	invitationsCollection,
 	queryFamilyInvitations,
 	queryInvitationByCode,
+	queryParentWallets,
 } from "@najma/domain"
 import { runLimitedAttempt } from "../auth/attemptLimiter"
 import type { FamilyContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { attachGuardian } from "./guardianMembership"
 
-/** Requires the family to have no children or guardians, and cancels its open invitations. */
+/** Requires the family to have no children, guardians or money, and cancels its open invitations. */
 async function deactivateOwnFamily(transaction: Transaction, { familyId }: FamilyUser): Promise<void> {
-	const [family, invitations] = await Promise.all([
+	const [family, wallets, invitations] = await Promise.all([
 		transaction.get(familiesCollection, familyId),
+		transaction.list(queryParentWallets(familyId)),
 		transaction.list(queryFamilyInvitations(familyId)),
 	])
 	if (family.childIds.length > 0 || family.guardianIds.length > 0) {
 		throw new AppError("family-not-empty", `familyId=${familyId} has children or guardians`)
+	}
+	if (wallets.some(({ balanceMinor }) => balanceMinor > 0)) {
+		throw new AppError("family-has-balance", `familyId=${familyId} has a parent wallet with balanceMinor > 0`)
 	}
 	for (const { id } of invitations) transaction.delete(invitationsCollection, id)
 }

@@ -130,6 +130,20 @@ describe("acceptInvitation", () => {
 		await expect(acceptInvitation(invitee, invitation)).rejects.toMatchObject({ code: "family-not-empty" })
 	})
 
+	it("refuses a parent whose wallet still holds money", async () => {
+		const { parent } = await createEmptyTestFamily(server)
+		const {
+			parent: invitee,
+			guardian,
+			child,
+		} = await createTestFamily(server, { child: { walletMinor: 700 } })
+		await server.callFunction(guardian, "leaveFamily", {})
+		await server.callFunction(invitee, "removeChild", { childId: child.id })
+		const invitation = await inviteTestGuardian(server, parent, invitee.email)
+
+		await expect(acceptInvitation(invitee, invitation)).rejects.toMatchObject({ code: "family-has-balance" })
+	})
+
 	it("rate-limits an account after ten wrong codes", async () => {
 		const { invitee, invitation } = await createOpenInvitation()
 		for (let index = 0; index < 10; index += 1)
