@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
+import { useLocale } from "../../hooks/useLocale"
 import type { ZodForm } from "../../hooks/useZodForm"
 import { Button } from "../ui/Button"
 import { ErrorNotice } from "../ui/Notice"
@@ -21,6 +22,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 	children,
 	...screenProps
 }: Props<Input, Output>): ReactElement {
+	const { t } = useLocale()
 	const footer = (
 		<>
 			<ErrorNotice error={form.submitError} />
@@ -28,7 +30,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 		</>
 	)
 	return (
-		<Screen {...screenProps} footer={footer}>
+		<Screen {...screenProps} footer={footer} offlineMessage={t("common.offline.needsConnection")}>
 			{children}
 			<DiscardGuard hasUnsavedChanges={form.formState.isDirty && confirmsDiscard && !form.isSubmitting} />
 		</Screen>

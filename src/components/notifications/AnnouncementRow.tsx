@@ -1,4 +1,4 @@
-import type { Announcement } from "@najma/domain"
+import { type Announcement, joinDetails } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
@@ -15,7 +15,7 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
 	return (
 		<ListRow
 			title={announcement.title}
-			subtitle={`${formatInstantDay(announcement.createdAt)} · ${authorName}`}
+			subtitle={joinDetails(formatInstantDay(announcement.createdAt), authorName)}
 			leading={<IllustrationTile name="megaphone" />}
 			onPress={() => navigation.navigate("Announcement", { announcementId: announcement.id })}
 		/>
