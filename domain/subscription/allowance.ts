@@ -14,7 +14,7 @@ const allowanceScheduleSchema = z.discriminatedUnion("frequency", [
 	z.object({ frequency: z.literal("weekly"), weekday: z.int().min(0).max(6) }),
 	z.object({ frequency: z.literal("monthly"), monthDay: allowanceMonthDaySchema }),
 ])
-export type AllowanceSchedule = z.infer<typeof allowanceScheduleSchema>
+type AllowanceSchedule = z.infer<typeof allowanceScheduleSchema>
 
 export const allowanceFieldsSchema = z.object({
 	amountMinor: amountMinorSchema,

@@ -2,7 +2,7 @@ import * as z from "zod"
 import { defineCollection } from "../common/collections"
 import { addDays, DAY_MS, HOUR_MS } from "../common/dates"
 
-export const plusPlanSchema = z.enum(["monthly", "yearly"])
+const plusPlanSchema = z.enum(["monthly", "yearly"])
 export type PlusPlan = z.infer<typeof plusPlanSchema>
 
 export const subscriptionStatusSchema = z.enum(["pending", "active", "expired", "failed"])

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from "@najma/domain"
 
 /** `reference` is the top-up's id, by which the server later finds the payment at the provider. */
-export type CheckoutRequest = { reference: string; amountMinor: number; currency: CurrencyCode }
+type CheckoutRequest = { reference: string; amountMinor: number; currency: CurrencyCode }
 
 export type PaymentGateway = {
 	isAvailable: boolean

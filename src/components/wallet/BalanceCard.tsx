@@ -23,7 +23,7 @@ type Props = {
 	children: ReactNode
 }
 
-/** The longest amount, such as "999.00", that fits a 320-point screen at the display size. */
+/** The longest unconverted amount, such as "999.00", that fits a 320-point screen at the display size. */
 const MAX_DISPLAY_SIZE_LENGTH = 6
 
 /** A balance in the display currency. A converted balance has the exact one below it. */
