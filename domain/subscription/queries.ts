@@ -16,11 +16,12 @@ export function queryFamilyAllowances(familyId: string): Query<Allowance> {
 	}
 }
 
+/** Newest first: unfunded allowances stay due, and must not use up the job's time before newly due ones are paid. */
 export function queryDueAllowances(now: string): Query<Allowance> {
 	return {
 		collection: allowancesCollection,
 		where: [["nextPaymentAt", "<=", now]],
-		orderBy: [["nextPaymentAt", "asc"]],
+		orderBy: [["nextPaymentAt", "desc"]],
 		limit: JOB_PAGE_SIZE,
 	}
 }
