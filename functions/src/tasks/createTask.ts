@@ -52,14 +52,17 @@ async function createSingleTask(
 	return id
 }
 
+function getFirstTaskId(seriesId: string, schedule: TaskSchedule): string {
+	return getSeriesTaskId(seriesId, getNextScheduledDate(schedule, schedule.startDate))
+}
+
 async function createSeries(
 	transaction: Transaction,
 	{ id, caller, child, input }: ChildRequest,
 	schedule: TaskSchedule,
 ): Promise<string> {
-	const firstTaskId = getSeriesTaskId(id, getNextScheduledDate(schedule, schedule.startDate))
 	const existingSeries = await transaction.list(queryTaskSeries(child.familyId, child.id))
-	if (existingSeries.some((series) => series.id === id)) return firstTaskId
+	if (existingSeries.some((series) => series.id === id)) return getFirstTaskId(id, schedule)
 
 	requireDueDateInRange(schedule.startDate, getLocalDate(transaction.now, child.timeZone))
 	if (existingSeries.length >= MAX_SERIES_PER_CHILD) {
@@ -82,9 +85,9 @@ async function createSeries(
 		schedule,
 		createdAt: transaction.now.toISOString(),
 	})
-	const task = await transaction.get(tasksCollection, firstTaskId)
+	const task = await transaction.get(tasksCollection, getFirstTaskId(id, schedule))
 	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, person: caller })
-	return firstTaskId
+	return task.id
 }
 
 /** Creates a task, or a series when `repeat` is set, for each child. */

@@ -84,6 +84,12 @@ describe("createTask", () => {
 		expect(await fixture.listTasks()).toEqual([])
 	})
 
+	it("refuses a weekly repeat that starts on the last representable date", async () => {
+		await expect(
+			fixture.createTask({ dueDate: "9999-12-31", repeat: { frequency: "weekly", weekdays: [1] } }),
+		).rejects.toMatchObject({ name: "AppError" })
+	})
+
 	it("creates nothing when one child is another family's", async () => {
 		const otherFamily = await createTestFamily(server)
 
