@@ -12,6 +12,9 @@ import { attendanceStatusSchema } from "./attendance"
 import { behaviourNoteInputSchema } from "./behaviour"
 import { assessmentInputSchema } from "./marks"
 
+/** The families that may be notified, read early to save a round trip. Recipients always come from `students`. */
+const familyIdsSchema = z.array(idSchema).max(MAX_CHILDREN_PER_CALL).default([])
+
 export const academicsOperations = {
 	saveAttendance: {
 		access: ["admin", "teacher"],
@@ -21,7 +24,9 @@ export const academicsOperations = {
 			entries: z
 				.array(z.object({ childId: idSchema, status: attendanceStatusSchema }))
 				.min(1)
-				.max(MAX_CHILDREN_PER_CALL),
+				.max(MAX_CHILDREN_PER_CALL)
+				.refine((entries) => new Set(entries.map(({ childId }) => childId)).size === entries.length),
+			familyIds: familyIdsSchema,
 		}),
 	},
 	saveAssessment: {
@@ -38,7 +43,11 @@ export const academicsOperations = {
 	deleteAssessment: { access: ["admin", "teacher"], input: z.object({ assessmentId: idSchema }) },
 	addBehaviourNotes: {
 		access: ["admin", "teacher"],
-		input: behaviourNoteInputSchema.safeExtend({ requestId: requestIdSchema, grade: gradeNameSchema }),
+		input: behaviourNoteInputSchema.safeExtend({
+			requestId: requestIdSchema,
+			grade: gradeNameSchema,
+			familyIds: familyIdsSchema,
+		}),
 	},
 	deleteBehaviourNote: { access: ["admin", "teacher"], input: z.object({ noteId: idSchema }) },
 	sendAbsenceNote: {

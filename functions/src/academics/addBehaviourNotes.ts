@@ -13,7 +13,7 @@ import {
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
 import type { Transaction } from "../core/transaction"
-import { notifyFamilyAdults } from "../school/recipients"
+import { notifyFamilyAdults, prefetchFamilies } from "../school/recipients"
 import { getGradeStudent } from "./gradeStudents"
 
 function notifyNote(transaction: Transaction, student: Student, note: BehaviourNote): Promise<void> {
@@ -29,7 +29,7 @@ function notifyNote(transaction: Transaction, student: Student, note: BehaviourN
 }
 
 export async function addBehaviourNotes(
-	{ requestId, grade, childIds, ...content }: HandlerInput<"addBehaviourNotes">,
+	{ requestId, grade, childIds, familyIds, ...content }: HandlerInput<"addBehaviourNotes">,
 	{ caller, database }: StaffContext,
 ): Promise<void> {
 	requireGradeAccess(caller, grade)
@@ -56,6 +56,6 @@ export async function addBehaviourNotes(
 			await notifyNote(transaction, student, note)
 		}
 
-		await Promise.all(childIds.map(addNote))
+		await Promise.all([prefetchFamilies(transaction, familyIds), ...childIds.map(addNote)])
 	})
 }

@@ -14,7 +14,7 @@ import {
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
 import type { Transaction } from "../core/transaction"
-import { notifyFamilyAdults } from "../school/recipients"
+import { notifyFamilyAdults, prefetchFamilies } from "../school/recipients"
 import { getGradeStudent } from "./gradeStudents"
 
 function notifyStatus(
@@ -34,7 +34,7 @@ function notifyStatus(
 
 /** Records or corrects one date. A family is notified of an exception, and of its correction. */
 export async function saveAttendance(
-	{ grade, date, entries }: HandlerInput<"saveAttendance">,
+	{ grade, date, entries, familyIds }: HandlerInput<"saveAttendance">,
 	{ caller, database }: StaffContext,
 ): Promise<void> {
 	requireGradeAccess(caller, grade)
@@ -56,6 +56,10 @@ export async function saveAttendance(
 				await notifyStatus(transaction, student, date, status)
 		}
 
-		await Promise.all([requireDateReached(), ...entries.map(saveEntry)])
+		await Promise.all([
+			requireDateReached(),
+			prefetchFamilies(transaction, familyIds),
+			...entries.map(saveEntry),
+		])
 	})
 }

@@ -6,6 +6,7 @@ import {
 	studentsCollection,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
+import { runLifecycleHooks } from "../lifecycle"
 import { syncEnrolledSchoolIds } from "./enrolledSchools"
 import {
 	getManagedEnrollment,
@@ -17,13 +18,14 @@ import { notifyEnrollmentChange } from "./notifyEnrollmentChange"
 
 export async function confirmEnrollment(
 	{ childId }: HandlerInput<"confirmEnrollment">,
-	{ auth, caller, database }: StaffContext,
+	context: StaffContext,
 ): Promise<void> {
+	const { auth, caller, database } = context
 	await database.runTransaction(async (transaction) => {
 		const enrollment = await getManagedEnrollment(transaction, caller, childId)
 		if (enrollment.status === "confirmed") return
 		requirePendingEnrollment(enrollment)
-		await requireVerifiedEmail(auth, enrollment.parentId, enrollment.parent.name)
+		await requireVerifiedEmail(auth, enrollment.parentId, enrollment.parent)
 		await requireGradeCapacity(transaction, caller.schoolId, enrollment.grade, 1)
 
 		transaction.update(enrollmentsCollection, childId, { status: "confirmed" })
@@ -34,4 +36,5 @@ export async function confirmEnrollment(
 			notifyEnrollmentChange(transaction, childId, "confirmed"),
 		])
 	})
+	await runLifecycleHooks("onChildUpdate", context, await database.get(childrenCollection, childId))
 }

@@ -6,20 +6,20 @@ import {
 	queryEnrolledChildrenBornOn,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
-import { getManagedEnrollment } from "./guards"
+import { getManagedEnrollment, hasVerifiedEmail } from "./guards"
 
 /** Returns what staff must know before confirming, and cannot read themselves. */
 export async function getEnrollmentChecks(
 	{ childId }: HandlerInput<"getEnrollmentChecks">,
 	{ auth, caller, database }: StaffContext,
 ): Promise<OperationOutput<"getEnrollmentChecks">> {
-	const { parentId, child } = await getManagedEnrollment(database, caller, childId)
-	const [parentAccount, children] = await Promise.all([
-		auth.getUser(parentId),
+	const { parentId, parent, child } = await getManagedEnrollment(database, caller, childId)
+	const [isEmailVerified, children] = await Promise.all([
+		hasVerifiedEmail(auth, parentId, parent),
 		database.list(queryEnrolledChildrenBornOn(caller.schoolId, child.birthDate)),
 	])
 	return {
-		isEmailVerified: parentAccount.emailVerified,
+		isEmailVerified,
 		matchingStudents: children
 			.filter(({ id, name }) => id !== childId && isSameName(name, child.name))
 			.map(buildStudent),

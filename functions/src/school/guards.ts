@@ -6,6 +6,7 @@ import {
 	queryGradeStudents,
 	type School,
 	type StaffUser,
+	type User,
 } from "@najma/domain"
 import type { Auth } from "firebase-admin/auth"
 import type { DocumentReader } from "../core/documentReader"
@@ -38,11 +39,19 @@ export async function requireGradeCapacity(
 	}
 }
 
-export async function requireVerifiedEmail(auth: Auth, userId: string, name: string): Promise<void> {
-	const { emailVerified } = await auth.getUser(userId)
-	if (!emailVerified) {
-		throw new AppError("requester-email-unverified", `userId=${userId} has an unverified email`, { name })
-	}
+type Requester = Pick<User, "name" | "email">
+
+/** A user can change their Auth email, so the verified address must be the one that staff are shown. */
+export async function hasVerifiedEmail(auth: Auth, userId: string, { email }: Requester): Promise<boolean> {
+	const account = await auth.getUser(userId)
+	return account.emailVerified && account.email?.toLowerCase() === email?.toLowerCase()
+}
+
+export async function requireVerifiedEmail(auth: Auth, userId: string, requester: Requester): Promise<void> {
+	if (await hasVerifiedEmail(auth, userId, requester)) return
+	throw new AppError("requester-email-unverified", `userId=${userId} has an unverified email`, {
+		name: requester.name,
+	})
 }
 
 /** Returns an enrollment in a grade that the caller manages. */

@@ -9,6 +9,11 @@ import type { DocumentReader } from "../core/documentReader"
 import type { Transaction } from "../core/transaction"
 import { type NotificationContent, notifyUsers } from "../notifications/notifyUsers"
 
+/** Loads families into the transaction, so that `notifyFamilyAdults` needs no read of its own. */
+export async function prefetchFamilies(transaction: Transaction, familyIds: string[]): Promise<void> {
+	await Promise.all(familyIds.map((id) => transaction.find(familiesCollection, id)))
+}
+
 /** Notifies the owner and guardians of a child or student. */
 export async function notifyFamilyAdults(
 	transaction: Transaction,

@@ -14,18 +14,22 @@ export async function removeStaff(
 		const member = await getSchoolDocument(transaction, context.caller, usersCollection, userId)
 		await requireAnotherAdmin(transaction, member)
 		transaction.update(usersCollection, userId, { schoolId: null, permissions: [], grades: [] })
+		return member
+	})
+	await runLifecycleHooks("onMemberRemove", context, removedMember)
+
+	// Written last, because the hooks delete the member's notifications.
+	await context.database.runTransaction((transaction) =>
 		notifyUsers(transaction, [userId], {
 			kind: "staffAccessChanged",
 			renderText: (t) => ({
 				title: t(
-					isPendingStaff(member)
+					isPendingStaff(removedMember)
 						? "school.notifications.staffDeclinedTitle"
 						: "school.notifications.staffRemovedTitle",
 				),
 				body: t("school.notifications.staffRemovedBody"),
 			}),
-		})
-		return member
-	})
-	await runLifecycleHooks("onMemberRemove", context, removedMember)
+		}),
+	)
 }

@@ -30,7 +30,7 @@ export async function setStaffAccess(
 		if (!permissions.includes("admin")) await requireAnotherAdmin(transaction, member)
 
 		if (isPendingStaff(member)) {
-			await requireVerifiedEmail(auth, member.id, member.name)
+			await requireVerifiedEmail(auth, member.id, member)
 			notifyUsers(transaction, [member.id], {
 				kind: "staffAccessChanged",
 				renderText: (t, language) => ({

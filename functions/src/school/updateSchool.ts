@@ -12,13 +12,14 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
+import { runLifecycleHooks } from "../lifecycle"
 
 function listRemovedItems<Item extends { id: string }>(items: Item[], nextItems: Item[]): Item[] {
 	return items.filter((item) => !nextItems.some(({ id }) => id === item.id))
 }
 
-/** Takes an empty grade away from its teachers. Throws "grade-in-use" while it has a student or a request. */
-async function removeGrade(transaction: Transaction, schoolId: string, grade: string): Promise<void> {
+/** Takes an empty grade away from its teachers and returns their ids. Throws "grade-in-use" otherwise. */
+async function removeGrade(transaction: Transaction, schoolId: string, grade: string): Promise<string[]> {
 	const [[child], teachers] = await Promise.all([
 		transaction.list(queryAnyChildInGrade(schoolId, grade)),
 		transaction.list(queryGradeTeachers(schoolId, grade)),
@@ -30,6 +31,7 @@ async function removeGrade(transaction: Transaction, schoolId: string, grade: st
 		const { grades } = await transaction.get(usersCollection, id)
 		transaction.update(usersCollection, id, { grades: grades.filter((name) => name !== grade) })
 	}
+	return teachers.map(({ id }) => id)
 }
 
 async function requireNoOrphanedMarks(
@@ -57,18 +59,25 @@ async function requireNoOrphanedMarks(
 /** Replaces the given fields of the caller's school. */
 export async function updateSchool(
 	changes: HandlerInput<"updateSchool">,
-	{ caller, database }: StaffContext,
+	context: StaffContext,
 ): Promise<void> {
-	await database.runTransaction(async (transaction) => {
+	const { caller, database } = context
+	const changedTeacherIds = await database.runTransaction(async (transaction) => {
 		const school = await transaction.get(schoolsCollection, caller.schoolId)
 		const nextSchool = { ...school, ...changes }
 		await requireNoOrphanedMarks(transaction, school, nextSchool, caller.locale)
-		for (const grade of school.grades) {
-			if (!nextSchool.grades.includes(grade)) await removeGrade(transaction, school.id, grade)
-		}
 		transaction.set(schoolsCollection, nextSchool)
+
+		const teacherIds: string[] = []
+		for (const grade of school.grades.filter((name) => !nextSchool.grades.includes(name))) {
+			teacherIds.push(...(await removeGrade(transaction, school.id, grade)))
+		}
+		return new Set(teacherIds)
 	})
 
+	for (const teacherId of changedTeacherIds) {
+		await runLifecycleHooks("onUserUpdate", context, await database.get(usersCollection, teacherId))
+	}
 	const { timeZone } = changes
 	if (timeZone) await database.updateWhere(childrenCollection, "schoolId", caller.schoolId, { timeZone })
 }

@@ -38,10 +38,12 @@ export function useAttendanceDraft(grade: string, date: string, roster: RosterEn
 		})
 	}
 
-	const unsavedEntries = listStatusEntries(roster.filter((entry) => getStatus(entry) !== entry.savedStatus))
+	const unsavedRoster = roster.filter((entry) => getStatus(entry) !== entry.savedStatus)
+	const unsavedEntries = listStatusEntries(unsavedRoster)
 
 	async function saveDraft(): Promise<void> {
-		await callFunction("saveAttendance", { grade, date, entries: unsavedEntries })
+		const familyIds = unsavedRoster.map(({ student }) => student.familyId)
+		await callFunction("saveAttendance", { grade, date, entries: unsavedEntries, familyIds })
 		// The edits stay on screen, because the reply can arrive before the listener's update.
 		setSavedEditsByDate({ ...savedEditsByDate, [date]: editsByDate[date] })
 	}

@@ -33,7 +33,10 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 		schema: behaviourNoteInputSchema,
 		defaultValues: { childIds: studentId ? [studentId] : [], kind: "positive", presetId: null, text: "" },
 		async onSubmit(values) {
-			await callFunction("addBehaviourNotes", { ...values, requestId, grade })
+			const familyIds = students
+				.filter(({ id }) => values.childIds.includes(id))
+				.map(({ familyId }) => familyId)
+			await callFunction("addBehaviourNotes", { ...values, requestId, grade, familyIds })
 			showSuccessToast(t("academics.behaviour.sent"))
 			navigation.goBack()
 		},

@@ -61,6 +61,19 @@ describe("saveAttendance", () => {
 		expect(await server.listNotifications(fixture.parent)).toEqual([])
 	})
 
+	it("refuses two entries for one child", async () => {
+		const { teacher, child } = await createTestClass(server)
+		const entry = { childId: child.id, status: "absent" } as const
+
+		const result = server.callFunction(teacher, "saveAttendance", {
+			grade: "4B",
+			date: TEST_TODAY,
+			entries: [entry, entry],
+		})
+
+		await expect(result).rejects.toMatchObject({ code: "invalid-input" })
+	})
+
 	it("refuses a future date", async () => {
 		const fixture = await createTestClass(server)
 

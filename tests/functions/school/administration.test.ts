@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import {
 	buildDefaultSubjects,
 	buildDefaultTerms,
@@ -184,10 +185,13 @@ describe("a staff request", () => {
 		await expect(result).rejects.toMatchObject({ code: "permission-denied" })
 	})
 
-	it("cannot be approved while the requester's email is unverified", async () => {
+	it.each([
+		["is unverified", { emailVerified: false }],
+		["was changed after sign-up", { email: `${randomUUID()}@example.com`, emailVerified: true }],
+	])("cannot be approved when the requester's email %s", async (_name, accountFields) => {
 		const { school, admin } = await createSchoolWithAdmin()
 		const staff = await createTestStaff(server, school, [])
-		await server.auth.updateUser(staff.id, { emailVerified: false })
+		await server.auth.updateUser(staff.id, accountFields)
 
 		const result = server.callFunction(admin, "setStaffAccess", {
 			userId: staff.id,
@@ -206,6 +210,14 @@ describe("removeStaff", () => {
 		await server.callFunction(admin, "removeStaff", { userId: teacher.id })
 
 		expect(await getProfile(teacher)).toMatchObject({ schoolId: null, permissions: [], grades: [] })
+	})
+
+	it("notifies the member", async () => {
+		const { admin, teacher } = await createTestClass(server)
+
+		await server.callFunction(admin, "removeStaff", { userId: teacher.id })
+
+		expect(await server.listNotifications(teacher)).toMatchObject([{ kind: "staffAccessChanged" }])
 	})
 
 	it("refuses a user who is not staff of the school", async () => {
