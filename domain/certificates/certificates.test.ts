@@ -1,6 +1,7 @@
 import { stripBidiControls } from "../common/text"
 import { getCrossedMilestones, getMilestoneProgress } from "./achievements"
 import { getDownloadFileName } from "./files"
+import { reportCommentsSchema } from "./operations"
 import { formatSchoolYear } from "./reportCard"
 import {
 	buildTemplateDraft,
@@ -70,6 +71,19 @@ describe("certificateDraftSchema", () => {
 
 	it("refuses a title that is blank in both languages", () => {
 		expect(certificateDraftSchema.safeParse({ ...draft, title: { en: "", ar: " " } }).success).toBe(false)
+	})
+})
+
+describe("reportCommentsSchema", () => {
+	it.each([
+		[60, true],
+		[61, false],
+	])("for %i comments reports success=%s", (commentCount, expectedSuccess) => {
+		const commentsByChildId = Object.fromEntries(
+			Array.from({ length: commentCount }, (_, index) => [`child${index}`, "Well done"]),
+		)
+
+		expect(reportCommentsSchema.safeParse({ commentsByChildId }).success).toBe(expectedSuccess)
 	})
 })
 

@@ -18,7 +18,14 @@ const FAMILY_MEMBERS = ["parent", "guardian", "child"] as const
 
 export const newCertificateSchema = certificateDraftSchema.extend({ childIds: childIdsSchema })
 export const newUploadSchema = uploadDetailsSchema.extend({ childId: idSchema, file: uploadedFileSchema })
-export const reportCommentsSchema = z.object({ commentsByChildId: z.record(idSchema, noteSchema) })
+export const reportCommentsSchema = z.object({
+	commentsByChildId: z
+		.record(idSchema, noteSchema)
+		.refine(
+			(comments) => Object.keys(comments).length <= MAX_CHILDREN_PER_CALL,
+			`common.validation.tooMany:${MAX_CHILDREN_PER_CALL}`,
+		),
+})
 export type ReportComments = z.infer<typeof reportCommentsSchema>
 export const reportCorrectionSchema = z.object({ comment: noteSchema })
 /** A null `file` keeps the current one. */

@@ -29,5 +29,6 @@ export function enqueueRendering(transaction: Transaction, certificates: Certifi
 
 /** Deletes the files of documents after the commit. */
 export function enqueueFileDeletion(transaction: Transaction, certificates: Certificate[]): void {
-	enqueueJob(transaction, [], certificates.flatMap(getFileUrls))
+	const obsoleteUrls = certificates.flatMap(getFileUrls)
+	if (obsoleteUrls.length > 0) enqueueJob(transaction, [], obsoleteUrls)
 }
