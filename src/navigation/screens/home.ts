@@ -1,3 +1,4 @@
+import { ChildSchoolScreen } from "../../screens/home/ChildSchoolScreen"
 import { HomeScreen } from "../../screens/home/HomeScreen"
 import { StaffHomeScreen } from "../../screens/home/StaffHomeScreen"
 import type { ScreenDefinitions } from "../screenDefinition"
@@ -16,7 +17,7 @@ export const homeScreens = {
 		tab: { labelKey: "home.tab", icon: "home", position: "home" },
 	},
 	ChildSchool: {
-		component: StaffHomeScreen,
+		component: ChildSchoolScreen,
 		access: ["child"],
 		path: "school",
 		tab: { labelKey: "home.schoolTab", icon: "school", position: 4 },
