@@ -8,11 +8,12 @@ export async function cancelEvent(
 	{ eventId }: HandlerInput<"cancelEvent">,
 	{ caller, database }: StaffContext,
 ): Promise<void> {
-	await database.runTransaction(async (transaction) => {
+	const cancelledEvent = await database.runTransaction(async (transaction) => {
 		const event = await getSchoolDocument(transaction, caller, eventsCollection, eventId)
-		if (event.isCancelled) return
+		if (event.isCancelled) return null
 		requireOpenSlot(event, transaction.now)
 		transaction.update(eventsCollection, eventId, { isCancelled: true, remindAt: null })
-		await notifyRegistrants(transaction, "eventCancelled", event)
+		return event
 	})
+	if (cancelledEvent) await notifyRegistrants(database, "eventCancelled", cancelledEvent)
 }

@@ -14,11 +14,18 @@ import {
 	schoolsCollection,
 	type VirtualClass,
 } from "@najma/domain"
+import type { Database } from "../core/database"
 import type { Transaction } from "../core/transaction"
 import { type NotificationContent, notifyUsers } from "../notifications/notifyUsers"
 
 type ClassKind = Extract<NotificationKind, `virtualClass${string}`>
 type EventKind = Extract<NotificationKind, `event${string}`>
+
+const FAMILY_BATCH_SIZE = 100
+
+function getFamilyIds(children: ChildScope[]): string[] {
+	return [...new Set(children.map(({ familyId }) => familyId))]
+}
 
 export function buildNotificationContent(
 	kind: ClassKind | EventKind,
@@ -49,7 +56,7 @@ export async function notifyFamilies(
 	content: NotificationContent,
 	actorId?: string,
 ): Promise<void> {
-	const familyIds = [...new Set(children.map(({ familyId }) => familyId))]
+	const familyIds = getFamilyIds(children)
 	const families = await Promise.all(
 		familyIds.map((familyId) => transaction.find(familiesCollection, familyId)),
 	)
@@ -77,14 +84,21 @@ export async function notifyGrade(
 	)
 }
 
+/** A full event has too many recipients for one transaction, so each batch of families commits on its own. */
 export async function notifyRegistrants(
-	transaction: Transaction,
+	database: Database,
 	kind: EventKind,
 	event: SchoolEvent,
 ): Promise<void> {
 	const [registrations, { timeZone }] = await Promise.all([
-		transaction.list(queryEventRegistrations(event.schoolId, event.id)),
-		transaction.get(schoolsCollection, event.schoolId),
+		database.list(queryEventRegistrations(event.schoolId, event.id)),
+		database.get(schoolsCollection, event.schoolId),
 	])
-	await notifyFamilies(transaction, registrations, buildNotificationContent(kind, event, timeZone))
+	const content = buildNotificationContent(kind, event, timeZone)
+	const familyIds = getFamilyIds(registrations)
+	for (let startIndex = 0; startIndex < familyIds.length; startIndex += FAMILY_BATCH_SIZE) {
+		const batchIds = familyIds.slice(startIndex, startIndex + FAMILY_BATCH_SIZE)
+		const batch = registrations.filter(({ familyId }) => batchIds.includes(familyId))
+		await database.runTransaction((transaction) => notifyFamilies(transaction, batch, content))
+	}
 }

@@ -16,7 +16,7 @@ export async function updateEvent(
 ): Promise<void> {
 	const times = { date, startTime, endTime }
 
-	await database.runTransaction(async (transaction) => {
+	const movedEvent = await database.runTransaction(async (transaction) => {
 		const { now } = transaction
 		const [event, school] = await Promise.all([
 			getSchoolDocument(transaction, caller, eventsCollection, eventId),
@@ -41,6 +41,7 @@ export async function updateEvent(
 		transaction.set(eventsCollection, updatedEvent)
 		const affectsRegistrants =
 			slot.startsAt !== event.startsAt || slot.endsAt !== event.endsAt || details.location !== event.location
-		if (affectsRegistrants) await notifyRegistrants(transaction, "eventChanged", updatedEvent)
+		return affectsRegistrants ? updatedEvent : null
 	})
+	if (movedEvent) await notifyRegistrants(database, "eventChanged", movedEvent)
 }
