@@ -33,7 +33,9 @@ const pickupGroupSchema = z.object({
 	children: z.array(pickupChildSchema),
 	pickerId: z.string(),
 	/** Null after the picker's account is deleted. */
-	picker: z.object({ name: z.string(), photoUrl: z.string().nullable(), isOwner: z.boolean() }).nullable(),
+	picker: z.object({ name: z.string(), photoUrl: z.string().nullable() }).nullable(),
+	/** The picker's role when the group started; a removed guardian later owns a family of their own. */
+	isPickerOwner: z.boolean(),
 	status: pickupStatusSchema,
 	/** True until the group is handed over or cancelled. */
 	isActive: z.boolean(),
@@ -49,8 +51,8 @@ const pickupGroupSchema = z.object({
 export type PickupGroup = z.infer<typeof pickupGroupSchema>
 export const pickupGroupsCollection = defineCollection("pickupGroups", pickupGroupSchema)
 
-export function buildPicker({ name, photoUrl, role }: User): PickupGroup["picker"] {
-	return { name, photoUrl, isOwner: role === "parent" }
+export function buildPicker({ name, photoUrl }: User): PickupGroup["picker"] {
+	return { name, photoUrl }
 }
 
 /** Returns the two fields that list a group's children, with only what an officer may read. */
@@ -96,5 +98,5 @@ export function formatFirstNames(people: { name: string }[], t: Translate): stri
 
 /** Returns the picker, or an anonymous one after their account is deleted. */
 export function getPicker({ picker }: PickupGroup, t: Translate): NonNullable<PickupGroup["picker"]> {
-	return picker ?? { name: t("dismissal.formerGuardian"), photoUrl: null, isOwner: false }
+	return picker ?? { name: t("dismissal.formerGuardian"), photoUrl: null }
 }

@@ -39,6 +39,7 @@ export async function startPickup(
 			...buildPickupMembers(children),
 			schoolId,
 			picker: buildPicker(caller),
+			isPickerOwner: caller.role === "parent",
 			status: "started",
 			isActive: true,
 			isCodeLocked: false,

@@ -33,7 +33,7 @@ export function PickupMembers({ group }: { group: PickupGroup }): ReactElement {
 			<ListRow
 				leading={<Avatar person={picker} size={56} />}
 				title={picker.name}
-				subtitle={t(picker.isOwner ? "dismissal.roles.parent" : "dismissal.roles.guardian")}
+				subtitle={t(group.isPickerOwner ? "dismissal.roles.parent" : "dismissal.roles.guardian")}
 			/>
 		</RowGroup>
 	)

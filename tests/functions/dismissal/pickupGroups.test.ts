@@ -244,6 +244,14 @@ describe("membership changes", () => {
 		expect(await getGroup(groupId)).toMatchObject({ status: "started", children: [{ name: "Omar Haddad" }] })
 	})
 
+	it("keeps a former guardian's role after they edit their profile", async () => {
+		const { guardian, groupId } = await createActivePickup(server, "guardian")
+
+		await dismissalLifecycle.onUserUpdate?.(server, { ...guardian, role: "parent", name: "Kareem" })
+
+		expect(await getGroup(groupId)).toMatchObject({ isPickerOwner: false, picker: { name: "Kareem" } })
+	})
+
 	it("shows officers a child's new photo", async () => {
 		const { child, groupId } = await createActivePickup(server)
 
