@@ -2,10 +2,10 @@ import { Image } from "expo-image"
 import type { ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
-import { Modal, Portal } from "react-native-paper"
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
+import { FullScreenModal } from "./FullScreenModal"
 import { IconButton } from "./IconButton"
 
 type ImageProps = { uri: string; accessibilityLabel: string }
@@ -67,20 +67,17 @@ function ZoomableImage({ uri, accessibilityLabel }: ImageProps): ReactElement {
 export function ImageViewer({ isVisible, onClose, ...imageProps }: Props): ReactElement {
 	const { t } = useLocale()
 	return (
-		<Portal>
-			<Modal
-				visible={isVisible}
-				onDismiss={onClose}
-				overlayAccessibilityLabel={t("common.back")}
-				theme={{ colors: { backdrop: theme.colors.text } }}
-				contentContainerStyle={styles.fill}
-			>
-				<ZoomableImage {...imageProps} />
-				<View style={styles.closeButton}>
-					<IconButton icon="close" accessibilityLabel={t("common.close")} onPress={onClose} />
-				</View>
-			</Modal>
-		</Portal>
+		<FullScreenModal
+			isVisible={isVisible}
+			onClose={onClose}
+			backdropColor="text"
+			backdropLabel={t("common.back")}
+		>
+			<ZoomableImage {...imageProps} />
+			<View style={styles.closeButton}>
+				<IconButton icon="close" accessibilityLabel={t("common.close")} onPress={onClose} />
+			</View>
+		</FullScreenModal>
 	)
 }
 

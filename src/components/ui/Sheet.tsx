@@ -2,11 +2,10 @@ import type { IllustrationName } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
-import { Modal, Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
-import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "./AppText"
+import { FullScreenModal } from "./FullScreenModal"
 import { Column } from "./Layout"
 import { IllustrationTile } from "./Tile"
 
@@ -29,54 +28,44 @@ export function Sheet({
 	illustration,
 	children,
 }: SheetProps): ReactElement {
-	const { t } = useLocale()
 	const insets = useSafeAreaInsets()
 
 	return (
-		<Portal>
-			<Modal
-				visible={isVisible}
-				onDismiss={onClose}
-				overlayAccessibilityLabel={t("common.close")}
-				style={styles.modal}
-				contentContainerStyle={styles.container}
-			>
-				<KeyboardAvoidingView behavior="padding" style={styles.container}>
-					<Pressable
-						aria-hidden
-						onPress={onClose}
-						style={[styles.dismissArea, { minHeight: insets.top + theme.spacing.lg }]}
-					/>
-					<View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-						<View style={styles.handle} />
-						<ScrollView
-							keyboardShouldPersistTaps="handled"
-							alwaysBounceVertical={false}
-							contentContainerStyle={styles.content}
-						>
-							<Column align="center" gap="sm">
-								{illustration && <IllustrationTile name={illustration} size={80} />}
-								<AppText role="heading" bold size="title" align="center">
-									{title}
+		<FullScreenModal isVisible={isVisible} onClose={onClose} backdropColor="backdrop" ignoresSafeArea>
+			<KeyboardAvoidingView behavior="padding" style={styles.container}>
+				<Pressable
+					aria-hidden
+					onPress={onClose}
+					style={[styles.dismissArea, { minHeight: insets.top + theme.spacing.lg }]}
+				/>
+				<View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+					<View style={styles.handle} />
+					<ScrollView
+						keyboardShouldPersistTaps="handled"
+						alwaysBounceVertical={false}
+						contentContainerStyle={styles.content}
+					>
+						<Column align="center" gap="sm">
+							{illustration && <IllustrationTile name={illustration} size={80} />}
+							<AppText role="heading" bold size="title" align="center">
+								{title}
+							</AppText>
+							{message !== undefined && (
+								<AppText size="small" color="textSecondary" align="center">
+									{message}
 								</AppText>
-								{message !== undefined && (
-									<AppText size="small" color="textSecondary" align="center">
-										{message}
-									</AppText>
-								)}
-							</Column>
-							{children}
-						</ScrollView>
-					</View>
-				</KeyboardAvoidingView>
-			</Modal>
-		</Portal>
+							)}
+						</Column>
+						{children}
+					</ScrollView>
+				</View>
+			</KeyboardAvoidingView>
+		</FullScreenModal>
 	)
 }
 
 const styles = StyleSheet.create({
-	modal: { marginTop: 0, marginBottom: 0 },
-	container: { flex: 1, shadowOpacity: 0 },
+	container: { flex: 1 },
 	dismissArea: { flexGrow: 1 },
 	sheet: {
 		flexShrink: 1,

@@ -13,7 +13,7 @@ import { ToastHost } from "./ToastHost"
 
 const paperTheme = {
 	...MD3LightTheme,
-	colors: { ...MD3LightTheme.colors, primary: theme.colors.primary, backdrop: theme.colors.backdrop },
+	colors: { ...MD3LightTheme.colors, primary: theme.colors.primary },
 }
 
 /** Supplies translations, layout direction, safe areas, gestures, the keyboard and toasts. */
