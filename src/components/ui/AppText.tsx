@@ -42,7 +42,10 @@ export function AppText({
 		color: getColor(color),
 		fontFamily: bold ? font.bold : font.regular,
 		fontSize: theme.fontSize[size],
-		lineHeight: Math.round(theme.fontSize[size] * font.lineHeight),
+		// iOS shrinks text to 4 pt when pixel rounding leaves its frame shorter than a fixed line height.
+		lineHeight: textProps.adjustsFontSizeToFit
+			? undefined
+			: Math.round(theme.fontSize[size] * font.lineHeight),
 		textAlign: TEXT_ALIGNMENTS[align],
 		writingDirection: getWritingDirection(plainText, language),
 		flexShrink: 1,
