@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import type { ReactElement } from "react"
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import { type ReactElement, useContext } from "react"
 import { StyleSheet, View } from "react-native"
 import { TabButton } from "../components/ui/TabButton"
 import { theme } from "../helpers/theme"
@@ -10,8 +10,13 @@ type Props = BottomTabBarProps & { tabRoutes: TabRoute[] }
 
 export function TabBar({ tabRoutes, state, navigation, insets }: Props): ReactElement {
 	const { t } = useLocale()
+	const reportHeight = useContext(BottomTabBarHeightCallbackContext)
 	return (
-		<View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, theme.spacing.sm) }]}>
+		<View
+			role="tablist"
+			onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+			style={[styles.bar, { paddingBottom: Math.max(insets.bottom, theme.spacing.sm) }]}
+		>
 			{tabRoutes.map(({ name, tab }) => (
 				<TabButton
 					key={name}

@@ -1,6 +1,5 @@
-import { useNavigationState } from "@react-navigation/native"
-import type { ReactElement, ReactNode } from "react"
-import { useState } from "react"
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { type ReactElement, type ReactNode, useContext, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import {
 	KeyboardAvoidingView,
@@ -35,10 +34,10 @@ export function Screen({
 	children,
 }: ScreenProps): ReactElement {
 	const insets = useSafeAreaInsets()
-	const isTab = useNavigationState((state) => state.type === "tab")
+	const tabBarHeight = useContext(BottomTabBarHeightContext)
 	const [footerHeight, setFooterHeight] = useState(0)
 	// On a tab, the tab bar covers the bottom inset.
-	const bottomInset = isTab ? 0 : insets.bottom
+	const bottomInset = tabBarHeight === undefined ? insets.bottom : 0
 
 	const footerView = (
 		<View
@@ -64,7 +63,9 @@ export function Screen({
 					>
 						{children}
 					</KeyboardAwareScrollView>
-					<KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+					<KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
+						{footerView}
+					</KeyboardStickyView>
 				</>
 			) : (
 				<KeyboardAvoidingView behavior="padding" style={styles.fill}>
