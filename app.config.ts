@@ -25,6 +25,8 @@ const config: ExpoConfig = {
 		package: APPLICATION_ID,
 		// A backup would copy the session and children's records off the phone.
 		allowBackup: false,
+		// Expo's template declares it, and the app draws over no other app.
+		blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
 		adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#2A2F6B" },
 		googleServicesFile: process.env.GOOGLE_SERVICES_JSON || undefined,
 	},
@@ -61,6 +63,8 @@ const config: ExpoConfig = {
 				locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
 				locationAlwaysPermission: false,
 				locationAlwaysAndWhenInUsePermission: false,
+				// Never requested, but the App Store rejects a build that links Core Motion without this text.
+				motionUsagePermission: permissionTexts.NSMotionUsageDescription,
 			},
 		],
 		[
@@ -70,8 +74,8 @@ const config: ExpoConfig = {
 		[
 			"react-native-maps",
 			{
-				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-				iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+				androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+				iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
 			},
 		],
 	],

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from "react"
-import { StyleSheet } from "react-native"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { Platform, StyleSheet } from "react-native"
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps"
 import { GEOFENCES, PickerMarker, SchoolMarker } from "../../components/dismissal/MapOverlays"
 import { getMapRegion } from "../../helpers/mapRegion"
@@ -9,7 +9,7 @@ import type { PickupMapProps } from "../../services/dismissal"
 const LOAD_TIMEOUT_MS = 15_000
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 }
 
-export function PickupMap({ schoolLocation, pickerLocation, fallback }: PickupMapProps): ReactElement {
+function GoogleMap({ schoolLocation, pickerLocation, fallback }: PickupMapProps): ReactElement {
 	const [isLoaded, setIsLoaded] = useState(false)
 	const [hasTimedOut, setHasTimedOut] = useState(false)
 
@@ -48,4 +48,13 @@ export function PickupMap({ schoolLocation, pickerLocation, fallback }: PickupMa
 			{hasTimedOut && !isLoaded && fallback}
 		</>
 	)
+}
+
+export function PickupMap(props: PickupMapProps): ReactNode {
+	const apiKey = Platform.select({
+		android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+		ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
+	})
+	// With no key, the map view terminates the app on Android and is not linked on iOS.
+	return apiKey ? <GoogleMap {...props} /> : props.fallback
 }

@@ -107,12 +107,27 @@ describe("locationProvider", () => {
 	})
 })
 
+function renderMap(apiKey: string) {
+	Object.assign(process.env, {
+		EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY: apiKey,
+		EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY: apiKey,
+	})
+	render(<PickupMap schoolLocation={SCHOOL_LOCATION} pickerLocation={PICKER_LOCATION} fallback={FALLBACK} />)
+}
+
+describe("PickupMap in a build with no Maps key", () => {
+	it("shows the fallback in place of the map view", () => {
+		renderMap("")
+
+		expect(screen.getByText("Fallback")).toBeOnTheScreen()
+		expect(screen.queryByTestId("map")).toBeNull()
+	})
+})
+
 describe("PickupMap", () => {
 	beforeEach(() => {
 		jest.useFakeTimers()
-		render(
-			<PickupMap schoolLocation={SCHOOL_LOCATION} pickerLocation={PICKER_LOCATION} fallback={FALLBACK} />,
-		)
+		renderMap("maps-key")
 	})
 	afterEach(() => jest.useRealTimers())
 
