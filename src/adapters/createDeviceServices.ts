@@ -7,10 +7,10 @@ import { certificatesAdapters } from "./certificates"
 import { DatePicker } from "./DatePicker"
 import { dismissalAdapters } from "./dismissal"
 import { networkMonitor } from "./networkMonitor"
+import { readPhotoBase64 } from "./photoFiles"
 import { photoPicker } from "./photoPicker"
 import { purchasesAdapters } from "./purchases"
 import { pushGateway } from "./pushGateway"
-import { readFileBase64 } from "./readFileBase64"
 import { subscriptionAdapters } from "./subscription"
 import { walletAdapters } from "./wallet"
 
@@ -20,7 +20,7 @@ export function createDeviceServices(auth: Auth, backend: Backend): Services {
 		backend,
 		clock: systemClock,
 		DatePicker,
-		mediaStore: createMediaStore(backend, readFileBase64),
+		mediaStore: createMediaStore(backend, readPhotoBase64),
 		networkMonitor,
 		photoPicker,
 		pushGateway,

@@ -1,7 +1,10 @@
+import { File, Paths } from "expo-file-system"
 import * as ImagePicker from "expo-image-picker"
 import { photoPicker } from "./photoPicker"
 
 const mockResize = jest.fn()
+const mockResizedUri = new File(Paths.cache, "resized.jpg").uri
+const pickedFile = new File(Paths.cache, "photo.heic")
 
 jest.mock("expo-image-picker", () => ({
 	launchImageLibraryAsync: jest.fn(),
@@ -12,18 +15,22 @@ jest.mock("expo-image-manipulator", () => ({
 	ImageManipulator: {
 		manipulate: () => ({
 			resize: mockResize,
-			renderAsync: async () => ({ saveAsync: async () => ({ uri: "file:///resized.jpg" }) }),
+			renderAsync: async () => ({ saveAsync: async () => ({ uri: mockResizedUri }) }),
 		}),
 	},
 }))
 
 function pickFromLibrary(size: { width: number; height: number } | null) {
 	mockResize.mockClear()
+	pickedFile.write("original")
+	new File(mockResizedUri).write("resized")
 	jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
-		assets: size && [{ uri: "file:///photo.heic", ...size }],
+		assets: size && [{ uri: pickedFile.uri, ...size }],
 	} as ImagePicker.ImagePickerResult)
 	return photoPicker.pickPhoto("library", "original")
 }
+
+afterEach(() => photoPicker.deletePhotosExcept?.([]))
 
 it.each([
 	[{ width: 4000, height: 3000 }, [[{ width: 1600 }]]],
@@ -36,7 +43,15 @@ it.each([
 })
 
 it("returns the re-encoded file even when no resize is needed", async () => {
-	expect(await pickFromLibrary({ width: 800, height: 600 })).toEqual({ uri: "file:///resized.jpg" })
+	expect(await pickFromLibrary({ width: 800, height: 600 })).toEqual({
+		uri: "file:///mock/document/photos/resized.jpg",
+	})
+})
+
+it("deletes the picker's full-size copy", async () => {
+	await pickFromLibrary({ width: 800, height: 600 })
+
+	expect(pickedFile.exists).toBe(false)
 })
 
 it("returns null when the user cancels", async () => {

@@ -1,8 +1,10 @@
 import { AppError } from "@najma/domain"
+import { File } from "expo-file-system"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import * as ImagePicker from "expo-image-picker"
 import type { LocalFile } from "../services/mediaStore"
 import type { PhotoPicker } from "../services/services"
+import { deletePhotosExcept, storePhoto } from "./photoFiles"
 
 const MAX_SIDE_PIXELS = { square: 512, original: 1600 }
 const JPEG_QUALITY = 0.8
@@ -34,6 +36,13 @@ export const photoPicker: PhotoPicker = {
 			allowsEditing: shape === "square",
 			aspect: [1, 1],
 		})
-		return assets?.[0] ? resizePhoto(assets[0], MAX_SIDE_PIXELS[shape]) : null
+		const asset = assets?.[0]
+		if (!asset) return null
+
+		const resizedPhoto = await resizePhoto(asset, MAX_SIDE_PIXELS[shape])
+		// The picker's full-size copy in the cache directory would outlast a sign-out.
+		new File(asset.uri).delete()
+		return storePhoto(resizedPhoto)
 	},
+	deletePhotosExcept,
 }

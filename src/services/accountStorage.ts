@@ -10,10 +10,13 @@ export type AccountStorage = {
 	/** Returns null when nothing of this version and schema is stored. */
 	loadValue: <T>(definition: StoredValue<T>) => Promise<T | null>
 	saveValue: <T>(definition: StoredValue<T>, value: T) => Promise<void>
+	/** Also ignores later saves, so that a request which ends after sign-out leaves nothing on the phone. */
+	deleteAllValues: () => Promise<void>
 }
 
 export function createAccountStorage(userId: string): AccountStorage {
 	const accountPrefix = `${KEY_PREFIX}${userId}:`
+	let isDeleted = false
 	return {
 		async loadValue({ name, version, schema }) {
 			const json = await AsyncStorage.getItem(accountPrefix + name)
@@ -22,12 +25,13 @@ export function createAccountStorage(userId: string): AccountStorage {
 				.safeParse(JSON.parse(json ?? "null"))
 			return envelope.success ? envelope.data.value : null
 		},
-		saveValue: ({ name, version }, value) =>
-			AsyncStorage.setItem(accountPrefix + name, JSON.stringify({ version, value })),
+		async saveValue({ name, version }, value) {
+			if (!isDeleted) await AsyncStorage.setItem(accountPrefix + name, JSON.stringify({ version, value }))
+		},
+		async deleteAllValues() {
+			isDeleted = true
+			const keys = await AsyncStorage.getAllKeys()
+			await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountPrefix)))
+		},
 	}
-}
-
-export async function clearAccountStorage(): Promise<void> {
-	const keys = await AsyncStorage.getAllKeys()
-	await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)))
 }

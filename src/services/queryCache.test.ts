@@ -1,4 +1,4 @@
-import { clearAccountStorage, createAccountStorage } from "./accountStorage"
+import { createAccountStorage } from "./accountStorage"
 import { loadQueryCache, MAX_SAVED_CHARACTERS } from "./queryCache"
 
 async function saveEntries(userId: string, dataByKey: Record<string, unknown>) {
@@ -29,7 +29,18 @@ describe("the saved query cache", () => {
 	it("is removed with the account's storage", async () => {
 		await saveEntries("sara", { tasks: [] })
 
-		await clearAccountStorage()
+		await createAccountStorage("sara").deleteAllValues()
+
+		expect(await loadKeys("sara")).toEqual([])
+	})
+
+	it("ignores a change that arrives after its storage is deleted", async () => {
+		const storage = createAccountStorage("sara")
+		const cache = await loadQueryCache(storage)
+		await storage.deleteAllValues()
+
+		cache.set("tasks", { data: [] })
+		await cache.flushChanges()
 
 		expect(await loadKeys("sara")).toEqual([])
 	})

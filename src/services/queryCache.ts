@@ -4,6 +4,7 @@ import type { AccountStorage, StoredValue } from "./accountStorage"
 
 type SavedEntry = [key: string, data: unknown]
 
+// Saved rows are not parsed again, so raise the version when a stored document gains a required field.
 const SAVED_CACHE: StoredValue<SavedEntry[]> = {
 	name: "queryCache",
 	version: 1,

@@ -20,6 +20,8 @@ export type PhotoSource = "camera" | "library"
 export type PhotoPicker = {
 	/** Returns a JPEG resized for upload, or null when the user cancels. Throws "camera-denied". */
 	pickPhoto: (source: PhotoSource, shape: "square" | "original") => Promise<LocalFile | null>
+	/** Deletes the files of picked photos. A picker that writes no files omits it. */
+	deletePhotosExcept?: (keptPhotos: LocalFile[]) => Promise<void>
 }
 
 /** The system's picker, open while mounted. Values are "YYYY-MM-DD" for mode "date" and "HH:mm" for "time". */

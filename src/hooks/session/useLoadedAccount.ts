@@ -1,7 +1,7 @@
 import { Image } from "expo-image"
 import { useEffect, useState } from "react"
 import { AppState } from "react-native"
-import { clearAccountStorage, createAccountStorage } from "../../services/accountStorage"
+import { type AccountStorage, createAccountStorage } from "../../services/accountStorage"
 import { loadQueryCache } from "../../services/queryCache"
 import type { Services } from "../../services/services"
 import { loadOutbox } from "../../stores/outbox"
@@ -10,14 +10,16 @@ import type { Account } from "../useAccount"
 import { useServices } from "../useServices"
 
 /** Removes everything that an account left on this phone. One failing step does not stop the others. */
-async function clearDeviceData({ downloadStore, pushGateway }: Services): Promise<void> {
-	await Promise.allSettled([
-		clearAccountStorage(),
-		Image.clearDiskCache(),
-		Image.clearMemoryCache(),
-		pushGateway.unregister(),
-	])
-	downloadStore.deleteAllDownloads()
+async function clearDeviceData(storage: AccountStorage, services: Services): Promise<void> {
+	const steps = [
+		() => storage.deleteAllValues(),
+		() => Image.clearDiskCache(),
+		() => Image.clearMemoryCache(),
+		() => services.downloadStore.deleteAllDownloads(),
+		() => services.photoPicker.deletePhotosExcept?.([]),
+		() => services.pushGateway.unregister(),
+	]
+	await Promise.allSettled(steps.map(async (runStep) => runStep()))
 }
 
 /** Loads what `userId` keeps on this phone, and clears it when that user's session ends. */
@@ -30,18 +32,27 @@ export function useLoadedAccount(userId: string): Account | null {
 		void Promise.all([loadQueryCache(storage), loadOutbox(storage, services.clock.getNow)]).then(
 			([queryCache, outbox]) => setAccount({ storage, queryCache, outbox }),
 		)
+		return () => {
+			const hasSessionEnded = useSessionStore.getState().userId !== userId
+			if (hasSessionEnded) void clearDeviceData(storage, services)
+		}
 	}, [userId, services])
 
 	useEffect(() => {
-		const subscription = AppState.addEventListener("change", () => account?.queryCache.flushChanges())
+		if (!account) return
+		const subscription = AppState.addEventListener("change", account.queryCache.flushChanges)
 		return () => {
 			subscription.remove()
-			const hasSessionEnded = useSessionStore.getState().userId !== userId
-			void Promise.resolve(account?.queryCache.flushChanges()).finally(
-				() => hasSessionEnded && clearDeviceData(services),
-			)
+			void account.queryCache.flushChanges()
 		}
-	}, [account, userId, services])
+	}, [account])
+
+	// At launch no form is open, so only the outbox can still need a picked photo.
+	useEffect(() => {
+		if (!account) return
+		const queuedPhotos = account.outbox.store.getState().items.flatMap(({ upload }) => upload ?? [])
+		services.photoPicker.deletePhotosExcept?.(queuedPhotos).catch(console.warn)
+	}, [account, services])
 
 	return account
 }
