@@ -11,6 +11,7 @@ import { useDeepLinkStore } from "../stores/deepLink"
 import { selectChild } from "../stores/session"
 import { getRecordLink, resolveDeepLink } from "./deepLinks"
 import type { RouteTable, TabRoute } from "./routeTable"
+import { renderScreenLayout } from "./screenLayout"
 import { TabBar } from "./TabBar"
 
 const Stack = createNativeStackNavigator()
@@ -26,6 +27,7 @@ function TabNavigator({ tabRoutes }: { tabRoutes: TabRoute[] }): ReactElement {
 			initialRouteName={tabRoutes.find(({ tab }) => tab.position === "home")?.name}
 			backBehavior="initialRoute"
 			screenOptions={{ headerShown: false }}
+			screenLayout={renderScreenLayout}
 			tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} />}
 		>
 			{tabRoutes.map(({ name, component }) => (
@@ -76,7 +78,7 @@ export function AppNavigator({ routeTable, children }: Props): ReactElement {
 			}
 		>
 			<Portal.Host>
-				<Stack.Navigator screenOptions={{ headerShown: false }}>
+				<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
 					{hasTabs && <Stack.Screen name="Tabs">{() => <TabNavigator tabRoutes={tabRoutes} />}</Stack.Screen>}
 					{stackRoutes.map(({ name, component, options }) => (
 						<Stack.Screen key={name} name={name} component={component} options={options} />

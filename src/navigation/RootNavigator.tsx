@@ -1,10 +1,12 @@
 import type { ReactElement } from "react"
 import { SWRConfig } from "swr"
+import { ErrorBoundary } from "../components/ui/ErrorBoundary"
 import { LaunchView } from "../components/ui/LaunchView"
 import { useLoadedAccount } from "../hooks/session/useLoadedAccount"
 import { useProfile } from "../hooks/session/useProfile"
 import { useServerReachability } from "../hooks/session/useServerReachability"
 import { AccountContext } from "../hooks/useAccount"
+import { subscribeToReconnect } from "../stores/connectivity"
 import { useSessionStore } from "../stores/session"
 import { AppNavigator } from "./AppNavigator"
 import { RoleNavigator } from "./RoleNavigator"
@@ -28,8 +30,10 @@ function AccountNavigator({ userId }: { userId: string }): ReactElement {
 
 	return (
 		<AccountContext value={account}>
-			<SWRConfig value={{ provider: () => account.queryCache }}>
-				<ProfileNavigator userId={userId} />
+			<SWRConfig value={{ provider: () => account.queryCache, initReconnect: subscribeToReconnect }}>
+				<ErrorBoundary Fallback={LaunchView}>
+					<ProfileNavigator userId={userId} />
+				</ErrorBoundary>
 			</SWRConfig>
 		</AccountContext>
 	)

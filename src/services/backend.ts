@@ -32,6 +32,8 @@ export type Backend = {
 		fields: Partial<NoInfer<T>>,
 	) => Promise<void>
 	invokeCallable: (callableName: string, data: unknown) => Promise<unknown>
+	/** Reconnects now. On a phone Firestore gets no network events, so it would wait out a backoff of about 60 s. */
+	resetConnection: () => Promise<void>
 	/** Returns the address of an HTTP function. */
 	getEndpointUrl: (functionName: string) => string
 }

@@ -8,7 +8,9 @@ import {
 } from "@najma/domain"
 import {
 	collection,
+	disableNetwork,
 	doc,
+	enableNetwork,
 	type Firestore,
 	type FirestoreError,
 	limit,
@@ -107,6 +109,10 @@ export function createFirebaseBackend(
 			} catch (error) {
 				throw mapCallableError(error as FunctionsError)
 			}
+		},
+		async resetConnection() {
+			// The SDK runs these in call order.
+			await Promise.all([disableNetwork(firestore), enableNetwork(firestore)])
 		},
 		getEndpointUrl: (functionName) => `${functionsUrl}/${functionName}`,
 	}

@@ -11,3 +11,10 @@ export const useConnectivityStore = create<Connectivity>(() => ({
 export function isOffline({ isNetworkConnected, isServerReachable }: Connectivity): boolean {
 	return !isNetworkConnected || !isServerReachable
 }
+
+/** Calls `listener` each time the app stops being offline. Returns a function that unsubscribes. */
+export function subscribeToReconnect(listener: () => void): () => void {
+	return useConnectivityStore.subscribe((state, previousState) => {
+		if (isOffline(previousState) && !isOffline(state)) listener()
+	})
+}

@@ -59,6 +59,15 @@ describe("the outbox sender", () => {
 		expect(await listSentUrls()).toEqual(["first", "first"])
 	})
 
+	it("repeats an item that was sent with no ID token", async () => {
+		const { invokeCallable, enqueueCall, listSentUrls } = await createSender()
+		invokeCallable.mockRejectedValueOnce(new AppError("unauthenticated", ""))
+
+		await enqueueCall("first")
+
+		expect(await listSentUrls()).toEqual(["first", "first"])
+	})
+
 	it("stops after five server errors", async () => {
 		const { invokeCallable, enqueueCall, listSentUrls } = await createSender()
 		invokeCallable.mockRejectedValue(new AppError("unexpected", ""))

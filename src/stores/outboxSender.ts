@@ -5,12 +5,15 @@ import type { Outbox, StoredOutboxItem } from "./outbox"
 
 const FIRST_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 30_000
-const MAX_UNEXPECTED_ATTEMPTS = 5
+const MAX_ATTEMPT_COUNT = 5
 
 type SenderServices = Pick<Services, "backend" | "mediaStore">
 
 function isRetryable(error: AppError, attemptCount: number): boolean {
-	return error.code === "network" || (error.code === "unexpected" && attemptCount < MAX_UNEXPECTED_ATTEMPTS)
+	if (error.code === "network") return true
+	// The SDK sends a call with no token when a weak connection fails the token's refresh.
+	const isTransient = error.code === "unexpected" || error.code === "unauthenticated"
+	return isTransient && attemptCount < MAX_ATTEMPT_COUNT
 }
 
 /** Sends the items that `isInQueue` selects, one at a time and in order. Returns a function that stops it. */

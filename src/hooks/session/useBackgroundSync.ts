@@ -1,12 +1,13 @@
 import { type User, usersCollection } from "@najma/domain"
 import { useEffect, useEffectEvent } from "react"
+import { restartFailedSubscriptions } from "../../services/liveSubscription"
 import { startOutboxSender } from "../../stores/outboxSender"
 import { useAccount } from "../useAccount"
 import { useIsOffline } from "../useIsOffline"
 import { useLanguage } from "../useLocale"
 import { useServices } from "../useServices"
 
-/** Sends the outbox while online, and keeps the profile's language, which pushes use, equal to this phone's. */
+/** Sends the outbox while online, restarts denied listeners, and saves this phone's language for pushes. */
 export function useBackgroundSync(user: User): void {
 	const services = useServices()
 	const { outbox } = useAccount()
@@ -17,6 +18,9 @@ export function useBackgroundSync(user: User): void {
 		() => (isOffline ? undefined : startOutboxSender(outbox, services)),
 		[isOffline, outbox, services],
 	)
+
+	// Rules read the profile, so a listener that they denied may be allowed once it changes.
+	useEffect(() => restartFailedSubscriptions(), [user])
 
 	// Not reactive to `user.locale`: two phones in different languages would overwrite each other without end.
 	const saveLanguage = useEffectEvent(() => {
