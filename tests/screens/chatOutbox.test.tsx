@@ -115,6 +115,7 @@ describe("a restart", () => {
 
 describe("a message that the server refuses", () => {
 	beforeEach(async () => {
+		await server.callFunction(fixture.teacher, "openStudentThreads", { childId: fixture.child.id })
 		const { setConnected } = await openThread()
 		await setConnected(false)
 		await sendText("Hello")

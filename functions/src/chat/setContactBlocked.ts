@@ -1,13 +1,13 @@
 import { chatBlocksCollection, getChatBlockId, type HandlerInput, parseThreadId } from "@najma/domain"
 import type { UserContext } from "../core/context"
-import { requireThreadParticipant } from "./threadEntries"
+import { getOwnInboxEntry } from "./threadEntries"
 
 /** Adds or removes the caller's own block. The document exists only while someone blocks. */
 export async function setContactBlocked(
 	{ threadId, isBlocked }: HandlerInput<"setContactBlocked">,
 	{ database, caller }: UserContext,
 ): Promise<void> {
-	requireThreadParticipant(caller, threadId)
+	await getOwnInboxEntry(database, caller, threadId)
 	const { adultId, teacherId } = parseThreadId(threadId)
 	const blockId = getChatBlockId(threadId)
 

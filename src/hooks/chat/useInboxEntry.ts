@@ -15,16 +15,7 @@ export function useInboxEntry(threadId: string): LiveResult<InboxEntry> {
 	const entry = Object.values(sources)
 		.flatMap(({ data }) => data ?? [])
 		.find((candidate) => candidate.threadId === threadId)
-	if (entry) {
-		// An entry that closed when the child left the school stays closed after a new enrollment, until its next message.
-		const isCurrentTeacher = sources.teachers.data?.some(({ id }) => id === entry.id)
-		return {
-			...result,
-			data: { ...entry, isClosed: entry.isClosed && !isCurrentTeacher },
-			error: undefined,
-			isLoading: false,
-		}
-	}
+	if (entry) return { ...result, data: entry, error: undefined, isLoading: false }
 
 	const error = result.data
 		? new AppError("not-found", `threadId=${threadId} has no readable entry`)

@@ -11,7 +11,22 @@ beforeEach(async () => {
 })
 
 describe("setContactBlocked", () => {
-	beforeEach(() => fixture.setBlocked(fixture.teacher, true))
+	beforeEach(async () => {
+		await fixture.sendMessage(fixture.parent, "First")
+		await fixture.setBlocked(fixture.teacher, true)
+	})
+
+	it("rejects a thread that does not exist", async () => {
+		const threadId = getThreadId({
+			childId: fixture.child.id,
+			adultId: fixture.parent.id,
+			teacherId: "unknown",
+		})
+
+		await expect(
+			server.callFunction(fixture.parent, "setContactBlocked", { threadId, isBlocked: true }),
+		).rejects.toMatchObject({ code: "not-found" })
+	})
 
 	it.each(["parent", "teacher"] as const)("stops messages from the %s", async (role) => {
 		await expect(fixture.sendMessage(fixture[role], "Hello")).rejects.toMatchObject({ code: "chat-blocked" })
@@ -41,7 +56,7 @@ describe("setContactBlocked", () => {
 
 		await fixture.sendMessage(fixture.parent, "Hello")
 
-		expect(await fixture.listTexts()).toEqual(["Hello"])
+		expect(await fixture.listTexts()).toEqual(["First", "Hello"])
 	})
 })
 
