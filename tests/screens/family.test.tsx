@@ -111,6 +111,15 @@ describe("a child's page", () => {
 		})
 	})
 
+	it("offers the correction on a school feature after a decline", async () => {
+		const { parent } = await createTestFamily(server, { child: { enrollmentStatus: "declined" } })
+		await renderApp({ user: parent, path: "library" })
+
+		await pressButton("Correct the request")
+
+		expect(await screen.findByRole("button", { name: "Send request again" })).toBeVisible()
+	})
+
 	it("removes the child after a confirmation", async () => {
 		const { family, parent, child } = await createTestFamily(server)
 		await renderApp({ user: parent, path: `children/${child.id}` })

@@ -171,7 +171,7 @@ describe("the school office", () => {
 		await renderApp({ user: await createTestStaff(server, school, ["admin"]), path: "office" })
 		await pressButton(/Sara Haddad/)
 
-		await pressButton("Confirm payout")
+		await pressButton("Mark as paid out")
 
 		expect(await findHeading("Nothing to pay out")).toBeOnTheScreen()
 	})

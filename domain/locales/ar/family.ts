@@ -16,8 +16,6 @@ export const family = {
 		language: "اللغة",
 		account: "الحساب",
 		about: "عن نجمة",
-		schoolSettings: "إعدادات المدرسة",
-		schoolSettingsHint: "البيانات والصفوف ورمز الانضمام والموظفون",
 	},
 	childForm: {
 		name: "الاسم الكامل لطفلك",

@@ -210,8 +210,7 @@ export const purchases = {
 			emptyTitle: "لا أطباق بعد",
 			emptyMessage: "يطلب الأهل من أطباق كل يوم دراسي.",
 		},
-		nameEn: "الاسم بالإنجليزية",
-		nameAr: "الاسم بالعربية",
+
 		price: "السعر",
 		onSale: "متوفر للبيع",
 		onSaleHint: "يُلغى التحديد عند نفاد الكمية.",

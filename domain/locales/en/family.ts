@@ -16,8 +16,6 @@ export const family = {
 		language: "Language",
 		account: "Account",
 		about: "About Najma",
-		schoolSettings: "School settings",
-		schoolSettingsHint: "Details, grades, join code and staff",
 	},
 	childForm: {
 		name: "Child’s full name",

@@ -202,8 +202,7 @@ export const purchases = {
 			emptyTitle: "No dishes yet",
 			emptyMessage: "Parents order from the dishes of each school day.",
 		},
-		nameEn: "Name in English",
-		nameAr: "Name in Arabic",
+
 		price: "Price",
 		onSale: "On sale",
 		onSaleHint: "Clear this while it’s sold out.",

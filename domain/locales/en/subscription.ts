@@ -5,8 +5,7 @@ export const subscription = {
 	seePlans: "See Najma Plus",
 	subscribe: "Subscribe",
 	restore: "Restore purchase",
-	terms: "Terms of use",
-	privacy: "Privacy policy",
+
 	unavailableTitle: "Not on sale yet",
 	renewalTerms:
 		"Your app store bills you and renews the plan until you cancel there. Everything else in Najma stays free.",

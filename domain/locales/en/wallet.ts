@@ -147,8 +147,8 @@ export const wallet = {
 		payoutTitle: "Pay {{amount}} to {{name}}",
 		payoutMessage:
 			"The money has already left their wallet. Check their ID, confirm here, then hand over the cash.",
-		confirmPayout: "Confirm payout",
-		paidOut: "Payout recorded",
+		confirmPayout: "Mark as paid out",
+		paidOut: "Withdrawal paid out",
 		declined: "Declined. The money is back in their wallet.",
 	},
 	currency: {

@@ -5,15 +5,14 @@ import {
 	LOGIN_CODE_LIFETIME_MS,
 	queryChildLoginCode,
 } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { useNow } from "../../hooks/useNow"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
-import { HeroCard } from "../ui/Card"
-import { Illustration } from "../ui/Illustration"
+import { HeroMessageCard } from "../ui/HeroMessageCard"
 import { Column, Row } from "../ui/Layout"
 import { QueryView } from "../ui/QueryView"
 import { SkeletonBlock } from "../ui/Skeleton"
@@ -25,33 +24,6 @@ const COUNTDOWN_INTERVAL_MS = 1000
 function formatRemainingTime(expiresAt: string, now: Date): string {
 	const remainingMs = Math.min(Date.parse(expiresAt) - now.getTime(), LOGIN_CODE_LIFETIME_MS)
 	return new Date(remainingMs).toISOString().slice(14, 19)
-}
-
-function StatusCard({
-	title,
-	message,
-	children,
-}: {
-	title: string
-	message: string
-	children: ReactNode
-}): ReactElement {
-	return (
-		<HeroCard>
-			<Row>
-				<Column fill gap="xs" aria-live="polite">
-					<AppText bold size="subtitle" color="textInverse">
-						{title}
-					</AppText>
-					<AppText size="small" color="textInverseSecondary">
-						{message}
-					</AppText>
-				</Column>
-				<Illustration name="key" size={48} />
-			</Row>
-			{children}
-		</HeroCard>
-	)
 }
 
 /** Lets the owner issue a child's sign-in code, follow it, and allow its use when the server asks for that. */
@@ -74,7 +46,11 @@ export function LoginCodeCard({ child }: { child: Child }): ReactElement {
 		const code = loginCodes.data?.find((candidate) => !hasCodeExpired(candidate, now))
 		if (code?.status === "issued") {
 			return (
-				<StatusCard title={t("auth.loginCode.title", { name })} message={t("auth.loginCode.instructions")}>
+				<HeroMessageCard
+					illustration="key"
+					title={t("auth.loginCode.title", { name })}
+					message={t("auth.loginCode.instructions")}
+				>
 					<Column accessible aria-label={t("auth.loginCode.label", { code: [...code.loginCode].join(" ") })}>
 						<LoginCodeDigits code={code.loginCode} />
 					</Column>
@@ -91,12 +67,13 @@ export function LoginCodeCard({ child }: { child: Child }): ReactElement {
 							onPress={issueCode}
 						/>
 					</Row>
-				</StatusCard>
+				</HeroMessageCard>
 			)
 		}
 		if (code?.status === "awaitingOwner") {
 			return (
-				<StatusCard
+				<HeroMessageCard
+					illustration="key"
 					title={t("auth.loginCode.approvalTitle", { name })}
 					message={t("auth.loginCode.approvalMessage", { name })}
 				>
@@ -116,16 +93,17 @@ export function LoginCodeCard({ child }: { child: Child }): ReactElement {
 							onPress={() => decideLogin(true)}
 						/>
 					</Row>
-				</StatusCard>
+				</HeroMessageCard>
 			)
 		}
 		return (
-			<StatusCard
+			<HeroMessageCard
+				illustration="key"
 				title={t(code ? `auth.loginCode.${code.status}Title` : "auth.loginCode.title", { name })}
 				message={t(code ? "auth.loginCode.usedMessage" : "auth.loginCode.message")}
 			>
 				<Button label={t("auth.loginCode.issue")} variant="gold" requiresNetwork onPress={issueCode} />
-			</StatusCard>
+			</HeroMessageCard>
 		)
 	}
 

@@ -1,9 +1,8 @@
-import { ALLERGENS } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { useFormContext } from "react-hook-form"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
-import { ChipField } from "../form/ChipField"
+import { AllergenField } from "../form/AllergenField"
 import { DateField } from "../form/DateField"
 import { TextField } from "../form/TextField"
 import { PhotoField } from "./PhotoField"
@@ -31,12 +30,11 @@ export function ChildFields({ schoolFields }: { schoolFields: ReactNode }): Reac
 				maximumDate={today}
 			/>
 			{schoolFields}
-			<ChipField
+			<AllergenField
 				control={control}
 				name="allergens"
 				label={t("family.childForm.allergens")}
 				hint={t("family.childForm.allergensHint")}
-				options={ALLERGENS.map((allergen) => ({ value: allergen, label: t(`common.allergens.${allergen}`) }))}
 			/>
 		</>
 	)

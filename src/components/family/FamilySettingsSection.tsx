@@ -1,4 +1,4 @@
-import type { Child } from "@najma/domain"
+import { type Child, MAX_CHILDREN_PER_FAMILY } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
@@ -49,7 +49,7 @@ export function FamilySettingsSection(): ReactElement {
 						{children.map((child) => (
 							<ChildRow key={child.id} child={child} />
 						))}
-						{isOwner && (
+						{isOwner && children.length < MAX_CHILDREN_PER_FAMILY && (
 							<ListRow
 								title={t("family.addChild.title")}
 								leading={<IconTile name="add" tone="pink" />}

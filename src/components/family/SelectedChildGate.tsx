@@ -1,6 +1,8 @@
 import { type Child, getFirstName } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
 import { Fragment, type ReactElement, type ReactNode } from "react"
 import { useSelectedChild } from "../../hooks/family/useChildren"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { EmptyState } from "../ui/EmptyState"
 import { QueryView } from "../ui/QueryView"
@@ -20,13 +22,36 @@ type Props = {
 
 function EnrollmentState({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
+	const isOwner = useCurrentUser().role === "parent"
+	const name = getFirstName(child.name)
+
+	if (isOwner && child.enrollmentStatus !== "pending") {
+		const isDeclined = child.enrollmentStatus === "declined"
+		return (
+			<EmptyState
+				illustration="school"
+				satellites={["envelope"]}
+				title={t("common.enrollment.inactiveTitle")}
+				message={t(isDeclined ? "family.enrollment.declinedMessage" : "family.enrollment.withdrawnMessage", {
+					name,
+				})}
+				action={{
+					label: t(isDeclined ? "family.editChild.correctTitle" : "family.enrollment.joinSchool"),
+					onPress: () =>
+						navigation.navigate(isDeclined ? "EditChild" : "ChangeSchool", { childId: child.id }),
+				}}
+			/>
+		)
+	}
+
 	const status = child.enrollmentStatus === "pending" ? "pending" : "inactive"
 	return (
 		<EmptyState
 			illustration="school"
 			satellites={["hourglassNotDone"]}
 			title={t(`common.enrollment.${status}Title`)}
-			message={t(`common.enrollment.${status}Message`, { name: getFirstName(child.name) })}
+			message={t(`common.enrollment.${status}Message`, { name })}
 		/>
 	)
 }

@@ -9,6 +9,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { useRowCountText } from "../../hooks/useRowCountText"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
+import { SummaryRow } from "../ui/SummaryRow"
 import { IllustrationTile } from "../ui/Tile"
 
 function LibrarianWorkRows(): ReactElement {
@@ -32,10 +33,10 @@ function LibrarianWorkRows(): ReactElement {
 				subtitle={t("library.work.lendHint")}
 				onPress={() => navigation.navigate("LibraryDesk", { tab: "books" })}
 			/>
-			<ListRow
-				leading={<IllustrationTile name="alarmClock" />}
+			<SummaryRow
+				illustration="alarmClock"
 				title={t("library.work.overdue")}
-				subtitle={overdueSummary.data}
+				summary={overdueSummary}
 				onPress={() => navigation.navigate("LibraryDesk", { tab: "overdue" })}
 			/>
 		</RowGroup>

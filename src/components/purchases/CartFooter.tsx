@@ -14,13 +14,13 @@ type Props = {
 }
 
 export function CartFooter({ cart, currency, childAllergens, submitLabel, onSubmit }: Props): ReactElement {
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	return (
 		<>
 			<AllergenNotice items={cart.lines} childAllergens={childAllergens} />
 			<Button
 				label={submitLabel}
-				detail={formatMoney(cart.totalMinor, currency)}
+				detail={formatDisplayMoney(cart.totalMinor, currency)}
 				disabled={cart.lines.length === 0}
 				requiresNetwork
 				onPress={onSubmit}

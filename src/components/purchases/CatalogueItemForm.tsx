@@ -4,7 +4,6 @@ import {
 	type CatalogueItemKind,
 	createMoneyTextSchema,
 	formatAmount,
-	formatWeekday,
 	getSchoolWeekdays,
 	type School,
 } from "@najma/domain"
@@ -16,14 +15,14 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
-import { ChipField } from "../form/ChipField"
+import { AllergenField } from "../form/AllergenField"
 import { FormScreen } from "../form/FormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { MoneyField } from "../form/MoneyField"
-import { TextField } from "../form/TextField"
+import { WeekdayField } from "../form/WeekdayField"
+import { NameFields } from "../school/fields/NameFields"
 import { CheckRow } from "../ui/CheckRow"
 import { RowGroup } from "../ui/RowGroup"
-import { AllergenField } from "./AllergenField"
 import { ITEM_ILLUSTRATIONS } from "./itemIllustrations"
 
 type Props = {
@@ -36,7 +35,7 @@ type Props = {
 }
 
 export function CatalogueItemForm({ school, kind, item, title, headerActions }: Props): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
@@ -65,8 +64,7 @@ export function CatalogueItemForm({ school, kind, item, title, headerActions }: 
 	return (
 		<FormScreen title={title} headerActions={headerActions} form={form} submitLabel={t("common.save")}>
 			<IllustrationField control={control} name="illustration" options={ITEM_ILLUSTRATIONS[kind]} />
-			<TextField control={control} name="name.en" label={t("purchases.catalogue.nameEn")} />
-			<TextField control={control} name="name.ar" label={t("purchases.catalogue.nameAr")} />
+			<NameFields control={control} />
 			<MoneyField
 				control={control}
 				name="priceMinor"
@@ -88,14 +86,11 @@ export function CatalogueItemForm({ school, kind, item, title, headerActions }: 
 				)}
 			/>
 			{kind === "meal" && (
-				<ChipField
+				<WeekdayField
 					control={control}
 					name="weekdays"
 					label={t("purchases.catalogue.weekdays")}
-					options={schoolWeekdays.map((value) => ({
-						value,
-						label: formatWeekday(value, language, "shortWeekday"),
-					}))}
+					weekdays={schoolWeekdays}
 				/>
 			)}
 			<AllergenField control={control} name="allergens" label={t("purchases.catalogue.allergens")} />

@@ -25,7 +25,7 @@ type Props = {
 
 export function OrderReceipt({ order, statusHint, children }: Props): ReactElement {
 	const { t, language } = useLocale()
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	const { data: child } = useOrderChild(order.childId)
 	const { items, currency, totalMinor } = order
 
@@ -55,11 +55,11 @@ export function OrderReceipt({ order, statusHint, children }: Props): ReactEleme
 						key={itemId}
 						leading={<IllustrationTile name={illustration} />}
 						title={name[language]}
-						subtitle={t("purchases.detail.line", { qty, price: formatMoney(priceMinor, currency) })}
+						subtitle={t("purchases.detail.line", { qty, price: formatDisplayMoney(priceMinor, currency) })}
 						trailing={<Price amountMinor={qty * priceMinor} currency={currency} />}
 					/>
 				))}
-				<ValueRow label={t("purchases.detail.total")} value={formatMoney(totalMinor, currency)} />
+				<ValueRow label={t("purchases.detail.total")} value={formatDisplayMoney(totalMinor, currency)} />
 			</RowGroup>
 			<RowGroup>{children}</RowGroup>
 		</>

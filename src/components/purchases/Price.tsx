@@ -6,10 +6,10 @@ import { AppText } from "../ui/AppText"
 type Props = ComponentProps<typeof AppText> & { amountMinor: number; currency: CurrencyCode }
 
 export function Price({ amountMinor, currency, ...textProps }: Props): ReactElement {
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	return (
 		<AppText bold {...textProps}>
-			{formatMoney(amountMinor, currency)}
+			{formatDisplayMoney(amountMinor, currency)}
 		</AppText>
 	)
 }

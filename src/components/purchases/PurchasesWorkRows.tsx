@@ -4,10 +4,12 @@ import type { ReactElement } from "react"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useStaffUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
+import { mapResult } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { useRowCountText } from "../../hooks/useRowCountText"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
+import { SummaryRow } from "../ui/SummaryRow"
 import { IllustrationTile } from "../ui/Tile"
 
 function ClerkWorkRows(): ReactElement {
@@ -18,8 +20,7 @@ function ClerkWorkRows(): ReactElement {
 	const purchaseCount = useRowCountText(school ? queryUncollectedPurchases(school.id) : null)
 	const mealCount = useRowCountText(school ? queryUnservedMealOrders(school.id, today, null) : null)
 
-	function describeCount(countText: string | null | undefined): string {
-		if (countText === undefined) return ""
+	function describeCount(countText: string | null): string {
 		return countText === null ? t("purchases.work.none") : t("purchases.work.waiting", { countText })
 	}
 
@@ -31,16 +32,16 @@ function ClerkWorkRows(): ReactElement {
 				subtitle={t("purchases.work.saleHint")}
 				onPress={() => navigation.navigate("Sales")}
 			/>
-			<ListRow
-				leading={<IllustrationTile name="shoppingBags" />}
+			<SummaryRow
+				illustration="shoppingBags"
 				title={t("purchases.handOver.title")}
-				subtitle={describeCount(purchaseCount.data)}
+				summary={mapResult(purchaseCount, describeCount)}
 				onPress={() => navigation.navigate("UncollectedPurchases")}
 			/>
-			<ListRow
-				leading={<IllustrationTile name="bentoBox" />}
+			<SummaryRow
+				illustration="bentoBox"
 				title={t("purchases.meals.title")}
-				subtitle={describeCount(mealCount.data)}
+				summary={mapResult(mealCount, describeCount)}
 				onPress={() => navigation.navigate("MealService")}
 			/>
 		</RowGroup>

@@ -1,10 +1,9 @@
 import type { StoreOrder } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useLocale } from "../../hooks/useLocale"
 import { useMoneyFormat } from "../../hooks/wallet/useMoneyFormat"
-import { Button } from "../ui/Button"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { ConfirmButton } from "../ui/ConfirmButton"
 
 type Props = { order: StoreOrder; label: string; onRefund: () => Promise<void> }
 
@@ -12,7 +11,6 @@ type Props = { order: StoreOrder; label: string; onRefund: () => Promise<void> }
 export function RefundButton({ order, label, onRefund }: Props): ReactElement {
 	const { t } = useLocale()
 	const total = useMoneyFormat()(order.totalMinor, order.currency)
-	const [isConfirming, setIsConfirming] = useState(false)
 
 	async function refundOrder(): Promise<void> {
 		await onRefund()
@@ -20,19 +18,19 @@ export function RefundButton({ order, label, onRefund }: Props): ReactElement {
 	}
 
 	return (
-		<>
-			<Button label={label} variant="surface" requiresNetwork onPress={() => setIsConfirming(true)} />
-			<ConfirmSheet
-				isVisible={isConfirming}
-				illustration="receipt"
-				title={t("purchases.refund.title")}
-				message={t("purchases.refund.message", { total })}
-				confirmLabel={t("purchases.refund.confirm")}
-				cancelLabel={t("purchases.refund.keep")}
-				isDestructive
-				onConfirm={refundOrder}
-				onClose={() => setIsConfirming(false)}
-			/>
-		</>
+		<ConfirmButton
+			label={label}
+			variant="surface"
+			requiresNetwork
+			confirmation={{
+				illustration: "receipt",
+				title: t("purchases.refund.title"),
+				message: t("purchases.refund.message", { total }),
+				confirmLabel: t("purchases.refund.confirm"),
+				cancelLabel: t("purchases.refund.keep"),
+				isDestructive: true,
+			}}
+			onConfirm={refundOrder}
+		/>
 	)
 }

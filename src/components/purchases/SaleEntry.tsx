@@ -30,7 +30,7 @@ export function SaleEntry({
 }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	const storeItems = getStoreItems(items)
 	const cart = useCart(storeItems)
 	const [isAwaiting, setIsAwaiting] = useState(false)
@@ -44,7 +44,9 @@ export function SaleEntry({
 			cardNumber,
 		})
 		if (status !== "completed") return setIsAwaiting(true)
-		showSuccessToast(t("purchases.sale.charged", { name, total: formatMoney(totalMinor, school.currency) }))
+		showSuccessToast(
+			t("purchases.sale.charged", { name, total: formatDisplayMoney(totalMinor, school.currency) }),
+		)
 		onClose()
 	}
 

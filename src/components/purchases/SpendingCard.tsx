@@ -16,14 +16,14 @@ type Props = { child: Child; onEditLimit?: () => void }
 export function SpendingCard({ child, onEditLimit }: Props): ReactElement {
 	const { t } = useLocale()
 	const isChild = useCurrentUser().role === "child"
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	const { currency, dailyLimitMinor } = child
 	const spentMinor = getSpentMinor(child, useToday(child.timeZone))
 	const spendingText = t(
 		dailyLimitMinor === 0 ? "purchases.spending.alwaysAsk" : "purchases.spending.today",
 		{
-			spent: formatMoney(spentMinor, currency),
-			limit: formatMoney(dailyLimitMinor, currency),
+			spent: formatDisplayMoney(spentMinor, currency),
+			limit: formatDisplayMoney(dailyLimitMinor, currency),
 		},
 	)
 
@@ -38,7 +38,7 @@ export function SpendingCard({ child, onEditLimit }: Props): ReactElement {
 						})}
 					</AppText>
 					<AppText bold size="title">
-						{formatMoney(child.walletMinor, currency)}
+						{formatDisplayMoney(child.walletMinor, currency)}
 					</AppText>
 				</Column>
 			</Row>

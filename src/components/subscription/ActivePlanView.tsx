@@ -9,6 +9,7 @@ import { useServices } from "../../hooks/useServices"
 import { NoChildrenState } from "../family/NoChildrenState"
 import { Avatar } from "../ui/Avatar"
 import { Button } from "../ui/Button"
+import { HeroMessageCard } from "../ui/HeroMessageCard"
 import { Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
@@ -18,7 +19,6 @@ import { Screen } from "../ui/Screen"
 import { SectionHeader } from "../ui/SectionHeader"
 import { IllustrationTile } from "../ui/Tile"
 import { AllowanceRow } from "./AllowanceRow"
-import { PlusHeroCard } from "./PlusHeroCard"
 
 export function ActivePlanView({ subscription }: { subscription: Subscription }): ReactElement {
 	const { t } = useLocale()
@@ -47,7 +47,8 @@ export function ActivePlanView({ subscription }: { subscription: Subscription })
 				/>
 			}
 		>
-			<PlusHeroCard
+			<HeroMessageCard
+				illustration="crown"
 				title={t("subscription.active.title")}
 				message={t(willRenew ? "subscription.active.renews" : "subscription.active.ends", {
 					date: expiresAt && formatInstantDay(expiresAt),
@@ -56,7 +57,7 @@ export function ActivePlanView({ subscription }: { subscription: Subscription })
 				<Row>
 					<Pill tone="gold" icon="checkmark-circle" label={t(`subscription.plans.${plan}`)} />
 				</Row>
-			</PlusHeroCard>
+			</HeroMessageCard>
 			<QueryView isCompact result={childrenResult} empty={<NoChildrenState />}>
 				{(children) => (
 					<>

@@ -7,7 +7,6 @@ import {
 	createNumberTextSchema,
 	formatAmount,
 	formatTime,
-	formatWeekday,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
@@ -22,6 +21,7 @@ import { ChipField } from "../form/ChipField"
 import { FormScreen } from "../form/FormScreen"
 import { MoneyField } from "../form/MoneyField"
 import { TextField } from "../form/TextField"
+import { WeekdayField } from "../form/WeekdayField"
 import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
@@ -31,7 +31,6 @@ import { StopAllowanceButton } from "./StopAllowanceButton"
 type Props = { child: Child; allowance: Allowance | null }
 
 const FREQUENCIES = ["weekly", "monthly"] as const
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 
 /** The form holds both day fields, and only the chosen frequency's is validated. */
 const scheduleFormSchema = z.discriminatedUnion("frequency", [
@@ -98,14 +97,10 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 				}))}
 			/>
 			{frequency === "weekly" ? (
-				<ChipField
+				<WeekdayField
 					control={form.control}
 					name="schedule.weekday"
 					label={t("subscription.allowance.weekday")}
-					options={WEEKDAYS.map((value) => ({
-						value,
-						label: formatWeekday(value, language, "shortWeekday"),
-					}))}
 				/>
 			) : (
 				<TextField

@@ -15,7 +15,7 @@ export function AllowanceRow({ child, title, leading }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const formatDisplayMoney = useMoneyFormat()
-	const { data } = useAllowance(child)
+	const { data, error } = useAllowance(child)
 
 	function describeAllowance(allowance: Allowance | null): string {
 		if (!allowance) return t("subscription.allowance.none")
@@ -53,7 +53,7 @@ export function AllowanceRow({ child, title, leading }: Props): ReactElement {
 	return (
 		<ListRow
 			title={title}
-			subtitle={data && describeAllowance(data.allowance)}
+			subtitle={error ? t("common.state.errorTitle") : data && describeAllowance(data.allowance)}
 			leading={leading}
 			trailing={renderStatus()}
 			onPress={openAllowance}

@@ -16,7 +16,7 @@ import { Notice } from "../ui/Notice"
 import { QueryView } from "../ui/QueryView"
 import { RowGroup } from "../ui/RowGroup"
 import { Screen } from "../ui/Screen"
-import { PlusOfferCard } from "./PlusHeroCard"
+import { PlusOfferCard } from "./PlusOfferCard"
 
 type Props = { checkout: Checkout; subscription: Subscription | null }
 
@@ -105,13 +105,13 @@ export function PlanChoiceView(props: Props): ReactElement {
 				<Button
 					variant="link"
 					size="small"
-					label={t("subscription.terms")}
+					label={t("auth.legal.terms")}
 					onPress={() => openLegalDocument("terms")}
 				/>
 				<Button
 					variant="link"
 					size="small"
-					label={t("subscription.privacy")}
+					label={t("auth.legal.privacy")}
 					onPress={() => openLegalDocument("privacy")}
 				/>
 			</Row>

@@ -1,17 +1,15 @@
 import { type Child, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
-import { Button } from "../ui/Button"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { ConfirmButton } from "../ui/ConfirmButton"
 
 export function StopAllowanceButton({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [isConfirming, setIsConfirming] = useState(false)
 
 	async function stopAllowance(): Promise<void> {
 		await callFunction("stopAllowance", { childId: child.id })
@@ -20,21 +18,15 @@ export function StopAllowanceButton({ child }: { child: Child }): ReactElement {
 	}
 
 	return (
-		<>
-			<Button
-				variant="dangerLink"
-				label={t("subscription.allowance.stop")}
-				onPress={() => setIsConfirming(true)}
-			/>
-			<ConfirmSheet
-				isDestructive
-				isVisible={isConfirming}
-				title={t("subscription.allowance.stopTitle", { name: getFirstName(child.name) })}
-				message={t("subscription.allowance.stopMessage")}
-				confirmLabel={t("subscription.allowance.stop")}
-				onConfirm={stopAllowance}
-				onClose={() => setIsConfirming(false)}
-			/>
-		</>
+		<ConfirmButton
+			variant="dangerLink"
+			label={t("subscription.allowance.stop")}
+			confirmation={{
+				title: t("subscription.allowance.stopTitle", { name: getFirstName(child.name) }),
+				message: t("subscription.allowance.stopMessage"),
+				isDestructive: true,
+			}}
+			onConfirm={stopAllowance}
+		/>
 	)
 }

@@ -1,6 +1,6 @@
 import { formatMoney, getFirstName } from "@najma/domain"
 import type { ReactElement } from "react"
-import { useChildren } from "../../hooks/family/useChildren"
+import { useChild } from "../../hooks/family/useChild"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
@@ -17,7 +17,7 @@ export function ChildShortfallSheet({ blockedAction, childId }: Props): ReactEle
 	const callFunction = useCallFunction()
 	const runFundedAction = useFundedAction()
 	const { requestId } = useRequestId()
-	const child = useChildren().data?.find(({ id }) => id === childId)
+	const { data: child } = useChild(childId)
 	const { shortfallMinor, currency } = blockedAction.shortfall
 
 	async function transferShortfall(schoolId: string): Promise<void> {

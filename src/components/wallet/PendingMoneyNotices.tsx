@@ -2,10 +2,11 @@ import { formatMoney, type ParentWallet, queryPendingTopUps, queryWalletPayoutRe
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { combineResults, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
+import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 
 /** Money on its way into or out of a parent wallet: top-ups being verified, and a payout to collect. */
 export function PendingMoneyNotices({
@@ -15,8 +16,12 @@ export function PendingMoneyNotices({
 }): ReactElement {
 	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
-	const { data: topUps = [] } = useLiveQuery(queryPendingTopUps(familyId, schoolId))
-	const { data: [payout] = [] } = useLiveQuery(queryWalletPayoutRequest(familyId, schoolId))
+	const result = combineResults({
+		topUps: useLiveQuery(queryPendingTopUps(familyId, schoolId)),
+		payouts: useLiveQuery(queryWalletPayoutRequest(familyId, schoolId)),
+	})
+	const topUps = result.data?.topUps ?? []
+	const payout = result.data?.payouts[0]
 
 	async function cancelPayout(payoutId: string): Promise<void> {
 		await callFunction("cancelPayout", { payoutId })
@@ -25,6 +30,7 @@ export function PendingMoneyNotices({
 
 	return (
 		<>
+			<QueryErrorNotice result={result} />
 			{topUps.map(({ id, amountMinor }) => (
 				<Notice
 					key={id}

@@ -13,7 +13,7 @@ export const walletScreens = {
 	ChildWallet: { component: ChildWalletScreen, access: ["child"], path: "wallet", tab: walletTab },
 	ChildWalletDetail: { component: ChildWalletScreen, access: ["parent", "guardian"], path: "wallet/child" },
 	SavingsGoal: { component: SavingsGoalScreen, access: ["parent", "child"], path: "wallet/savings-goal" },
-	Currency: { component: CurrencyScreen, access: ["parent", "guardian", "child", "staff"], path: "currency" },
+	Currency: { component: CurrencyScreen, access: ["parent", "guardian", "child"], path: "currency" },
 	SchoolOffice: { component: SchoolOfficeScreen, access: ["admin"], path: "office" },
 	CashDeposit: { component: CashDepositScreen, access: ["admin"], path: "office/deposit" },
 } satisfies ScreenDefinitions

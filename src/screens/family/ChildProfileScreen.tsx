@@ -9,6 +9,7 @@ import { ListRow } from "../../components/ui/ListRow"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { IllustrationTile } from "../../components/ui/Tile"
+import { CurrencySettingsRow } from "../../components/wallet/CurrencySettingsRow"
 import { useLocale } from "../../hooks/useLocale"
 
 export function ChildProfileScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function ChildProfileScreen(): ReactElement {
 					</RowGroup>
 					<RowGroup>
 						<LanguageSettingsRow />
+						<CurrencySettingsRow />
 						<PushSettingsRow />
 					</RowGroup>
 					<SignOutButton />

@@ -7,6 +7,7 @@ import { DeclineNotice } from "../../components/family/EnrollmentNotice"
 import { GradeField } from "../../components/family/SchoolFields"
 import { FormScreen } from "../../components/form/FormScreen"
 import { QueryScreen } from "../../components/ui/QueryScreen"
+import { QueryView } from "../../components/ui/QueryView"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useChild } from "../../hooks/family/useChild"
 import { photoUriSchema, usePhotoUpload } from "../../hooks/family/usePhotoUpload"
@@ -24,7 +25,7 @@ function EditChildForm({ child }: { child: Child }): ReactElement {
 	const callFunction = useCallFunction()
 	const uploadPhoto = usePhotoUpload("childPhoto", child.photoUrl)
 	const isDeclined = child.enrollmentStatus === "declined"
-	const { data: school } = useSchool(isDeclined ? child.schoolId : null)
+	const schoolResult = useSchool(isDeclined ? child.schoolId : null)
 	const form = useZodForm({
 		schema: formSchema,
 		defaultValues: {
@@ -55,7 +56,15 @@ function EditChildForm({ child }: { child: Child }): ReactElement {
 		>
 			{isDeclined && <DeclineNotice child={child} />}
 			<FormProvider {...form}>
-				<ChildFields schoolFields={school && <GradeField school={school} />} />
+				<ChildFields
+					schoolFields={
+						isDeclined && (
+							<QueryView isCompact result={schoolResult}>
+								{(school) => <GradeField school={school} />}
+							</QueryView>
+						)
+					}
+				/>
 			</FormProvider>
 		</FormScreen>
 	)

@@ -29,8 +29,8 @@ export function SettingsScreen(): ReactElement {
 			{permissions.includes("admin") && (
 				<RowGroup>
 					<ListRow
-						title={t("family.settings.schoolSettings")}
-						subtitle={t("family.settings.schoolSettingsHint")}
+						title={t("school.settings.title")}
+						subtitle={t("school.settings.subtitle")}
 						leading={<IconTile name="school" tone="violet" />}
 						onPress={() => navigation.navigate("SchoolSettings")}
 					/>

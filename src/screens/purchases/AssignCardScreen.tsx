@@ -9,7 +9,6 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardInputPanel } from "../../components/purchases/CardInputPanel"
 import { SchoolCardRow } from "../../components/purchases/SchoolCardRow"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { StudentRow } from "../../components/school/StudentRow"
 import { Button } from "../../components/ui/Button"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
@@ -17,6 +16,7 @@ import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCardInput } from "../../hooks/purchases/useCardInput"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -92,7 +92,7 @@ export function AssignCardScreen({ route }: StaticScreenProps<{ studentId: strin
 		accounts: useLiveQuery(queryStudentStoreAccount(schoolId, studentId)),
 	})
 	return (
-		<QueryScreen title={t("purchases.card.assignTitle")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.card.assignTitle")} result={result} skeleton={<SummarySkeleton />}>
 			{({ student, accounts }) => <AssignCard student={student} account={accounts[0]} />}
 		</QueryScreen>
 	)

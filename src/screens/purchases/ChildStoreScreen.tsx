@@ -34,7 +34,7 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	const today = useToday(child.timeZone)
 	const storeItems = mapResult(useCatalogue(child.schoolId), ({ items }) => getStoreItems(items))
 	const cart = useCart(storeItems.data ?? [])
@@ -53,7 +53,7 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 				tone="orange"
 				icon="wallet"
 				message={t("errors.insufficient-child-balance", {
-					shortfallMinor: formatMoney(shortfallMinor, child.currency),
+					shortfallMinor: formatDisplayMoney(shortfallMinor, child.currency),
 				})}
 			/>
 		) : (

@@ -3,7 +3,6 @@ import type { ReactElement } from "react"
 import { ClerkOrderRow } from "../../components/purchases/ClerkOrderRow"
 import { OrderStatusPill } from "../../components/purchases/OrderStatusPill"
 import { Price } from "../../components/purchases/Price"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { AppText } from "../../components/ui/AppText"
 import { HeroCard } from "../../components/ui/Card"
 import { EmptyState } from "../../components/ui/EmptyState"
@@ -12,8 +11,9 @@ import { Column, Row } from "../../components/ui/Layout"
 import { PagedList } from "../../components/ui/PagedList"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
-import { useAllPages } from "../../hooks/purchases/useAllPages"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useStaffSchool } from "../../hooks/school/useSchool"
+import { useAllPages } from "../../hooks/useAllPages"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 
@@ -67,7 +67,7 @@ function DaySales({ school }: { school: School }): ReactElement {
 				result={result}
 				header={purchases.length > 0 && <SalesTotal school={school} purchases={purchases} />}
 				renderRow={renderRow}
-				skeleton={<StoreSkeleton />}
+				skeleton={<SummarySkeleton />}
 				empty={
 					<EmptyState
 						illustration="receipt"
@@ -85,7 +85,7 @@ export function DaySalesScreen(): ReactElement {
 	const { t } = useLocale()
 	const result = useStaffSchool()
 	return (
-		<QueryScreen title={t("purchases.daySales.title")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.daySales.title")} result={result} skeleton={<SummarySkeleton />}>
 			{(school) => <DaySales school={school} />}
 		</QueryScreen>
 	)

@@ -11,9 +11,9 @@ import type { ReactElement } from "react"
 import { HandOverButton } from "../../components/purchases/HandOverButton"
 import { OrderReceipt } from "../../components/purchases/OrderReceipt"
 import { RefundButton } from "../../components/purchases/RefundButton"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { ValueRow } from "../../components/ui/ValueRow"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
@@ -74,7 +74,7 @@ export function MealOrderDetailScreen({ route }: StaticScreenProps<{ mealOrderId
 	const { t } = useLocale()
 	const result = useLiveDocument(mealOrdersCollection, route.params.mealOrderId)
 	return (
-		<QueryScreen title={t("purchases.detail.mealTitle")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.detail.mealTitle")} result={result} skeleton={<SummarySkeleton />}>
 			{(order) => <MealOrderDetail order={order} />}
 		</QueryScreen>
 	)

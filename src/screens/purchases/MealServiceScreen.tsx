@@ -5,13 +5,13 @@ import { DishTotals } from "../../components/purchases/DishTotals"
 import { HandOverButton } from "../../components/purchases/HandOverButton"
 import { MealDateStrip } from "../../components/purchases/MealDateStrip"
 import { OrderStatusPill } from "../../components/purchases/OrderStatusPill"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
-import { useAllPages } from "../../hooks/purchases/useAllPages"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useStaffSchool } from "../../hooks/school/useSchool"
+import { useAllPages } from "../../hooks/useAllPages"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
@@ -42,7 +42,7 @@ function MealService({ school }: { school: School }): ReactElement {
 						<ClerkOrderRow order={order} trailing={<OrderStatusPill order={order} />} />
 					)
 				}
-				skeleton={<StoreSkeleton />}
+				skeleton={<SummarySkeleton />}
 				empty={
 					<EmptyState
 						illustration="bentoBox"
@@ -60,7 +60,7 @@ export function MealServiceScreen(): ReactElement {
 	const { t } = useLocale()
 	const result = useStaffSchool()
 	return (
-		<QueryScreen title={t("purchases.meals.title")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.meals.title")} result={result} skeleton={<SummarySkeleton />}>
 			{(school) => <MealService school={school} />}
 		</QueryScreen>
 	)

@@ -11,10 +11,10 @@ import { OrderReceipt } from "../../components/purchases/OrderReceipt"
 import { COUNTDOWN_INTERVAL_MS } from "../../components/purchases/OrderStatusPill"
 import { PurchaseDecisionButtons } from "../../components/purchases/PurchaseDecisionButtons"
 import { RefundButton } from "../../components/purchases/RefundButton"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { Button } from "../../components/ui/Button"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { ValueRow } from "../../components/ui/ValueRow"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -86,7 +86,7 @@ export function PurchaseDetailScreen({ route }: StaticScreenProps<{ purchaseId: 
 	const { t } = useLocale()
 	const result = useLiveDocument(purchasesCollection, route.params.purchaseId)
 	return (
-		<QueryScreen title={t("purchases.detail.title")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.detail.title")} result={result} skeleton={<SummarySkeleton />}>
 			{(purchase) => <PurchaseDetail purchase={purchase} />}
 		</QueryScreen>
 	)

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardInputPanel } from "../../components/purchases/CardInputPanel"
 import { type Customer, SaleEntry } from "../../components/purchases/SaleEntry"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { StudentSearch } from "../../components/school/StudentSearch"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { ShortcutGrid } from "../../components/ui/ShortcutGrid"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useCardInput } from "../../hooks/purchases/useCardInput"
 import { useCatalogue } from "../../hooks/purchases/useCatalogue"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -37,7 +37,7 @@ export function SalesScreen(): ReactElement {
 
 	if (customer) {
 		return (
-			<QueryScreen title={t("purchases.sale.title")} result={catalogueResult} skeleton={<StoreSkeleton />}>
+			<QueryScreen title={t("purchases.sale.title")} result={catalogueResult} skeleton={<SummarySkeleton />}>
 				{(catalogue) => (
 					<SaleEntry
 						key={customer.student.id}

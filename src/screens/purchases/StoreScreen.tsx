@@ -2,8 +2,8 @@ import { type Child, queryUpcomingMealOrders } from "@najma/domain"
 import type { ReactElement } from "react"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { StoreOverview } from "../../components/purchases/StoreOverview"
-import { StoreSkeleton } from "../../components/purchases/StoreSkeleton"
 import { QueryScreen } from "../../components/ui/QueryScreen"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useCatalogue } from "../../hooks/purchases/useCatalogue"
 import { useStoreAccount } from "../../hooks/purchases/useStoreAccount"
 import { combineResults, useLiveQuery } from "../../hooks/useLiveQuery"
@@ -19,7 +19,7 @@ function StoreLoader({ child }: { child: Child }): ReactElement {
 		placedOrders: useLiveQuery(queryUpcomingMealOrders(child.familyId, child.id, today)),
 	})
 	return (
-		<QueryScreen title={t("purchases.title")} result={result} skeleton={<StoreSkeleton />}>
+		<QueryScreen title={t("purchases.title")} result={result} skeleton={<SummarySkeleton />}>
 			{(data) => <StoreOverview child={child} {...data} />}
 		</QueryScreen>
 	)
@@ -28,7 +28,7 @@ function StoreLoader({ child }: { child: Child }): ReactElement {
 export function StoreScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<SelectedChildGate title={t("purchases.title")} requiresEnrollment skeleton={<StoreSkeleton />}>
+		<SelectedChildGate title={t("purchases.title")} requiresEnrollment skeleton={<SummarySkeleton />}>
 			{(child) => <StoreLoader child={child} />}
 		</SelectedChildGate>
 	)

@@ -4,7 +4,7 @@ import { PendingOrderView } from "../../components/subscription/PendingOrderView
 import { PlanChoiceView } from "../../components/subscription/PlanChoiceView"
 import { VerifyingView } from "../../components/subscription/VerifyingView"
 import { QueryScreen } from "../../components/ui/QueryScreen"
-import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useCheckout } from "../../hooks/subscription/useCheckout"
 import { useSubscription } from "../../hooks/subscription/useSubscription"
 import { useLocale } from "../../hooks/useLocale"
@@ -20,7 +20,7 @@ export function SubscriptionScreen(): ReactElement {
 		return <VerifyingView orderStatus={checkout.orderStatus} />
 	}
 	return (
-		<QueryScreen title={t("subscription.title")} result={result} skeleton={<WalletSkeleton />}>
+		<QueryScreen title={t("subscription.title")} result={result} skeleton={<SummarySkeleton />}>
 			{({ subscription, hasPlus }) => {
 				if (subscription && hasPlus) return <ActivePlanView subscription={subscription} />
 				if (subscription?.status === "pending") return <PendingOrderView />

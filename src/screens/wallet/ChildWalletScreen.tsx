@@ -8,21 +8,23 @@ import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SkeletonRows } from "../../components/ui/Skeleton"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { IllustrationTile } from "../../components/ui/Tile"
 import { ChildBalanceCard } from "../../components/wallet/ChildBalanceCard"
 import { SavingsSection } from "../../components/wallet/SavingsSection"
 import { TransferButton } from "../../components/wallet/TransferButton"
 import { WalletHistory } from "../../components/wallet/WalletHistory"
-import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { useSavingsGoal } from "../../hooks/wallet/useSavingsGoal"
 
 function ChildWallet({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
-	const isOwner = useCurrentUser().role === "parent"
+	const { role } = useCurrentUser()
+	const isOwner = role === "parent"
 	const goalResult = useSavingsGoal(child)
-	const title = isOwner ? t("wallet.childWallet", { name: getFirstName(child.name) }) : t("wallet.title")
+	const title =
+		role === "child" ? t("wallet.title") : t("wallet.childWallet", { name: getFirstName(child.name) })
 
 	const header = (
 		<>
@@ -72,7 +74,7 @@ function ChildWallet({ child }: { child: Child }): ReactElement {
 export function ChildWalletScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<SelectedChildGate title={t("wallet.title")} skeleton={<WalletSkeleton />}>
+		<SelectedChildGate title={t("wallet.title")} skeleton={<SummarySkeleton />}>
 			{(child) => <ChildWallet child={child} />}
 		</SelectedChildGate>
 	)

@@ -5,11 +5,11 @@ import { Chip, ScrollRow } from "../../components/ui/Chip"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { ChildBalanceRow } from "../../components/wallet/ChildBalanceRow"
 import { ParentWalletCard } from "../../components/wallet/ParentWalletCard"
 import { PendingMoneyNotices } from "../../components/wallet/PendingMoneyNotices"
 import { WalletHistory } from "../../components/wallet/WalletHistory"
-import { WalletSkeleton } from "../../components/wallet/WalletSkeleton"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useLocale } from "../../hooks/useLocale"
@@ -80,7 +80,7 @@ export function ParentWalletScreen(): ReactElement {
 	const { t } = useLocale()
 	const walletsResult = useParentWallets()
 	return (
-		<QueryScreen title={t("wallet.title")} result={walletsResult} skeleton={<WalletSkeleton />}>
+		<QueryScreen title={t("wallet.title")} result={walletsResult} skeleton={<SummarySkeleton />}>
 			{(wallets) => <ParentWallets wallets={wallets} />}
 		</QueryScreen>
 	)

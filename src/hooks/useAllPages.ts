@@ -1,9 +1,9 @@
 import type { Query, StoredDocument } from "@najma/domain"
 import { useEffect } from "react"
-import type { LiveResult } from "../useLiveQuery"
-import { usePagedQuery } from "../usePagedQuery"
+import type { LiveResult } from "./useLiveQuery"
+import { usePagedQuery } from "./usePagedQuery"
 
-/** Loads every page of a query that one day bounds, so that totals over its rows are complete. */
+/** Loads every page, so that a total or search covers all rows. Use it only for a query limited to one day's records. */
 export function useAllPages<Row extends StoredDocument>(query: Query<Row>): LiveResult<Row[]> {
 	const { hasNextPage, loadNextPage, ...result } = usePagedQuery(query)
 	useEffect(() => {

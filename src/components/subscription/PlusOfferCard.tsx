@@ -1,33 +1,11 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
-import { HeroCard } from "../ui/Card"
-import { Illustration } from "../ui/Illustration"
+import { HeroMessageCard } from "../ui/HeroMessageCard"
 import { Column, Row } from "../ui/Layout"
 import { IllustrationTile } from "../ui/Tile"
-
-type Props = { title: string; message: string; children: ReactNode }
-
-export function PlusHeroCard({ title, message, children }: Props): ReactElement {
-	return (
-		<HeroCard>
-			<Row>
-				<Column fill gap="xs">
-					<AppText role="heading" bold size="title" color="textInverse">
-						{title}
-					</AppText>
-					<AppText size="small" color="textInverseSecondary">
-						{message}
-					</AppText>
-				</Column>
-				<Illustration name="crown" size={64} />
-			</Row>
-			{children}
-		</HeroCard>
-	)
-}
 
 const FEATURES = [
 	{ name: "allowance", illustration: "coin" },
@@ -38,7 +16,11 @@ const FEATURES = [
 export function PlusOfferCard(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<PlusHeroCard title={t("subscription.offer.title")} message={t("subscription.offer.message")}>
+		<HeroMessageCard
+			illustration="crown"
+			title={t("subscription.offer.title")}
+			message={t("subscription.offer.message")}
+		>
 			{FEATURES.map(({ name, illustration }) => (
 				<Row key={name} accessible style={styles.feature}>
 					<IllustrationTile name={illustration} />
@@ -52,7 +34,7 @@ export function PlusOfferCard(): ReactElement {
 					</Column>
 				</Row>
 			))}
-		</PlusHeroCard>
+		</HeroMessageCard>
 	)
 }
 

@@ -2,8 +2,8 @@ import { ALLERGENS } from "@najma/domain"
 import type { ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { useLocale } from "../../hooks/useLocale"
-import { ChipField } from "../form/ChipField"
-import type { FieldBinding } from "../form/Field"
+import { ChipField } from "./ChipField"
+import type { FieldBinding } from "./Field"
 
 type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> & { label: string; hint?: string }
 
