@@ -24,7 +24,7 @@ export function Avatar({ person: { name, photoUrl }, size = 44, hasRing = false 
 					color={tone}
 					align="center"
 					allowFontScaling={false}
-					style={{ fontSize: size * 0.4, lineHeight: size * 0.64 }}
+					style={{ fontSize: size * 0.4, lineHeight: size * 0.68 }}
 				>
 					{[...name][0]?.toUpperCase()}
 				</AppText>

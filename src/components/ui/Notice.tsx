@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { type ReactElement, type ReactNode, useEffect } from "react"
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native"
 import { getErrorMessage } from "../../helpers/errorMessages"
 import { theme, type Tone } from "../../helpers/theme"
 import { useLanguage } from "../../hooks/useLocale"
@@ -37,7 +37,14 @@ export function Notice({
 /** Shows a thrown value in the user's words, or nothing for null. */
 export function ErrorNotice({ error }: { error: unknown }): ReactElement | null {
 	const language = useLanguage()
-	return error ? <Notice tone="red" icon="alert-circle" message={getErrorMessage(error, language)} /> : null
+	const message = error ? getErrorMessage(error, language) : null
+
+	// iOS has no live regions.
+	useEffect(() => {
+		if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message)
+	}, [message])
+
+	return message ? <Notice tone="red" icon="alert-circle" message={message} /> : null
 }
 
 const styles = StyleSheet.create({
