@@ -5,16 +5,11 @@ import { I18nextProvider } from "react-i18next"
 import { StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
-import { MD3LightTheme, PaperProvider } from "react-native-paper"
+import { PaperProvider } from "react-native-paper"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { useLanguage } from "../../hooks/useLocale"
 import { ToastHost } from "./ToastHost"
-
-const paperTheme = {
-	...MD3LightTheme,
-	colors: { ...MD3LightTheme.colors, primary: theme.colors.primary },
-}
 
 /** Supplies translations, layout direction, safe areas, gestures, the keyboard and toasts. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
@@ -24,7 +19,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
 			<I18nextProvider i18n={translator}>
 				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 					<KeyboardProvider>
-						<PaperProvider theme={paperTheme}>{children}</PaperProvider>
+						<PaperProvider>{children}</PaperProvider>
 						<ToastHost />
 						<StatusBar style="dark" />
 					</KeyboardProvider>
