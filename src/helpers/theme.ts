@@ -43,7 +43,8 @@ export const theme = {
 	fontSize: { caption: 12, small: 14, body: 16, subtitle: 18, title: 22, headline: 28, display: 40 },
 	fonts: {
 		latin: { regular: "Nunito_600SemiBold", bold: "Nunito_800ExtraBold", lineHeight: 1.35 },
-		arabic: { regular: "BalooBhaijaan2_500Medium", bold: "BalooBhaijaan2_700Bold", lineHeight: 1.55 },
+		// Below 1.62, iOS clips the hamza above an alef on the first line.
+		arabic: { regular: "BalooBhaijaan2_500Medium", bold: "BalooBhaijaan2_700Bold", lineHeight: 1.65 },
 	},
 	shadow: {
 		card: { boxShadow: "0 4px 14px rgba(42, 47, 107, 0.07)" },
