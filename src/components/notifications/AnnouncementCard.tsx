@@ -48,7 +48,7 @@ export function AnnouncementCard({
 					numberOfLines={onPress ? 3 : undefined}
 					selectable={!onPress}
 				>
-					{body}
+					{onPress ? body.replace(/\s+/g, " ") : body}
 				</AppText>
 			</Column>
 		</Card>
