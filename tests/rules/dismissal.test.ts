@@ -83,7 +83,10 @@ describe("pickupPositions", () => {
 	it.each([
 		{ lastLat: 90.1 },
 		{ lastLat: "24.71" },
+		{ lastLat: -90.1 },
+		{ lastLng: 180.1 },
 		{ lastLng: -180.1 },
+		{ lastLng: "46.67" },
 		{ lastLng: NaN },
 		{ updatedAt: "yesterday" },
 		{ updatedAt: null },

@@ -8,23 +8,9 @@ import {
 	queryUpcomingEvents,
 } from "@najma/domain"
 import { doc, getDoc } from "firebase/firestore"
-import { CHILD_SCOPE, createRulesFixture } from "../support/rules"
+import { CHILD_SCOPE, createRulesFixture, SCHOOL_MEMBERS } from "../support/rules"
 
 const rules = createRulesFixture()
-
-const SCHOOL_MEMBERS = [
-	"parent",
-	"guardian",
-	"child",
-	"sibling",
-	"otherParent",
-	"admin",
-	"teacher",
-	"otherGradeTeacher",
-	"clerk",
-	"librarian",
-	"officer",
-]
 
 describe("virtualClasses and events", () => {
 	it.each(["virtualClasses", "events"])("limits a document of %s to the school's members", async (name) => {

@@ -7,20 +7,9 @@ import {
 	queryOverdueLoans,
 	querySchoolOpenLoans,
 } from "@najma/domain"
-import { CHILD_SCOPE, createRulesFixture } from "../support/rules"
+import { CHILD_SCOPE, createRulesFixture, SCHOOL_MEMBERS } from "../support/rules"
 
 const FAMILY = ["parent", "guardian", "child"]
-const SCHOOL_MEMBERS = [
-	...FAMILY,
-	"sibling",
-	"otherParent",
-	"admin",
-	"teacher",
-	"otherGradeTeacher",
-	"clerk",
-	"librarian",
-	"officer",
-]
 
 const rules = createRulesFixture()
 

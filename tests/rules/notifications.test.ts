@@ -1,6 +1,6 @@
 import { queryAnnouncements, queryNotifications } from "@najma/domain"
 import { doc, updateDoc } from "firebase/firestore"
-import { createRulesFixture } from "../support/rules"
+import { createRulesFixture, SCHOOL_MEMBERS } from "../support/rules"
 
 const rules = createRulesFixture()
 const notification = { userId: "parent", deepLink: "najma://wallet", readAt: null }
@@ -36,19 +36,7 @@ describe("notifications", () => {
 
 describe("announcements", () => {
 	it("are listed by the school's enrolled families and approved staff", async () => {
-		expect(await rules.listQueryReaders(queryAnnouncements("school", "4B"))).toEqual([
-			"parent",
-			"guardian",
-			"child",
-			"sibling",
-			"otherParent",
-			"admin",
-			"teacher",
-			"otherGradeTeacher",
-			"clerk",
-			"librarian",
-			"officer",
-		])
+		expect(await rules.listQueryReaders(queryAnnouncements("school", "4B"))).toEqual(SCHOOL_MEMBERS)
 	})
 
 	it("are written by no client", async () => {

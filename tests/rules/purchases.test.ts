@@ -11,7 +11,7 @@ import {
 	queryUnservedMealOrders,
 	queryUpcomingMealOrders,
 } from "@najma/domain"
-import { CHILD_SCOPE, createRulesFixture } from "../support/rules"
+import { CHILD_SCOPE, createRulesFixture, SCHOOL_MEMBERS } from "../support/rules"
 
 const DATE = "2027-03-09"
 const FAMILY = ["parent", "guardian", "child"]
@@ -42,17 +42,7 @@ describe("store collections", () => {
 	})
 
 	it("shows the catalogue only to the school's members", async () => {
-		expect(await rules.listReaders("catalogues/school", { items: [] })).toEqual([
-			...FAMILY,
-			"sibling",
-			"otherParent",
-			"admin",
-			"teacher",
-			"otherGradeTeacher",
-			"clerk",
-			"librarian",
-			"officer",
-		])
+		expect(await rules.listReaders("catalogues/school", { items: [] })).toEqual(SCHOOL_MEMBERS)
 	})
 })
 

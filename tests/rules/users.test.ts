@@ -1,28 +1,36 @@
+import { usersCollection } from "@najma/domain"
 import { doc, getDoc, updateDoc } from "firebase/firestore"
 import { createRulesFixture } from "../support/rules"
 
 const rules = createRulesFixture()
+
+function listProfileReaders(userId: string) {
+	return rules.listAllowedActors((firestore) => getDoc(doc(firestore, "users", userId)))
+}
 
 function listProfileUpdaters(fields: object) {
 	return rules.listAllowedActors((firestore) => updateDoc(doc(firestore, "users/parent"), { ...fields }))
 }
 
 describe("users", () => {
-	it("shows a parent's profile to that parent only", async () => {
-		expect(await rules.listAllowedActors((firestore) => getDoc(doc(firestore, "users/parent")))).toEqual([
-			"parent",
-		])
-	})
-
-	it("shows a removed guardian their own profile", async () => {
-		expect(
-			await rules.listAllowedActors((firestore) => getDoc(doc(firestore, "users/removedGuardian"))),
-		).toEqual(["removedGuardian"])
-	})
+	it.each(["parent", "child", "removedGuardian"])(
+		"shows the profile of %s to that user only",
+		async (userId) => {
+			expect(await listProfileReaders(userId)).toEqual([userId])
+		},
+	)
 
 	it("hides a signed-out child's profile from their old token", async () => {
+		expect(await listProfileReaders("signedOutChild")).toEqual([])
+	})
+
+	it("lets nobody list every profile of a family", async () => {
 		expect(
-			await rules.listAllowedActors((firestore) => getDoc(doc(firestore, "users/signedOutChild"))),
+			await rules.listQueryReaders({
+				collection: usersCollection,
+				where: [["familyId", "==", "family"]],
+				limit: 20,
+			}),
 		).toEqual([])
 	})
 

@@ -25,6 +25,7 @@ import {
 	where,
 } from "firebase/firestore"
 import { getEnvironmentAddress, getPort } from "../../dev/emulators/ports"
+import { getRulesProjectId } from "../../dev/emulators/rulesCoverage"
 
 /** The scope of a record about the actor "child". An actor's name is also its user id. */
 export const CHILD_SCOPE = { familyId: "family", childId: "child", schoolId: "school", grade: "4B" }
@@ -48,6 +49,10 @@ const ACTORS = {
 		profile: { role: "parent", familyId: "newFamily" },
 		staleClaims: { role: "guardian", familyId: "family" },
 	},
+	movedGuardian: {
+		profile: { role: "guardian", familyId: "unenrolledFamily" },
+		staleClaims: { familyId: "family" },
+	},
 	signedOutChild: {
 		profile: { role: "child", ...member, sessionVersion: 1 },
 		staleClaims: { sessionVersion: 0 },
@@ -67,6 +72,21 @@ const ACTORS = {
 } satisfies Record<string, Actor>
 
 export type ActorName = keyof typeof ACTORS | "anonymous"
+
+/** The enrolled families and approved staff of "school". */
+export const SCHOOL_MEMBERS: ActorName[] = [
+	"parent",
+	"guardian",
+	"child",
+	"sibling",
+	"otherParent",
+	"admin",
+	"teacher",
+	"otherGradeTeacher",
+	"clerk",
+	"librarian",
+	"officer",
+]
 
 async function isAllowed(request: Promise<unknown>) {
 	try {
@@ -103,7 +123,10 @@ export function createRulesFixture() {
 		setLogLevel("silent")
 		const address = getEnvironmentAddress()
 		environment = await initializeTestEnvironment({
-			projectId: process.env.RULES_PROJECT_ID ?? `demo-rules-${randomUUID()}`,
+			projectId: getRulesProjectId(
+				process.env.RULES_PROJECT_ID ?? `demo-${randomUUID()}`,
+				String(expect.getState().testPath),
+			),
 			firestore: {
 				host: address.host,
 				port: getPort(address, "firestore"),
