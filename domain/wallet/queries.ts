@@ -56,6 +56,17 @@ export function queryPendingTopUps(familyId: string, schoolId: string): Query<To
 	}
 }
 
+export function queryAnyFamilyPendingTopUp(familyId: string): Query<TopUp> {
+	return {
+		collection: topUpsCollection,
+		where: [
+			["familyId", "==", familyId],
+			["status", "==", "pending"],
+		],
+		limit: 1,
+	}
+}
+
 export function queryUnsettledTopUps(): Query<TopUp> {
 	return { collection: topUpsCollection, where: [["status", "in", ["created", "pending"]]], limit: 100 }
 }
@@ -67,6 +78,17 @@ export function queryWalletPayoutRequest(familyId: string, schoolId: string): Qu
 		where: [
 			["familyId", "==", familyId],
 			["schoolId", "==", schoolId],
+			["status", "==", "requested"],
+		],
+		limit: 1,
+	}
+}
+
+export function queryAnyFamilyPayoutRequest(familyId: string): Query<CashTransaction> {
+	return {
+		collection: cashTransactionsCollection,
+		where: [
+			["familyId", "==", familyId],
 			["status", "==", "requested"],
 		],
 		limit: 1,

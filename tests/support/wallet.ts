@@ -38,6 +38,15 @@ export function buildMoneyRequest(child: Child, amountMinor: number) {
 	return { requestId: randomUUID(), childId: child.id, schoolId: child.schoolId, amountMinor, note: "" }
 }
 
+/** Creates a family with no child or guardian left, whose owner has requested its whole balance as a payout. */
+export async function createFamilyWithOpenPayout(server: TestServer) {
+	const { school, parent, guardian, child } = await createFundedFamily(server, { parentMinor: 5000 })
+	await server.callFunction(parent, "requestPayout", buildMoneyRequest(child, 5000))
+	await server.callFunction(parent, "removeChild", { childId: child.id })
+	await server.callFunction(parent, "removeGuardian", { guardianId: guardian.id })
+	return { school, parent }
+}
+
 export async function getBalances(server: TestServer, { id, familyId, schoolId }: Child) {
 	const [wallet, child] = await Promise.all([
 		server.database.find(parentWalletsCollection, getParentWalletId(familyId, schoolId)),

@@ -206,6 +206,8 @@ export const walletErrors = {
 	"wallet-school-changed": "تغيّرت المدرسة المرتبطة بهذه المحفظة. يرجى فتحها من جديد.",
 	"insufficient-savings": "في المدّخرات {{savingsMinor}} فقط.",
 	"payout-already-requested": "لديك طلب سحب بالانتظار. يلزم استلامه أو إلغاؤه أولًا.",
+	"top-up-not-settled": "ما زالت دفعة البطاقة قيد التأكيد. يمكنك المحاولة مجددًا بعد اكتمالها.",
+	"payout-not-collected": "لم تصرف المدرسة المبلغ المطلوب بعد. يلزم استلامه أولًا أو إلغاء الطلب من المحفظة.",
 	"payout-already-closed": "سبق صرف هذا الطلب أو رفضه أو إلغاؤه.",
 	"deposit-not-reversible": "يمكن إلغاء الشحن النقدي خلال 24 ساعة فقط.",
 	"deposit-already-spent": "استخدمت العائلة هذا المبلغ، فلا يمكن إلغاؤه.",

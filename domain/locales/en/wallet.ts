@@ -221,6 +221,9 @@ export const walletErrors = {
 	"wallet-school-changed": "This child has moved to another school. Open their wallet again.",
 	"insufficient-savings": "There’s only {{savingsMinor}} in savings.",
 	"payout-already-requested": "You already have a withdrawal waiting. Collect or cancel it first.",
+	"top-up-not-settled": "Your card payment is still being confirmed. Try again once it’s finished.",
+	"payout-not-collected":
+		"The school hasn’t paid out your money yet. Collect it first, or cancel the request in Wallet.",
 	"payout-already-closed": "This withdrawal was already paid, declined or cancelled.",
 	"deposit-not-reversible": "A cash top-up can be reversed only within 24 hours.",
 	"deposit-already-spent": "The family has already used this money, so it can’t be reversed.",

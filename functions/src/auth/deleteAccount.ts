@@ -3,6 +3,7 @@ import type { UserContext } from "../core/context"
 import { deleteFamilyRecords } from "../family/deleteFamilyRecords"
 import { detachGuardian } from "../family/guardianMembership"
 import { runLifecycleHooks } from "../lifecycle"
+import { requireSettledWallets } from "../wallet/requireSettledWallets"
 import { endStaffMembership } from "./endStaffMembership"
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS
@@ -23,13 +24,14 @@ async function endMembership(context: UserContext): Promise<void> {
 	if (schoolId) await endStaffMembership(context, { ...context.caller, schoolId })
 }
 
-/** The profile and the Auth user go last, so that an interrupted deletion can run again. */
+/** The profile and the Auth user are deleted last, so that an interrupted deletion can run again. */
 export async function deleteAccount(
 	_input: HandlerInput<"deleteAccount">,
 	context: UserContext,
 ): Promise<void> {
 	const { auth, caller, database } = context
 	requireRecentSignIn(context)
+	if (caller.role === "parent" && caller.familyId) await requireSettledWallets(database, caller.familyId)
 	await endMembership(context)
 
 	// Leaving another family has made a guardian the owner of their own again.

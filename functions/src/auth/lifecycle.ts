@@ -21,9 +21,7 @@ export const authLifecycle: LifecycleHooks = {
 		await deleteMediaWhere(context, "ownerId", child.id)
 		if (child.photoUrl) await deleteMedia(context, child.photoUrl)
 	},
-	// A certificate that a staff member uploaded stays with the child who received it.
-	onUserDelete: (context, user) =>
-		deleteMediaWhere(context, "ownerId", user.id, { exceptKind: "certificate" }),
+	onUserDelete: (context, user) => deleteMediaWhere(context, "ownerId", user.id),
 	// A guardian's photo stays with the guardian's account.
 	onFamilyDelete: (context, familyId) =>
 		deleteMediaWhere(context, "familyId", familyId, { exceptKind: "profilePhoto" }),

@@ -1,4 +1,4 @@
-import { type HandlerInput, loginCodesCollection, usersCollection } from "@najma/domain"
+import { devicesCollection, type HandlerInput, loginCodesCollection, usersCollection } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
 import type { Transaction } from "../core/transaction"
@@ -10,12 +10,14 @@ export async function invalidateChildCredentials(transaction: Transaction, child
 	transaction.delete(loginCodesCollection, childId)
 }
 
-export function revokeChildSessions(
+export async function revokeChildSessions(
 	{ childId }: HandlerInput<"revokeChildSessions">,
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
-	return database.runTransaction(async (transaction) => {
+	await database.runTransaction(async (transaction) => {
 		const child = await getFamilyChild(transaction, caller, childId)
 		await invalidateChildCredentials(transaction, child.id)
 	})
+	// A lost phone never opens the app to unregister itself, and would keep receiving pushes.
+	await database.deleteWhere(devicesCollection, "userId", childId)
 }

@@ -8,10 +8,13 @@ import {
 	queryFamilyInvitations,
 	queryInvitationByCode,
 	queryParentWallets,
+	usersCollection,
 } from "@najma/domain"
 import { runLimitedAttempt } from "../auth/attemptLimiter"
 import type { FamilyContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
+import { runLifecycleHooks } from "../lifecycle"
+import { requireSettledWallets } from "../wallet/requireSettledWallets"
 import { attachGuardian } from "./guardianMembership"
 
 /** Requires the family to have no children, guardians or money, and cancels its open invitations. */
@@ -27,13 +30,15 @@ async function deactivateOwnFamily(transaction: Transaction, { familyId }: Famil
 	if (wallets.some(({ balanceMinor }) => balanceMinor > 0)) {
 		throw new AppError("family-has-balance", `familyId=${familyId} has a parent wallet with balanceMinor > 0`)
 	}
+	await requireSettledWallets(transaction, familyId)
 	for (const { id } of invitations) transaction.delete(invitationsCollection, id)
 }
 
 export async function acceptInvitation(
 	{ code }: HandlerInput<"acceptInvitation">,
-	{ caller, database }: FamilyContext,
+	context: FamilyContext,
 ): Promise<void> {
+	const { caller, database } = context
 	const acceptedInvitation = await runLimitedAttempt(
 		database,
 		`invitation:${caller.id}`,
@@ -50,4 +55,6 @@ export async function acceptInvitation(
 	if (!acceptedInvitation) {
 		throw new AppError("invitation-invalid", `userId=${caller.id} has no open invitation with the given code`)
 	}
+	// Reopens the chat threads of a guardian who was in this family before.
+	await runLifecycleHooks("onUserUpdate", context, await database.get(usersCollection, caller.id))
 }

@@ -11,6 +11,9 @@ export async function changeSchool(
 	const school = await getSchoolByJoinCode(context, joinCode)
 	await context.database.runTransaction(async (transaction) => {
 		const child = await getFamilyChild(transaction, context.caller, childId)
+		const isRetry =
+			child.enrollmentStatus === "pending" && child.schoolId === school.id && child.grade === grade
+		if (isRetry) return
 		await requestEnrollment(transaction, child.id, school, grade)
 	})
 }

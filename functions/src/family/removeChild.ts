@@ -13,7 +13,7 @@ import { getFamilyChild } from "../core/guards"
 import { runLifecycleHooks } from "../lifecycle"
 import { leaveSchool } from "../school/enrollment"
 
-/** The child's own documents go last, so that an interrupted deletion can run again. */
+/** The child's own documents are deleted last, so that an interrupted deletion can run again. */
 export async function deleteChild(context: ServerContext, { id: childId, familyId }: Child): Promise<void> {
 	const { auth, database } = context
 	const withdrawnChild = await database.runTransaction(async (transaction) => {

@@ -9,6 +9,7 @@ import {
 	type User,
 } from "@najma/domain"
 import type { Auth } from "firebase-admin/auth"
+import { findAuthUser } from "../auth/findAuthUser"
 import type { DocumentReader } from "../core/documentReader"
 import { getSchoolDocument, requireGradeAccess } from "../core/guards"
 import type { Transaction } from "../core/transaction"
@@ -43,8 +44,8 @@ type Requester = Pick<User, "name" | "email">
 
 /** A user can change their Auth email, so the verified address must be the one that staff are shown. */
 export async function hasVerifiedEmail(auth: Auth, userId: string, { email }: Requester): Promise<boolean> {
-	const account = await auth.getUser(userId)
-	return account.emailVerified && account.email?.toLowerCase() === email?.toLowerCase()
+	const authUser = await findAuthUser(auth, userId)
+	return authUser !== null && authUser.emailVerified && authUser.email?.toLowerCase() === email?.toLowerCase()
 }
 
 export async function requireVerifiedEmail(auth: Auth, userId: string, requester: Requester): Promise<void> {

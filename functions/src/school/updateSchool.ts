@@ -18,7 +18,7 @@ function listRemovedItems<Item extends { id: string }>(items: Item[], nextItems:
 	return items.filter((item) => !nextItems.some(({ id }) => id === item.id))
 }
 
-/** Takes an empty grade away from its teachers and returns their ids. Throws "grade-in-use" otherwise. */
+/** Removes an empty grade from its teachers and returns their ids. Throws "grade-in-use" otherwise. */
 async function removeGrade(transaction: Transaction, schoolId: string, grade: string): Promise<string[]> {
 	const [[child], teachers] = await Promise.all([
 		transaction.list(queryAnyChildInGrade(schoolId, grade)),

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto"
 import type { Socket } from "node:net"
-import { DAY_MS, HOUR_MS, loginCodesCollection, MINUTE_MS, usersCollection } from "@najma/domain"
+import {
+	DAY_MS,
+	devicesCollection,
+	HOUR_MS,
+	loginCodesCollection,
+	MINUTE_MS,
+	usersCollection,
+} from "@najma/domain"
 import { getIdentity } from "../../../dev/emulators/localServer"
 import { getClientAddress, signInChild } from "../../../functions/src/auth/childLogin"
 import { deleteExpiredCodes } from "../../../functions/src/auth/deleteExpiredCodes"
@@ -217,6 +224,15 @@ describe("revokeChildSessions", () => {
 		await expect(runOperation(server, oldIdentity, "refreshClaims", {})).rejects.toMatchObject({
 			code: "unauthenticated",
 		})
+	})
+
+	it("unregisters the child's phones from push", async () => {
+		const { parent, child } = await createTestFamily(server)
+		await server.callFunction(child, "registerDevice", { token: child.id, platform: "ios" })
+
+		await server.callFunction(parent, "revokeChildSessions", { childId: child.id })
+
+		expect(await server.listWhere(devicesCollection, "userId", child.id)).toEqual([])
 	})
 
 	it("stops a signed-out phone from repeating its request", async () => {

@@ -7,7 +7,7 @@ import {
 	studentsCollection,
 	usersCollection,
 } from "@najma/domain"
-import { createEmptyTestFamily, createTestFamily } from "../../support/builders"
+import { createEmptyTestFamily, createTestFamily, createTestStaff } from "../../support/builders"
 import { addTestChild, createJoinableSchool, uploadTestPhoto } from "../../support/familyBuilders"
 import { createTestServer } from "../../support/server"
 
@@ -138,6 +138,20 @@ describe("resendEnrollment", () => {
 })
 
 describe("changeSchool", () => {
+	it("notifies the new school once when the call is repeated", async () => {
+		const [{ parent, child }, { school, joinCode }] = await Promise.all([
+			createTestFamily(server),
+			createJoinableSchool(server),
+		])
+		const admin = await createTestStaff(server, school, ["admin"])
+		const input = { childId: child.id, joinCode, grade: "4B" }
+		await server.callFunction(parent, "changeSchool", input)
+
+		await server.callFunction(parent, "changeSchool", input)
+
+		expect(await server.listNotifications(admin)).toHaveLength(1)
+	})
+
 	it("takes stars but no money to the new school", async () => {
 		const { parent, child } = await createTestFamily(server, {
 			child: { starBalance: 40, walletMinor: 700, savingsMinor: 300 },

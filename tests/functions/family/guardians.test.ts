@@ -4,6 +4,7 @@ import { runOperation } from "../../../functions/src/runOperation"
 import { createEmptyTestFamily, createTestFamily } from "../../support/builders"
 import { inviteTestGuardian } from "../../support/familyBuilders"
 import { createTestServer } from "../../support/server"
+import { createFamilyWithOpenPayout } from "../../support/wallet"
 
 const server = createTestServer()
 
@@ -142,6 +143,16 @@ describe("acceptInvitation", () => {
 		const invitation = await inviteTestGuardian(server, parent, invitee.email)
 
 		await expect(acceptInvitation(invitee, invitation)).rejects.toMatchObject({ code: "family-has-balance" })
+	})
+
+	it("refuses a parent whose payout is not collected", async () => {
+		const { parent } = await createEmptyTestFamily(server)
+		const { parent: invitee } = await createFamilyWithOpenPayout(server)
+		const invitation = await inviteTestGuardian(server, parent, invitee.email)
+
+		await expect(acceptInvitation(invitee, invitation)).rejects.toMatchObject({
+			code: "payout-not-collected",
+		})
 	})
 
 	it("rate-limits an account after ten wrong codes", async () => {

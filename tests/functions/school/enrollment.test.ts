@@ -283,3 +283,12 @@ describe.each(["confirmed", "pending", "declined", "withdrawn"] as const)(
 		})
 	},
 )
+
+it("reports an unverified email for a requester whose Auth user is deleted", async () => {
+	const { admin, parent, child } = await createPendingEnrollment(server)
+	await server.auth.deleteUser(parent.id)
+
+	const { isEmailVerified } = await server.callFunction(admin, "getEnrollmentChecks", { childId: child.id })
+
+	expect(isEmailVerified).toBe(false)
+})

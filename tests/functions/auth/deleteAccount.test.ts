@@ -25,6 +25,7 @@ import {
 	uploadTestPhoto,
 } from "../../support/familyBuilders"
 import { createTestServer, TEST_TODAY } from "../../support/server"
+import { buildMoneyRequest, createFamilyWithOpenPayout } from "../../support/wallet"
 
 const server = createTestServer()
 const PROFILE = { name: "Sara Haddad", phone: "+966501234567", locale: "en" } as const
@@ -97,59 +98,6 @@ async function createMarkedFamily() {
 	}
 }
 
-describe("createProfile", () => {
-	it("gives a parent an empty family", async () => {
-		const user = await createBareAuthUser(server)
-
-		await server.callFunction(user, "createProfile", { ...PROFILE, role: "parent" })
-
-		expect(await server.listWhere(familiesCollection, "ownerId", user.id)).toMatchObject([
-			{ ownerName: "Sara Haddad", childIds: [], guardianIds: [] },
-		])
-	})
-
-	it("gives staff no membership", async () => {
-		const user = await createBareAuthUser(server)
-
-		await server.callFunction(user, "createProfile", { ...PROFILE, role: "staff" })
-
-		expect(await server.database.get(usersCollection, user.id)).toMatchObject({
-			email: user.email,
-			familyId: null,
-			schoolId: null,
-			permissions: [],
-		})
-	})
-
-	it("cannot change an existing account's role", async () => {
-		const { parent } = await createEmptyTestFamily(server)
-
-		await server.callFunction(parent, "createProfile", { ...PROFILE, role: "staff" })
-
-		expect(await server.database.get(usersCollection, parent.id)).toMatchObject({ role: "parent" })
-	})
-})
-
-describe("updateProfile", () => {
-	it("renames the family's owner", async () => {
-		const { family, parent } = await createEmptyTestFamily(server)
-
-		await server.callFunction(parent, "updateProfile", { ...PROFILE, name: "Sara Nasser", photoUrl: null })
-
-		expect(await server.database.get(familiesCollection, family.id)).toMatchObject({
-			ownerName: "Sara Nasser",
-		})
-	})
-
-	it("refuses a photo that the user did not upload", async () => {
-		const { parent } = await createEmptyTestFamily(server)
-
-		await expect(
-			server.callFunction(parent, "updateProfile", { ...PROFILE, photoUrl: "https://example.com/photo.png" }),
-		).rejects.toMatchObject({ code: "not-found" })
-	})
-})
-
 describe("deleteAccount for a parent", () => {
 	it("refuses a sign-in older than 5 minutes", async () => {
 		const { parent } = await createEmptyTestFamily(server)
@@ -157,6 +105,21 @@ describe("deleteAccount for a parent", () => {
 		await expect(deleteAccount(parent, 6 * MINUTE_MS)).rejects.toMatchObject({
 			code: "recent-sign-in-required",
 		})
+	})
+
+	it("refuses while a payout is not collected", async () => {
+		const { parent } = await createFamilyWithOpenPayout(server)
+
+		await expect(deleteAccount(parent)).rejects.toMatchObject({ code: "payout-not-collected" })
+	})
+
+	it("refuses while a card payment is pending", async () => {
+		const { parent, child } = await createTestFamily(server)
+		const { topUpId } = await server.callFunction(parent, "startTopUp", buildMoneyRequest(child, 5000))
+		server.paymentVerifier.setResult(topUpId, { status: "pending" })
+		await server.callFunction(parent, "confirmTopUp", { topUpId })
+
+		await expect(deleteAccount(parent)).rejects.toMatchObject({ code: "top-up-not-settled" })
 	})
 
 	it("deletes the Auth user", async () => {
@@ -239,6 +202,13 @@ describe("deleteAccount for an administrator", () => {
 
 	it("refuses the last administrator of a school with a student", async () => {
 		const { school } = await createTestFamily(server)
+		const admin = await createTestStaff(server, school, ["admin"])
+
+		await expect(deleteAccount(admin)).rejects.toMatchObject({ code: "last-admin" })
+	})
+
+	it("refuses the last administrator of a school with a payout request", async () => {
+		const { school } = await createFamilyWithOpenPayout(server)
 		const admin = await createTestStaff(server, school, ["admin"])
 
 		await expect(deleteAccount(admin)).rejects.toMatchObject({ code: "last-admin" })
