@@ -1,4 +1,4 @@
-import type { Query } from "../common/collections"
+import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type Notification, notificationsCollection } from "../notifications/notification"
 import { inboxEntriesCollection, type InboxEntry } from "./inboxEntry"
@@ -100,6 +100,6 @@ export function queryUnreadThreadNotifications(userId: string, threadLink: strin
 			["deepLink", "==", threadLink],
 			["readAt", "==", null],
 		],
-		limit: 200,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

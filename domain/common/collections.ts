@@ -1,5 +1,8 @@
 import type * as z from "zod"
 
+/** The documents that one transaction of a bulk change handles. Its 10 MiB limit also counts their index entries. */
+export const WRITE_PAGE_SIZE = 100
+
 export type StoredDocument = { id: string }
 
 /** A top-level Firestore collection. Each document stores its own id in `id`. */

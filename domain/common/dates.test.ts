@@ -12,7 +12,16 @@ describe("getLocalDate", () => {
 })
 
 describe("getLocalTime", () => {
+	afterEach(() => jest.restoreAllMocks())
+
 	it("writes the hour after midnight as 00", () => {
+		expect(getLocalTime(new Date("2027-03-06T21:30:00Z"), "Asia/Riyadh")).toBe("00:30")
+	})
+
+	it("converts the hour 24 that Hermes formats to 00", () => {
+		const formatSpy = jest.spyOn(Intl.DateTimeFormat.prototype as { format: unknown }, "format", "get")
+		formatSpy.mockReturnValueOnce(() => "03/07/2027, 24:30")
+
 		expect(getLocalTime(new Date("2027-03-06T21:30:00Z"), "Asia/Riyadh")).toBe("00:30")
 	})
 })

@@ -12,8 +12,6 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 		formattersByTimeZone.get(timeZone) ??
 		new Intl.DateTimeFormat("en-US", {
 			timeZone,
-			calendar: "gregory",
-			numberingSystem: "latn",
 			hourCycle: "h23",
 			year: "numeric",
 			month: "2-digit",
@@ -28,7 +26,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 /** Returns "YYYY-MM-DDTHH:mm" as a clock in `timeZone` shows `instant`. */
 function getLocalDateTime(instant: Date, timeZone: string): string {
 	const [month, day, year, hour, minute] = getFormatter(timeZone).format(instant).split(/\D+/)
-	return `${year}-${month}-${day}T${hour}:${minute}`
+	// Hermes on Android formats the hour after midnight as 24, even with hourCycle "h23".
+	return `${year}-${month}-${day}T${hour === "24" ? "00" : hour}:${minute}`
 }
 
 export function getLocalDate(instant: Date, timeZone: string): string {

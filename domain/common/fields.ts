@@ -16,7 +16,10 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/)
 export const requestIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/)
 
 export const instantSchema = z.iso.datetime()
-export const localDateSchema = z.iso.date("common.validation.date")
+/** Years 1900 to 2099. Date arithmetic and time zone conversion fail near years 1 and 9999. */
+export const localDateSchema = z.iso
+	.date("common.validation.date")
+	.regex(/^(19|20)/, "common.validation.date")
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "common.validation.time")
 export const languageSchema = z.enum(LANGUAGES)
 export const localizedTextSchema = z.object({ en: z.string(), ar: z.string() })

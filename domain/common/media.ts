@@ -4,7 +4,8 @@ import type { OperationContracts } from "./operation"
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024
 
-export const mediaKindSchema = z.enum(["childPhoto", "profilePhoto", "taskProof", "certificate"])
+/** What the app uploads. Only the certificate operations store the fourth kind, "certificate". */
+export const mediaKindSchema = z.enum(["childPhoto", "profilePhoto", "taskProof"])
 export type MediaKind = z.infer<typeof mediaKindSchema>
 
 export const contentTypeSchema = z.enum(["image/jpeg", "image/png", "application/pdf"])
@@ -14,7 +15,7 @@ export type ContentType = z.infer<typeof contentTypeSchema>
 const mediaRecordSchema = z.object({
 	id: z.string(),
 	url: z.string(),
-	kind: mediaKindSchema,
+	kind: z.enum([...mediaKindSchema.options, "certificate"]),
 	contentType: contentTypeSchema,
 	ownerId: z.string(),
 	familyId: z.string().nullable(),

@@ -1,4 +1,4 @@
-import type { Query } from "../common/collections"
+import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type PickupGroup, pickupGroupsCollection } from "./pickupGroup"
 
@@ -69,5 +69,9 @@ export function queryExpiredPickups(now: string): Query<PickupGroup> {
 }
 
 export function queryChildPickups(childId: string): Query<PickupGroup> {
-	return { collection: pickupGroupsCollection, where: [["childIds", "array-contains", childId]], limit: 100 }
+	return {
+		collection: pickupGroupsCollection,
+		where: [["childIds", "array-contains", childId]],
+		limit: WRITE_PAGE_SIZE,
+	}
 }

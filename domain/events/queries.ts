@@ -1,5 +1,5 @@
 import { type User, usersCollection } from "../auth/user"
-import type { Collection, Filter, Query } from "../common/collections"
+import { type Collection, type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import {
 	type EventRegistration,
@@ -147,6 +147,6 @@ export function queryEnrolledAdults(schoolId: string): Query<User> {
 			["enrolledSchoolIds", "array-contains", schoolId],
 			["role", "in", ["parent", "guardian"]],
 		],
-		limit: 400,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

@@ -23,7 +23,7 @@ const notificationSchema = z.object({
 	body: localizedTextSchema,
 	illustration: illustrationSchema,
 	deepLink: z.string(),
-	/** The users and children whom the text names. Deleting one of them deletes the notification. */
+	/** The users, children and records that the text names or quotes. Deleting one of them deletes the notification. */
 	subjectIds: z.array(z.string()),
 	createdAt: z.string(),
 	readAt: z.string().nullable(),

@@ -1,4 +1,4 @@
-import type { Query } from "../common/collections"
+import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type Student, studentsCollection } from "../school/student"
 import { type Announcement, announcementsCollection, WHOLE_SCHOOL } from "./announcement"
 import { type Notification, notificationsCollection } from "./notification"
@@ -24,6 +24,14 @@ export function queryUnreadNotifications(userId: string): Query<Notification> {
 	}
 }
 
+export function querySubjectNotifications(subjectId: string): Query<Notification> {
+	return {
+		collection: notificationsCollection,
+		where: [["subjectIds", "array-contains", subjectId]],
+		limit: WRITE_PAGE_SIZE,
+	}
+}
+
 /** Returns what one grade sees, or every announcement of the school when `grade` is null. */
 export function queryAnnouncements(schoolId: string, grade: string | null): Query<Announcement> {
 	return {
@@ -40,6 +48,6 @@ export function queryAudienceStudents(schoolId: string, audience: string): Query
 		collection: studentsCollection,
 		where: [["schoolId", "==", schoolId]],
 		optionalWhere: [["grade", "==", audience === WHOLE_SCHOOL ? null : audience]],
-		limit: 100,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

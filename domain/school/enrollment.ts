@@ -26,7 +26,7 @@ export function getEnrollmentParent({ name, email, phone }: User): Enrollment["p
 }
 
 /** Ignores spelling variants and spaces, so "عبد الله" equals "عبدالله". */
-export function isSameName(firstName: string, secondName: string): boolean {
-	const [first, second] = [firstName, secondName].map((name) => normalizeSearchText(name).replace(/ /g, ""))
+export function isSameName(name: string, otherName: string): boolean {
+	const [first, second] = [name, otherName].map((text) => normalizeSearchText(text).replace(/ /g, ""))
 	return first === second
 }

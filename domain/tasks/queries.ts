@@ -1,4 +1,4 @@
-import type { Filter, Query } from "../common/collections"
+import { type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type Approval, type ApprovalKind, approvalsCollection } from "./approval"
 import { type Assignment, assignmentsCollection, MAX_ASSIGNMENTS_PER_DAY } from "./assignment"
 import { MAX_TASKS_PER_CALL } from "./operations"
@@ -140,7 +140,7 @@ export function queryTasksByActor(userId: string): Query<Task> {
 	return {
 		collection: tasksCollection,
 		where: [["actorIds", "array-contains", userId]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 

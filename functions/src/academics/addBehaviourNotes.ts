@@ -21,6 +21,7 @@ function notifyNote(transaction: Transaction, student: Student, note: BehaviourN
 	return notifyFamilyAdults(transaction, student, {
 		kind: kind === "positive" ? "behaviourPraised" : "behaviourConcernRaised",
 		namedIds: [note.staffId],
+		quotedRecord: { collection: behaviourNotesCollection, id: note.id },
 		renderText: (t) => ({
 			title: t(`academics.notifications.${kind}`, { name: getFirstName(student.name) }),
 			body: joinDetails(presetId && t(`academics.presets.${presetId}`), text),

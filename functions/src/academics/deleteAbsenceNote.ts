@@ -1,6 +1,7 @@
 import { absenceNotesCollection, AppError, canDeleteAbsenceNote, type HandlerInput } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyDocument } from "../core/guards"
+import { deleteRecordNotifications } from "../notifications/quotedRecords"
 
 export async function deleteAbsenceNote(
 	{ noteId }: HandlerInput<"deleteAbsenceNote">,
@@ -13,4 +14,5 @@ export async function deleteAbsenceNote(
 		}
 		transaction.delete(absenceNotesCollection, noteId)
 	})
+	await deleteRecordNotifications(database, { collection: absenceNotesCollection, id: noteId })
 }

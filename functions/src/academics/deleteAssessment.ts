@@ -6,6 +6,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument, requireGradeAccess } from "../core/guards"
+import { deleteRecordNotifications } from "../notifications/quotedRecords"
 
 export async function deleteAssessment(
 	{ assessmentId }: HandlerInput<"deleteAssessment">,
@@ -23,4 +24,5 @@ export async function deleteAssessment(
 		for (const { id } of marks) transaction.delete(marksCollection, id)
 		transaction.delete(assessmentsCollection, assessmentId)
 	})
+	await deleteRecordNotifications(database, { collection: assessmentsCollection, id: assessmentId })
 }

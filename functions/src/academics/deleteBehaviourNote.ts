@@ -1,6 +1,7 @@
 import { AppError, behaviourNotesCollection, canDeleteBehaviourNote, type HandlerInput } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
+import { deleteRecordNotifications } from "../notifications/quotedRecords"
 
 export async function deleteBehaviourNote(
 	{ noteId }: HandlerInput<"deleteBehaviourNote">,
@@ -13,4 +14,5 @@ export async function deleteBehaviourNote(
 		}
 		transaction.delete(behaviourNotesCollection, noteId)
 	})
+	await deleteRecordNotifications(database, { collection: behaviourNotesCollection, id: noteId })
 }

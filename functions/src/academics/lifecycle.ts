@@ -5,18 +5,17 @@ import {
 	getChildScope,
 	marksCollection,
 	queryChildAbsenceNotes,
+	WRITE_PAGE_SIZE,
 } from "@najma/domain"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
 
 export const academicsLifecycle: LifecycleHooks = {
 	// Absence notes follow a child to a new grade, so that the new teacher sees them on the roster.
-	async onChildUpdate({ database }, child) {
-		for await (const notes of database.listPages(queryChildAbsenceNotes(getChildScope(child)))) {
-			await database.runTransaction((transaction) => {
-				for (const { id } of notes) transaction.update(absenceNotesCollection, id, { grade: child.grade })
-			})
-		}
-	},
+	onChildUpdate: ({ database }, child) =>
+		database.updateMatches(
+			{ ...queryChildAbsenceNotes(getChildScope(child)), limit: WRITE_PAGE_SIZE },
+			() => ({ grade: child.grade }),
+		),
 
 	async onChildDelete({ database }, child) {
 		await Promise.all([

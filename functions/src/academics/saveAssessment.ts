@@ -72,6 +72,7 @@ function notifyMark(transaction: Transaction, student: Student, subject: Subject
 	const { title, score, maxScore } = mark
 	return notifyFamilyAdults(transaction, student, {
 		kind: "markPosted",
+		quotedRecord: { collection: assessmentsCollection, id: mark.assessmentId },
 		renderText: (t, language) => ({
 			title: t("academics.notifications.markTitle", {
 				name: getFirstName(student.name),

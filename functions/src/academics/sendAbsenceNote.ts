@@ -51,6 +51,7 @@ export async function sendAbsenceNote(
 		notifyUsers(transaction, teacherIds.length > 0 ? teacherIds : adminIds, {
 			kind: "absenceNoteSent",
 			namedIds: [childId, caller.id],
+			quotedRecord: { collection: absenceNotesCollection, id },
 			linkParams: { grade: child.grade, date: content.startDate },
 			renderText: (t, language) => ({
 				title: t("academics.notifications.absenceNote", { name: child.name }),

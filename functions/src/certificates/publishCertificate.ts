@@ -30,6 +30,7 @@ export async function publishCertificate(
 		notifyUsers(transaction, audience === "child" ? [childId] : getAdultIds(family), {
 			kind: `${kind}Issued`,
 			childId,
+			quotedRecord: { collection: certificatesCollection, id },
 			linkParams: { certificateId: id },
 			renderText: (t, language) => ({
 				title: t(`certificates.notifications.${audience}.${event}`, { name }),

@@ -1,15 +1,16 @@
 import { certificatesCollection, type HandlerInput } from "@najma/domain"
 import type { StaffContext } from "../core/context"
+import { deleteRecordNotifications } from "../notifications/quotedRecords"
 import { enqueueFileDeletion } from "./certificateJobs"
 import { removeCertificate } from "./certificateRecords"
 import { getManagedCertificate } from "./schoolDocuments"
 
 /** Deletes documents and their files. An id that the school no longer holds is skipped, so a retry succeeds. */
-export function revokeCertificates(
+export async function revokeCertificates(
 	{ certificateIds }: HandlerInput<"revokeCertificates">,
 	{ database, caller }: StaffContext,
 ): Promise<void> {
-	return database.runTransaction(async (transaction) => {
+	const revokedCertificates = await database.runTransaction(async (transaction) => {
 		const candidates = await Promise.all(
 			[...new Set(certificateIds)].map((id) => transaction.find(certificatesCollection, id)),
 		)
@@ -22,5 +23,11 @@ export function revokeCertificates(
 		)
 		for (const certificate of certificates) await removeCertificate(transaction, certificate)
 		enqueueFileDeletion(transaction, certificates)
+		return certificates
 	})
+	await Promise.all(
+		revokedCertificates.map(({ id }) =>
+			deleteRecordNotifications(database, { collection: certificatesCollection, id }),
+		),
+	)
 }

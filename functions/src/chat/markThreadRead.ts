@@ -4,7 +4,6 @@ import {
 	type HandlerInput,
 	inboxEntriesCollection,
 	notificationKinds,
-	notificationsCollection,
 	parseThreadId,
 	queryUnreadThreadNotifications,
 } from "@najma/domain"
@@ -12,7 +11,7 @@ import type { UserContext } from "../core/context"
 import { getOwnInboxEntry } from "./threadEntries"
 
 async function markThreadNotificationsRead(
-	{ database, caller }: UserContext,
+	{ database, caller, clock }: UserContext,
 	threadId: string,
 ): Promise<void> {
 	const threadLink = buildDeepLink(
@@ -20,14 +19,8 @@ async function markThreadNotificationsRead(
 		{ threadId },
 		parseThreadId(threadId).childId,
 	)
-	for await (const notifications of database.listPages(
-		queryUnreadThreadNotifications(caller.id, threadLink),
-	)) {
-		await database.runTransaction((transaction) => {
-			for (const { id } of notifications)
-				transaction.update(notificationsCollection, id, { readAt: transaction.now.toISOString() })
-		})
-	}
+	const readAt = clock.getNow().toISOString()
+	await database.updateMatches(queryUnreadThreadNotifications(caller.id, threadLink), () => ({ readAt }))
 }
 
 /** Marks the messages up to `sequence` as read. A message that arrived after it stays unread. */

@@ -1,13 +1,15 @@
 import { chatBlocksCollection, getChatBlockId, type HandlerInput, parseThreadId } from "@najma/domain"
 import type { UserContext } from "../core/context"
-import { getOwnInboxEntry } from "./threadEntries"
+import { findOpenThread, getOwnInboxEntry, requireThreadParticipant } from "./threadEntries"
 
 /** Adds or removes the caller's own block. The document exists only while someone blocks. */
 export async function setContactBlocked(
 	{ threadId, isBlocked }: HandlerInput<"setContactBlocked">,
 	{ database, caller }: UserContext,
 ): Promise<void> {
-	await getOwnInboxEntry(database, caller, threadId)
+	requireThreadParticipant(caller, threadId)
+	// An open thread has no stored entry before its first message; a closed one must have one.
+	if (!(await findOpenThread(database, threadId))) await getOwnInboxEntry(database, caller, threadId)
 	const { adultId, teacherId } = parseThreadId(threadId)
 	const blockId = getChatBlockId(threadId)
 

@@ -1,9 +1,16 @@
-import type { Clock, Collection, Query, StoredDocument } from "@najma/domain"
+import { type Clock, type Collection, type Query, type StoredDocument, WRITE_PAGE_SIZE } from "@najma/domain"
 import type { Firestore } from "firebase-admin/firestore"
 import { buildFirestoreQuery, DocumentReader } from "./documentReader"
 import { Transaction } from "./transaction"
 
-const BULK_PAGE_SIZE = 400
+/** Selects the documents whose `field` equals `value`, for the methods that read in pages. */
+export function buildFieldQuery<T extends StoredDocument>(
+	collection: Collection<T>,
+	field: keyof T & string,
+	value: string,
+): Query<T> {
+	return { collection, where: [[field, "==", value]], limit: WRITE_PAGE_SIZE }
+}
 
 /** Typed access to Firestore. Every document that it returns is parsed by its collection's schema. */
 export class Database extends DocumentReader {
@@ -69,7 +76,7 @@ export class Database extends DocumentReader {
 		field: keyof T & string,
 		value: string,
 	): AsyncGenerator<T[]> {
-		return this.listPages({ collection, where: [[field, "==", value]], limit: BULK_PAGE_SIZE })
+		return this.listPages(buildFieldQuery(collection, field, value))
 	}
 
 	/** Deletes every match of `query`. Not atomic, and safe to run again. */
@@ -87,20 +94,28 @@ export class Database extends DocumentReader {
 		field: keyof T & string,
 		value: string,
 	): Promise<void> {
-		return this.deleteMatches({ collection, where: [[field, "==", value]], limit: BULK_PAGE_SIZE })
+		return this.deleteMatches(buildFieldQuery(collection, field, value))
 	}
 
-	/** Sets `fields` on every document whose `field` equals `value`. Not atomic, and safe to run again. */
-	async updateWhere<T extends StoredDocument>(
+	/** Sets the result of `getFields` on every match of `query`. Not atomic, and safe to run again. */
+	async updateMatches<T extends StoredDocument>(
+		query: Query<T>,
+		getFields: (document: T) => Partial<NoInfer<T>>,
+	): Promise<void> {
+		for await (const page of this.listPages(query)) {
+			await this.runTransaction((transaction) =>
+				page.forEach((document) => transaction.update(query.collection, document.id, getFields(document))),
+			)
+		}
+	}
+
+	/** Like `updateMatches`, for every document whose `field` equals `value`. */
+	updateWhere<T extends StoredDocument>(
 		collection: Collection<T>,
 		field: keyof T & string,
 		value: string,
 		fields: Partial<NoInfer<T>>,
 	): Promise<void> {
-		for await (const page of this.listPagesWhere(collection, field, value)) {
-			await this.runTransaction((transaction) =>
-				page.forEach(({ id }) => transaction.update(collection, id, fields)),
-			)
-		}
+		return this.updateMatches(buildFieldQuery(collection, field, value), () => fields)
 	}
 }

@@ -1,7 +1,6 @@
 import { type HandlerInput, isPickupStatusAfter, pickupGroupsCollection } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
-import { getFamilyDocument } from "../core/guards"
-import { requireOpenPickup, requirePicker } from "./pickupGuards"
+import { getOwnOpenGroup } from "./pickupGuards"
 
 /** Moves the status forward. A late or repeated call changes nothing. */
 export async function advancePickup(
@@ -9,9 +8,7 @@ export async function advancePickup(
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
 	await database.runTransaction(async (transaction) => {
-		const group = await getFamilyDocument(transaction, caller, pickupGroupsCollection, groupId)
-		requirePicker(caller, group)
-		requireOpenPickup(group, transaction.now)
+		const group = await getOwnOpenGroup(transaction, caller, groupId)
 		if (!isPickupStatusAfter(status, group.status)) return
 		transaction.update(pickupGroupsCollection, groupId, { status, updatedAt: transaction.now.toISOString() })
 	})

@@ -6,8 +6,10 @@ import {
 	getFirstName,
 	isPickupOpen,
 	type PickupGroup,
+	pickupGroupsCollection,
 } from "@najma/domain"
-import { requireConfirmedEnrollment } from "../core/guards"
+import { getFamilyDocument, requireConfirmedEnrollment } from "../core/guards"
+import type { Transaction } from "../core/transaction"
 
 export function requireOpenPickup(group: PickupGroup, now: Date): void {
 	if (group.status === "handed_over") {
@@ -21,10 +23,18 @@ export function requireOpenPickup(group: PickupGroup, now: Date): void {
 	}
 }
 
-export function requirePicker(caller: FamilyUser, group: PickupGroup): void {
+/** Returns an open group whose picker is the caller. */
+export async function getOwnOpenGroup(
+	transaction: Transaction,
+	caller: FamilyUser,
+	groupId: string,
+): Promise<PickupGroup> {
+	const group = await getFamilyDocument(transaction, caller, pickupGroupsCollection, groupId)
 	if (caller.id !== group.pickerId) {
-		throw new AppError("permission-denied", `userId=${caller.id} is not the picker of groupId=${group.id}`)
+		throw new AppError("permission-denied", `userId=${caller.id} is not the picker of groupId=${groupId}`)
 	}
+	requireOpenPickup(group, transaction.now)
+	return group
 }
 
 export function requirePickerOrOwner(caller: FamilyUser, group: PickupGroup): void {

@@ -1,7 +1,6 @@
 import { type HandlerInput, pickupGroupsCollection } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
-import { getFamilyDocument } from "../core/guards"
-import { requireOpenPickup, requirePicker } from "./pickupGuards"
+import { getOwnOpenGroup } from "./pickupGuards"
 import { issueHandoverCode } from "./pickupRecords"
 
 export async function renewHandoverCode(
@@ -9,9 +8,7 @@ export async function renewHandoverCode(
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
 	await database.runTransaction(async (transaction) => {
-		const group = await getFamilyDocument(transaction, caller, pickupGroupsCollection, groupId)
-		requirePicker(caller, group)
-		requireOpenPickup(group, transaction.now)
+		const group = await getOwnOpenGroup(transaction, caller, groupId)
 		// A retried call must not replace the code that the picker is already showing.
 		if (!group.isCodeLocked) return
 		issueHandoverCode(transaction, group)

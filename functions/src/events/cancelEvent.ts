@@ -10,10 +10,10 @@ export async function cancelEvent(
 ): Promise<void> {
 	const cancelledEvent = await database.runTransaction(async (transaction) => {
 		const event = await getSchoolDocument(transaction, caller, eventsCollection, eventId)
-		if (event.isCancelled) return null
+		if (event.isCancelled) return event
 		requireOpenSlot(event, transaction.now)
 		transaction.update(eventsCollection, eventId, { isCancelled: true, remindAt: null })
 		return event
 	})
-	if (cancelledEvent) await notifyRegistrants(database, "eventCancelled", cancelledEvent)
+	await notifyRegistrants(database, "eventCancelled", cancelledEvent)
 }

@@ -36,7 +36,7 @@ export async function createEvent(
 			transaction.find(eventsCollection, id),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		if (existingEvent) return null
+		if (existingEvent) return existingEvent
 
 		const slot = buildTimeSlot({
 			times,
@@ -48,6 +48,6 @@ export async function createEvent(
 		transaction.set(eventsCollection, event)
 		return event
 	})
-	if (createdEvent) await notifyEnrolledAdults(database, createdEvent)
+	await notifyEnrolledAdults(database, createdEvent)
 	return { eventId: id }
 }

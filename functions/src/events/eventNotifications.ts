@@ -13,6 +13,7 @@ import {
 	type SchoolEvent,
 	schoolsCollection,
 	type VirtualClass,
+	WRITE_PAGE_SIZE,
 } from "@najma/domain"
 import type { Database } from "../core/database"
 import type { Transaction } from "../core/transaction"
@@ -21,7 +22,8 @@ import { type NotificationContent, notifyUsers } from "../notifications/notifyUs
 type ClassKind = Extract<NotificationKind, `virtualClass${string}`>
 type EventKind = Extract<NotificationKind, `event${string}`>
 
-const FAMILY_BATCH_SIZE = 100
+/** Sent once per event, in several transactions, so a retry repeats them to reach the remaining recipients. */
+const IDEMPOTENT_KINDS: NotificationKind[] = ["eventCreated", "eventCancelled"]
 
 function getFamilyIds(children: ChildScope[]): string[] {
 	return [...new Set(children.map(({ familyId }) => familyId))]
@@ -36,6 +38,7 @@ export function buildNotificationContent(
 	return {
 		kind,
 		linkParams: { eventId: slot.id },
+		idempotencyKey: IDEMPOTENT_KINDS.includes(kind) ? slot.id : undefined,
 		renderText(t, language) {
 			const startText = t("common.dateAndTime", {
 				date: formatDate(date, language, "weekdayDayMonth"),
@@ -96,8 +99,8 @@ export async function notifyRegistrants(
 	])
 	const content = buildNotificationContent(kind, event, timeZone)
 	const familyIds = getFamilyIds(registrations)
-	for (let startIndex = 0; startIndex < familyIds.length; startIndex += FAMILY_BATCH_SIZE) {
-		const batchIds = familyIds.slice(startIndex, startIndex + FAMILY_BATCH_SIZE)
+	for (let startIndex = 0; startIndex < familyIds.length; startIndex += WRITE_PAGE_SIZE) {
+		const batchIds = familyIds.slice(startIndex, startIndex + WRITE_PAGE_SIZE)
 		const batch = registrations.filter(({ familyId }) => batchIds.includes(familyId))
 		await database.runTransaction((transaction) => notifyFamilies(transaction, batch, content))
 	}

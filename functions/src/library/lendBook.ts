@@ -21,7 +21,7 @@ import type { Transaction } from "../core/transaction"
 import { getLoanSchedule } from "./getLoanSchedule"
 import { notifyAboutLoan } from "./notifyAboutLoan"
 
-async function requireLendable(transaction: Transaction, book: Book, child: Child): Promise<void> {
+async function requireLendableBook(transaction: Transaction, book: Book, child: Child): Promise<void> {
 	if (book.isArchived || !book.available) {
 		throw new AppError(
 			"book-unavailable",
@@ -55,7 +55,7 @@ export async function lendBook(
 		])
 		if (existingLoan) return
 		requireConfirmedEnrollment(child)
-		await requireLendable(transaction, book, child)
+		await requireLendableBook(transaction, book, child)
 
 		const loan: Loan = {
 			...getChildScope(child),

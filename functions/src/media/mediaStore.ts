@@ -1,16 +1,16 @@
 import { randomBytes } from "node:crypto"
-import type { MediaKind } from "@najma/domain"
+import type { MediaRecord } from "@najma/domain"
 
 export type MediaStore = {
 	/** Returns the file's URL, whose last path segment is its file id. */
-	upload: (bytes: Buffer, kind: MediaKind) => Promise<string>
+	upload: (bytes: Buffer, kind: MediaRecord["kind"]) => Promise<string>
 	/** Returns null when no file has that URL. */
 	read: (url: string) => Promise<Buffer | null>
 	remove: (url: string) => Promise<void>
 }
 
 /** The 192 random bits in a file id are its only access control. */
-export function createFileId(kind: MediaKind): string {
+export function createFileId(kind: MediaRecord["kind"]): string {
 	return `${kind}-${randomBytes(24).toString("hex")}`
 }
 

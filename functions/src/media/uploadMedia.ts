@@ -1,4 +1,4 @@
-import { AppError, type HandlerInput, hasAccess, type OperationOutput } from "@najma/domain"
+import type { HandlerInput, OperationOutput } from "@najma/domain"
 import type { UserContext } from "../core/context"
 import { saveMedia } from "./mediaFiles"
 
@@ -7,12 +7,7 @@ export async function uploadMedia(
 	context: UserContext,
 ): Promise<OperationOutput<"uploadMedia">> {
 	const { caller } = context
-	if (kind === "certificate" && !hasAccess(caller, ["teacher", "admin"])) {
-		throw new AppError(
-			"permission-denied",
-			`userId=${caller.id}: kind "certificate" requires teacher or admin`,
-		)
-	}
+
 	const url = await saveMedia(context, Buffer.from(base64, "base64"), {
 		kind,
 		ownerId: caller.id,

@@ -1,6 +1,7 @@
 import { announcementsCollection, AppError, canPostToAudience, type HandlerInput } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
+import { deleteRecordNotifications } from "./quotedRecords"
 
 export async function deleteAnnouncement(
 	{ announcementId }: HandlerInput<"deleteAnnouncement">,
@@ -13,4 +14,5 @@ export async function deleteAnnouncement(
 		}
 		transaction.delete(announcementsCollection, announcementId)
 	})
+	await deleteRecordNotifications(database, { collection: announcementsCollection, id: announcementId })
 }

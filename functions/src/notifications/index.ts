@@ -22,7 +22,7 @@ export const notificationsArea: ServerArea<"notifications"> = {
 			sendPush(context, notificationsCollection.schema.parse(event.data?.data())),
 		),
 		notifyAnnouncementAudience: onDocumentCreated(
-			`${announcementsCollection.name}/{announcementId}`,
+			{ document: `${announcementsCollection.name}/{announcementId}`, retry: true },
 			(event) => notifyAudience(context, announcementsCollection.schema.parse(event.data?.data())),
 		),
 	}),

@@ -1,4 +1,9 @@
-import { announcementsCollection, devicesCollection, notificationsCollection } from "@najma/domain"
+import {
+	announcementsCollection,
+	devicesCollection,
+	notificationsCollection,
+	querySubjectNotifications,
+} from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
 
@@ -6,11 +11,7 @@ import type { LifecycleHooks } from "../core/lifecycleHooks"
 async function deleteNotificationData({ database }: ServerContext, { id }: { id: string }): Promise<void> {
 	await database.deleteWhere(notificationsCollection, "userId", id)
 	await database.deleteWhere(devicesCollection, "userId", id)
-	await database.deleteMatches({
-		collection: notificationsCollection,
-		where: [["subjectIds", "array-contains", id]],
-		limit: 400,
-	})
+	await database.deleteMatches(querySubjectNotifications(id))
 }
 
 export const notificationsLifecycle: LifecycleHooks = {

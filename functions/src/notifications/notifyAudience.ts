@@ -1,4 +1,10 @@
-import { type Announcement, familiesCollection, getAdultIds, queryAudienceStudents } from "@najma/domain"
+import {
+	type Announcement,
+	announcementsCollection,
+	familiesCollection,
+	getAdultIds,
+	queryAudienceStudents,
+} from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import { notifyUsers } from "./notifyUsers"
 
@@ -26,7 +32,10 @@ export async function notifyAudience({ database }: ServerContext, announcement: 
 				notifyUsers(transaction, getAdultIds(family), {
 					kind: "announcementPosted",
 					childId: childIdsByFamily.get(family.id),
+					quotedRecord: { collection: announcementsCollection, id: announcement.id },
 					linkParams: { announcementId: announcement.id },
+					// A trigger can be delivered more than once.
+					idempotencyKey: announcement.id,
 					renderText: () => text,
 				})
 			}

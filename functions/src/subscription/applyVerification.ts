@@ -23,7 +23,7 @@ function getNextStatus(
 	const endedStatus = subscription.expiresAt === null ? "failed" : "expired"
 	if (verification.status === "refused") return endedStatus
 
-	// The store has given no answer, so the status holds until its own time limit.
+	// The verification is "pending" or "unavailable", so the status is kept until its timeout.
 	const isRecentOrder = now.getTime() - Date.parse(subscription.createdAt) < PENDING_TIMEOUT_MS
 	if (subscription.status === "pending" && isRecentOrder) return "pending"
 	return hasPlusEntitlement(subscription, now) ? "active" : endedStatus
@@ -39,7 +39,7 @@ function getNextCheckInstant({ status, expiresAt }: Subscription, now: Date): st
 	return now.getTime() - Date.parse(expiresAt) < RENEWAL_RETRY_MS ? tomorrow : null
 }
 
-/** Returns `subscription` as it stands after the store's answer. */
+/** Returns `subscription` with `verification` applied. */
 export function applyVerification(
 	subscription: Subscription,
 	verification: ReceiptVerification,

@@ -60,6 +60,10 @@ export async function syncSubscription(
 			transaction.find(orderClaimsCollection, claimId),
 		])
 		const belongsToOtherFamily = claim !== null && claim.familyId !== familyId
+		// A stored order is still marked as failed below, so that the job stops verifying it.
+		if (belongsToOtherFamily && !storedSubscription)
+			return { status: "failed" as const, belongsToOtherFamily }
+
 		const isForOtherOrder = verification.status === "valid" && verification.providerOrderId !== order.orderId
 		const result = belongsToOtherFamily || isForOtherOrder ? { status: "refused" as const } : verification
 

@@ -2,7 +2,7 @@ import { AppError, type HandlerInput, type OperationOutput } from "@najma/domain
 import type { FamilyContext } from "../core/context"
 import { approveTask } from "./approveTask"
 
-/** Approves each task in its own transaction, so that one refusal leaves the others approved. */
+/** Approves each task in its own transaction, so that one failure leaves the others approved. */
 export async function approveTasks(
 	{ tasks }: HandlerInput<"approveTasks">,
 	context: FamilyContext,

@@ -16,5 +16,5 @@ export async function completeApproval(
 	await payReward(transaction, { task, child })
 	const previousCount = child.taskCounts.approved
 	await awardAchievement(transaction, child, { type: "tasks", previousCount, count: previousCount + 1 })
-	notifyAboutTask(transaction, [child.id], { kind: "taskApproved", task, person: approver })
+	notifyAboutTask(transaction, [child.id], { kind: "taskApproved", task, namedUser: approver })
 }

@@ -10,6 +10,7 @@ import {
 	type OperationOutput,
 	queryGradeStudents,
 	type Student,
+	taskContentSchema,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
@@ -27,14 +28,12 @@ async function createStudentTask(
 		transaction.get(childrenCollection, student.id),
 		getFamilyAdultIds(transaction, student.familyId),
 	])
-	const { title, instructions, illustration, dueDate, schoolId, createdAt } = assignment
+	const { dueDate, schoolId, createdAt } = assignment
 	const task = buildTask({
 		id: getAssignmentTaskId(assignment.id, child.id),
 		familyId: child.familyId,
 		childId: child.id,
-		title,
-		instructions,
-		illustration,
+		...taskContentSchema.parse(assignment),
 		dueDate,
 		...NO_REWARD,
 		currency: child.currency,
@@ -44,7 +43,7 @@ async function createStudentTask(
 		createdAt,
 	})
 	await saveTask(transaction, task)
-	notifyAboutTask(transaction, [child.id, ...adultIds], { kind: "assignmentPosted", task, person: child })
+	notifyAboutTask(transaction, [child.id, ...adultIds], { kind: "assignmentPosted", task, namedUser: child })
 }
 
 export function createAssignment(

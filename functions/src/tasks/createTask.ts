@@ -11,6 +11,7 @@ import {
 	MAX_SERIES_PER_CHILD,
 	type OperationOutput,
 	queryTaskSeries,
+	taskContentSchema,
 	type TaskSchedule,
 	tasksCollection,
 } from "@najma/domain"
@@ -20,7 +21,7 @@ import type { Transaction } from "../core/transaction"
 import { getSeriesTaskId, startSeries } from "./seriesTasks"
 import { requireAvailableDueDate, requireDueDateInRange } from "./taskGuards"
 import { notifyAboutTask } from "./taskNotifications"
-import { promiseReward, requireReusableReward } from "./taskRewards"
+import { requireReusableReward, reserveTaskReward } from "./taskRewards"
 import { saveTask } from "./taskStore"
 
 type Input = HandlerInput<"createTask">
@@ -34,21 +35,19 @@ async function createSingleTask(
 ): Promise<string> {
 	if (await transaction.find(tasksCollection, id)) return id
 
-	const { title, instructions, illustration, dueDate } = input
+	const { dueDate } = input
 	await requireAvailableDueDate(transaction, child, dueDate)
 	const task = buildTask({
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		title,
-		instructions,
-		illustration,
+		...taskContentSchema.parse(input),
 		dueDate,
-		...(await promiseReward(transaction, caller, child, input.reward)),
+		...(await reserveTaskReward(transaction, caller, child, input.reward)),
 		createdAt: transaction.now.toISOString(),
 	})
 	await saveTask(transaction, task)
-	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, person: caller })
+	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, namedUser: caller })
 	return id
 }
 
@@ -75,18 +74,18 @@ async function createSeries(
 			},
 		)
 	}
-	const { title, instructions, illustration } = input
+
 	await startSeries(transaction, child, {
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		content: { title, instructions, illustration },
-		reward: await promiseReward(transaction, caller, child, input.reward),
+		content: taskContentSchema.parse(input),
+		reward: await reserveTaskReward(transaction, caller, child, input.reward),
 		schedule,
 		createdAt: transaction.now.toISOString(),
 	})
 	const task = await transaction.get(tasksCollection, getFirstTaskId(id, schedule))
-	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, person: caller })
+	notifyAboutTask(transaction, [child.id], { kind: "taskAssigned", task, namedUser: caller })
 	return task.id
 }
 

@@ -21,7 +21,7 @@ export async function deleteAssignment(
 
 		const openTasks = tasks.filter(isTaskOpen)
 		for (const task of openTasks)
-			notifyAboutTask(transaction, [task.childId], { kind: "taskRemoved", task, person: context.caller })
+			notifyAboutTask(transaction, [task.childId], { kind: "taskRemoved", task, namedUser: context.caller })
 		return openTasks
 	})
 	await deleteTaskProofs(context, removedTasks)

@@ -13,7 +13,7 @@ export async function deleteTask(
 		const { task } = await getEditableTask(transaction, context.caller, taskId)
 		requireParentSource(task)
 		await removeTask(transaction, task)
-		notifyAboutTask(transaction, [task.childId], { kind: "taskRemoved", task, person: context.caller })
+		notifyAboutTask(transaction, [task.childId], { kind: "taskRemoved", task, namedUser: context.caller })
 		return task
 	})
 	await deleteTaskProofs(context, [removedTask])

@@ -2,7 +2,6 @@ import {
 	approvalsCollection,
 	assignmentsCollection,
 	type Child,
-	mediaRecordsCollection,
 	NO_REWARD,
 	queryTasksByActor,
 	queryTaskSeries,
@@ -17,7 +16,6 @@ import {
 import type { ServerContext } from "../core/context"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
 import type { Transaction } from "../core/transaction"
-import { deleteMedia } from "../media/mediaFiles"
 import { unlinkAssignment } from "./assignmentTasks"
 import { removeTask, saveTask } from "./taskStore"
 
@@ -33,7 +31,7 @@ async function removeFromAssignment(
 	})
 }
 
-/** Deletes pending homework, hands attempted homework to the family, and cancels a money reward. */
+/** Deletes pending homework, unlinks attempted homework from its assignment, and cancels a money reward. */
 async function detachTaskFromSchool(transaction: Transaction, task: Task): Promise<void> {
 	if (task.assignmentId) await removeFromAssignment(transaction, task.assignmentId, task.childId)
 
@@ -55,19 +53,14 @@ async function detachChildFromSchool(transaction: Transaction, child: Child): Pr
 	}
 }
 
-async function deleteChildTasks(context: ServerContext, child: Child): Promise<void> {
-	const { database } = context
-	// The series go first, so that the generator creates no task after the others are deleted.
+/** The auth area's hook deletes the child's files, task photos included. */
+async function deleteChildTasks({ database }: ServerContext, child: Child): Promise<void> {
+	// The series are deleted first, so that the generator creates no task after the others are deleted.
 	await database.deleteWhere(taskSeriesCollection, "childId", child.id)
 	await database.deleteWhere(streakRefreshesCollection, "id", child.id)
 	await database.deleteWhere(approvalsCollection, "childId", child.id)
 	await database.deleteWhere(tasksCollection, "childId", child.id)
 	await database.deleteWhere(taskMonthsCollection, "childId", child.id)
-	for await (const records of database.listPagesWhere(mediaRecordsCollection, "ownerId", child.id)) {
-		await Promise.all(
-			records.filter(({ kind }) => kind === "taskProof").map(({ url }) => deleteMedia(context, url)),
-		)
-	}
 }
 
 async function anonymizeTaskActor(transaction: Transaction, taskId: string, userId: string): Promise<void> {

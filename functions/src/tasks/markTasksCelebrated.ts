@@ -1,7 +1,7 @@
 import { type HandlerInput, tasksCollection } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 
-/** Skips a task that has changed or gone since the child saw it, so that the queued call cannot fail. */
+/** Skips a task that was changed or deleted since the child saw it, so that the queued call cannot fail. */
 export function markTasksCelebrated(
 	{ tasks }: HandlerInput<"markTasksCelebrated">,
 	{ database, caller }: FamilyContext,

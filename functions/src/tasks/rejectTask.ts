@@ -7,6 +7,6 @@ import { runTaskTransition } from "./taskTransition"
 export function rejectTask(input: HandlerInput<"rejectTask">, context: FamilyContext): Promise<void> {
 	return runTaskTransition(context, { ...input, type: "rejected" }, async (transaction, { task }) => {
 		await saveTask(transaction, task)
-		notifyAboutTask(transaction, [task.childId], { kind: "taskRejected", task, person: context.caller })
+		notifyAboutTask(transaction, [task.childId], { kind: "taskRejected", task, namedUser: context.caller })
 	})
 }

@@ -14,6 +14,6 @@ export function setTaskReward(
 		const stored = await getEditableTask(transaction, caller, taskId)
 		const task = { ...stored.task, ...(await replaceReward(transaction, caller, stored, reward)) }
 		await saveTask(transaction, task)
-		notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, person: caller })
+		notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, namedUser: caller })
 	})
 }

@@ -33,6 +33,6 @@ export function submitTask(
 			getFamilyAdultIds(transaction, child.familyId),
 			saveTask(transaction, { ...task, workDate }),
 		])
-		notifyAboutTask(transaction, adultIds, { kind: "taskSubmitted", task, person: child })
+		notifyAboutTask(transaction, adultIds, { kind: "taskSubmitted", task, namedUser: child })
 	})
 }

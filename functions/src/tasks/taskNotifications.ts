@@ -16,20 +16,20 @@ import { notifyUsers } from "../notifications/notifyUsers"
 type TaskNotification = {
 	kind: Extract<NotificationKind, `task${string}` | "assignmentPosted">
 	task: Task
-	/** The person whom the title names. */
-	person: { id: string; name: string }
+	/** The user or child whom the title names. */
+	namedUser: { id: string; name: string }
 }
 
 export function notifyAboutTask(
 	transaction: Transaction,
 	userIds: string[],
-	{ kind, task, person }: TaskNotification,
+	{ kind, task, namedUser }: TaskNotification,
 ): void {
 	const showsReward = kind !== "taskRemoved" && kind !== "taskRejected"
 	notifyUsers(transaction, userIds, {
 		kind,
 		childId: task.childId,
-		namedIds: person.id === task.childId ? [] : [person.id],
+		namedIds: namedUser.id === task.childId ? [] : [namedUser.id],
 		linkParams: { taskId: task.id },
 		renderText(t, language) {
 			const reward = formatRewardTotal([getRewardAmounts(task)], t, (amountMinor, currency) =>
@@ -37,7 +37,7 @@ export function notifyAboutTask(
 			)
 			const note = task.note && t("tasks.quote", { text: task.note })
 			return {
-				title: t(`tasks.notifications.${kind}`, { name: getFirstName(person.name) }),
+				title: t(`tasks.notifications.${kind}`, { name: getFirstName(namedUser.name) }),
 				body: joinDetails(task.title, showsReward && reward, note),
 			}
 		},

@@ -24,7 +24,7 @@ export function requireReusableReward(choice: RewardChoice): void {
 }
 
 /** Returns the stored form of `choice`, reserving its gift. Money is not reserved. */
-export async function promiseReward(
+export async function reserveTaskReward(
 	transaction: Transaction,
 	caller: FamilyUser,
 	child: Child,
@@ -41,7 +41,7 @@ export async function promiseReward(
 	return { ...emptyReward, rewardType: "gift", giftId: gift.id, giftName: gift.name }
 }
 
-/** Like `promiseReward`, for a task that already has a reward. */
+/** Like `reserveTaskReward`, for a task that already has a reward. */
 export async function replaceReward(
 	transaction: Transaction,
 	caller: FamilyUser,
@@ -49,7 +49,7 @@ export async function replaceReward(
 	choice: RewardChoice,
 ): Promise<TaskReward> {
 	if (task.giftId) await releaseGift(transaction, task.giftId)
-	return promiseReward(transaction, caller, child, choice)
+	return reserveTaskReward(transaction, caller, child, choice)
 }
 
 function describeEntry(task: Task, subtitleKey: TranslationKey): Omit<MoneyEntry, "type" | "amountMinor"> {

@@ -1,4 +1,4 @@
-// The only code that creates, deletes or changes the status of a task. It keeps whatever derives from tasks in step:
+// The only code that creates, deletes or changes the status of a task. It also updates the data derived from tasks:
 // the child's counts, the approval queue, the month summaries, the streak and the assignment's progress.
 // Calls for one child must not overlap, because each reads and then writes that child's counters.
 import {

@@ -13,7 +13,7 @@ import { type ChildTask, getReferencedTask } from "./taskGuards"
 
 type Transition = TaskReference & { type: TaskEvent["type"]; note?: string }
 
-/** True for a repeat of the caller's own call, and for a queued submission that another change has overtaken. */
+/** True for a repeat of the caller's own call, and for a queued submission that another change has superseded. */
 function isLateRetry(task: Task, { type, revision, actorId }: TaskEvent): boolean {
 	const storedEvent = task.events.find((event) => event.revision === revision)
 	if (!storedEvent) return false

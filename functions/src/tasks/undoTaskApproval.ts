@@ -21,7 +21,11 @@ export function undoTaskApproval(
 			}
 			await reverseReward(transaction, { task: approvedTask, child })
 			await saveTask(transaction, task)
-			notifyAboutTask(transaction, [child.id], { kind: "taskApprovalUndone", task, person: context.caller })
+			notifyAboutTask(transaction, [child.id], {
+				kind: "taskApprovalUndone",
+				task,
+				namedUser: context.caller,
+			})
 		},
 	)
 }

@@ -18,6 +18,6 @@ export function updateAssignment(
 		const editedTasks = tasks.filter(isTaskOpen).map((task) => ({ ...task, ...fields }))
 		await Promise.all(editedTasks.map((task) => saveTask(transaction, task)))
 		for (const task of editedTasks)
-			notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, person: caller })
+			notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, namedUser: caller })
 	})
 }

@@ -17,6 +17,6 @@ export function updateTask(
 
 		const task = { ...stored.task, ...fields, ...(await replaceReward(transaction, caller, stored, reward)) }
 		await saveTask(transaction, task)
-		notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, person: caller })
+		notifyAboutTask(transaction, [task.childId], { kind: "taskUpdated", task, namedUser: caller })
 	})
 }

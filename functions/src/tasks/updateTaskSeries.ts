@@ -2,7 +2,7 @@ import { getLocalDate, type HandlerInput, isSeriesPaused, taskSeriesCollection }
 import type { FamilyContext } from "../core/context"
 import { runSeriesChange, startSeries } from "./seriesTasks"
 import { requireDueDateInRange } from "./taskGuards"
-import { promiseReward, requireReusableReward } from "./taskRewards"
+import { requireReusableReward, reserveTaskReward } from "./taskRewards"
 
 export function updateTaskSeries(
 	{ seriesId, reward, repeat, dueDate: startDate, ...content }: HandlerInput<"updateTaskSeries">,
@@ -15,7 +15,7 @@ export function updateTaskSeries(
 		const editedSeries = {
 			...series,
 			content,
-			reward: await promiseReward(transaction, context.caller, child, reward),
+			reward: await reserveTaskReward(transaction, context.caller, child, reward),
 			schedule: { repeat, startDate },
 		}
 		if (isSeriesPaused(series)) transaction.set(taskSeriesCollection, editedSeries)

@@ -17,7 +17,7 @@ export async function withdrawTask(
 			const proofs = task.proofs.filter(({ revision }) => revision !== getAttemptRevision(submittedTask))
 			await saveTask(transaction, { ...task, proofs, workDate: null })
 			const adultIds = await getFamilyAdultIds(transaction, child.familyId)
-			notifyAboutTask(transaction, adultIds, { kind: "taskWithdrawn", task, person: child })
+			notifyAboutTask(transaction, adultIds, { kind: "taskWithdrawn", task, namedUser: child })
 			return submittedTask.proofUrl
 		},
 	)

@@ -7,7 +7,7 @@ import {
 	savingsGoalsCollection,
 	walletTransactionsCollection,
 } from "@najma/domain"
-import type { Database } from "../core/database"
+import { buildFieldQuery, type Database } from "../core/database"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
 import type { Transaction } from "../core/transaction"
 import { postChildWalletEntry, postParentWalletEntry } from "./ledger"
@@ -49,21 +49,11 @@ async function returnChildMoney(transaction: Transaction, { id: childId }: Child
 }
 
 /** Replaces the text of each matching entry with the name of its type. Amounts stay, so balances still add up. */
-async function anonymiseEntries(
-	database: Database,
-	field: "childId" | "familyId",
-	value: string,
-): Promise<void> {
-	for await (const entries of database.listPagesWhere(walletTransactionsCollection, field, value)) {
-		await database.runTransaction((transaction) => {
-			for (const { id, type } of entries) {
-				transaction.update(walletTransactionsCollection, id, {
-					title: localizeText((t) => t(`wallet.entries.types.${type}`)),
-					subtitle: localizeText(() => ""),
-				})
-			}
-		})
-	}
+function anonymizeEntries(database: Database, field: "childId" | "familyId", value: string): Promise<void> {
+	return database.updateMatches(buildFieldQuery(walletTransactionsCollection, field, value), ({ type }) => ({
+		title: localizeText((t) => t(`wallet.entries.types.${type}`)),
+		subtitle: localizeText(() => ""),
+	}))
 }
 
 async function cancelOpenPayouts(database: Database, familyId: string): Promise<void> {
@@ -83,7 +73,7 @@ export const walletLifecycle: LifecycleHooks = {
 	},
 	async onChildDelete({ database }, child) {
 		await database.deleteWhere(savingsGoalsCollection, "childId", child.id)
-		await anonymiseEntries(database, "childId", child.id)
+		await anonymizeEntries(database, "childId", child.id)
 	},
 	async onUserDelete({ database }, user) {
 		await database.deleteWhere(topUpRequestsCollection, "id", user.id)
@@ -91,6 +81,6 @@ export const walletLifecycle: LifecycleHooks = {
 	async onFamilyDelete({ database }, familyId) {
 		await cancelOpenPayouts(database, familyId)
 		await database.updateWhere(cashTransactionsCollection, "familyId", familyId, { ownerName: null })
-		await anonymiseEntries(database, "familyId", familyId)
+		await anonymizeEntries(database, "familyId", familyId)
 	},
 }

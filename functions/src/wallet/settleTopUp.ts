@@ -36,7 +36,7 @@ async function creditTopUp(transaction: Transaction, topUp: TopUp): Promise<void
 	})
 }
 
-/** Asks the provider about a top-up and stores the answer. A top-up is credited at most once. */
+/** Fetches a top-up's status from the provider and stores it. A top-up is credited at most once. */
 export async function settleTopUp(
 	{ database, paymentVerifier }: ServerContext,
 	topUpId: string,

@@ -86,6 +86,17 @@ describe("deleteBehaviourNote", () => {
 		expect(await listBehaviourNotes(fixture)).toEqual([])
 	})
 
+	it("deletes the notification of that note only", async () => {
+		const fixture = await createTestClass(server)
+		await addBehaviourNotes(fixture, { kind: "concern", presetId: "talking" })
+		const [note] = await listBehaviourNotes(fixture)
+		await addBehaviourNotes(fixture, { requestId: "praise" })
+
+		await server.callFunction(fixture.teacher, "deleteBehaviourNote", { noteId: note!.id })
+
+		expect(await server.listNotifications(fixture.parent)).toMatchObject([{ kind: "behaviourPraised" }])
+	})
+
 	it("refuses another teacher of the grade", async () => {
 		const fixture = await createTestClass(server)
 		const colleague = await createTestStaff(server, fixture.school, ["teacher"])
@@ -215,4 +226,13 @@ describe("lifecycle hooks", () => {
 		])
 		expect(records.flat()).toEqual([])
 	})
+})
+
+it("deletes the teacher's notification with an absence note", async () => {
+	const fixture = await createTestClass(server)
+	await sendAbsenceNote(fixture)
+
+	await server.callFunction(fixture.parent, "deleteAbsenceNote", { noteId: `${fixture.parent.id}_note` })
+
+	expect(await server.listNotifications(fixture.teacher)).toEqual([])
 })

@@ -233,3 +233,12 @@ describe("getTermResults", () => {
 		expect(results.attendanceTotals).toEqual({ present: 0, late: 1, absent: 0, excused: 0 })
 	})
 })
+
+it("deletes the family's notification with an assessment", async () => {
+	const { teacher, parent, child } = await createTestClass(server)
+	await server.callFunction(teacher, "saveAssessment", buildQuizInput(child.id, 8))
+
+	await server.callFunction(teacher, "deleteAssessment", { assessmentId: `${teacher.id}_quiz` })
+
+	expect(await server.listNotifications(parent)).toEqual([])
+})

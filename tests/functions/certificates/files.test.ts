@@ -117,6 +117,15 @@ describe("rendering", () => {
 })
 
 describe("revokeCertificates", () => {
+	it("deletes the family's notification", async () => {
+		const { teacher, parent, certificateId } = await createIssuedFixture()
+		await renderCertificateFiles(server, certificateId)
+
+		await server.callFunction(teacher, "revokeCertificates", { certificateIds: [certificateId] })
+
+		expect(await server.listNotifications(parent)).toEqual([])
+	})
+
 	it("deletes the document's files", async () => {
 		const { teacher, certificateId } = await createIssuedFixture()
 		const { en, ar } = await renderCertificateFiles(server, certificateId)

@@ -6,9 +6,10 @@ import {
 	usersCollection,
 } from "@najma/domain"
 import { runLifecycleHooks } from "../../../functions/src/lifecycle"
-import { leaveSchool } from "../../../functions/src/school/enrollment"
+import { leaveSchool, requestEnrollment } from "../../../functions/src/school/enrollment"
 import { createTestStaff } from "../../support/builders"
 import { type ChatFixture, createChatFixture } from "../../support/chat"
+import { inviteTestGuardian } from "../../support/familyBuilders"
 import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
@@ -39,6 +40,14 @@ describe("changing a teacher's access", () => {
 		expect(await listDirectoryTeachers()).toEqual([
 			{ id: fixture.teacher.id, name: "Huda Mansour", photoUrl: null, grades: ["4B", "5A"] },
 		])
+	})
+
+	it("removes a deleted grade from the directory", async () => {
+		await setTeacherAccess(["teacher", "admin"], ["4B", "5A"])
+
+		await server.callFunction(fixture.teacher, "updateSchool", { grades: ["4B"] })
+
+		expect(await listDirectoryTeachers()).toMatchObject([{ grades: ["4B"] }])
 	})
 
 	it("removes a former teacher from the directory", async () => {
@@ -103,6 +112,33 @@ describe("a member leaving", () => {
 		await server.database.runTransaction((transaction) => leaveSchool(transaction, fixture.child.id))
 
 		expect(await fixture.findEntry(fixture.teacher)).toMatchObject({ isClosed: true })
+	})
+})
+
+describe("a member returning", () => {
+	it("reopens the teacher's entry when the child is enrolled again", async () => {
+		const { child, school, teacher } = fixture
+		await server.database.runTransaction((transaction) => leaveSchool(transaction, child.id))
+		await server.database.runTransaction((transaction) =>
+			requestEnrollment(transaction, child.id, school, "4B"),
+		)
+
+		await server.callFunction(teacher, "confirmEnrollment", { childId: child.id })
+
+		expect(await fixture.findEntry(teacher)).toMatchObject({ isClosed: false })
+	})
+
+	it("reopens the teacher's entry when a guardian joins again", async () => {
+		const { child, parent, guardian, teacher } = fixture
+		await server.callFunction(teacher, "openStudentThreads", { childId: child.id })
+		await server.callFunction(guardian, "leaveFamily", {})
+		const { code } = await inviteTestGuardian(server, parent, guardian.email)
+
+		await server.callFunction(guardian, "acceptInvitation", { code })
+
+		expect(await server.listWhere(inboxEntriesCollection, "contactId", guardian.id)).toMatchObject([
+			{ isClosed: false },
+		])
 	})
 })
 

@@ -1,4 +1,10 @@
-import { chatReportsCollection, getThreadId, type StaffUser, usersCollection } from "@najma/domain"
+import {
+	chatBlocksCollection,
+	chatReportsCollection,
+	getThreadId,
+	type StaffUser,
+	usersCollection,
+} from "@najma/domain"
 import { createTestChild, createTestSchool, createTestStaff } from "../../support/builders"
 import { type ChatFixture, createChatFixture } from "../../support/chat"
 import { createTestServer } from "../../support/server"
@@ -125,4 +131,17 @@ describe("reports", () => {
 
 		await expect(resolveReport(otherAdministrator)).rejects.toMatchObject({ code: "not-found" })
 	})
+})
+
+it("removes a block from a sibling's thread that has no message", async () => {
+	const chat = await createChatFixture(server)
+	const { parent, teacher } = chat
+	const sibling = await createTestChild(server, chat, { name: "Omar Haddad" })
+	const threadId = getThreadId({ childId: sibling.id, adultId: parent.id, teacherId: teacher.id })
+	await chat.sendMessage(teacher, "Hello")
+	await chat.setBlocked(parent, true)
+
+	await server.callFunction(parent, "setContactBlocked", { threadId, isBlocked: false })
+
+	expect(await server.listWhere(chatBlocksCollection, "adultId", parent.id)).toEqual([])
 })

@@ -37,6 +37,27 @@ describe("announcements", () => {
 		expect(await server.listNotifications(fixture.parent)).toMatchObject([{ title: { en: "Museum trip" } }])
 	})
 
+	it("notifies once when the trigger is delivered twice", async () => {
+		const { school, parent } = await createTestFamily(server)
+		const announcement = await postAnnouncement(await createTestStaff(server, school, ["teacher"]), "4B")
+		await notifyAudience(server, announcement)
+
+		await notifyAudience(server, announcement)
+
+		expect(await server.listNotifications(parent)).toHaveLength(1)
+	})
+
+	it("deletes the notifications that quote a deleted post", async () => {
+		const { school, parent } = await createTestFamily(server)
+		const teacher = await createTestStaff(server, school, ["teacher"])
+		const announcement = await postAnnouncement(teacher, "4B")
+		await notifyAudience(server, announcement)
+
+		await server.callFunction(teacher, "deleteAnnouncement", { announcementId: announcement.id })
+
+		expect(await server.listNotifications(parent)).toEqual([])
+	})
+
 	it("does not notify another grade's family", async () => {
 		const { school, parent } = await createTestFamily(server, { child: { grade: "5A" } })
 		const announcement = await postAnnouncement(await createTestStaff(server, school, ["teacher"]), "4B")

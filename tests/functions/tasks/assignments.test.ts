@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto"
+import { approvalsCollection, assignmentsCollection } from "@najma/domain"
+import { leaveSchool } from "../../../functions/src/school/enrollment"
+import { createTestChild, createTestStaff } from "../../support/builders"
+import { createTestServer, TEST_TODAY } from "../../support/server"
+import { createTaskFixture, type TaskFixture } from "../../support/tasks"
+
+const server = createTestServer()
+let fixture: TaskFixture
+
+beforeEach(async () => {
+	fixture = await createTaskFixture(server)
+})
+
+async function postAssignment(grade = "4B") {
+	const teacher = await createTestStaff(server, fixture.school, ["teacher"])
+	const input = { requestId: randomUUID(), grade, title: "Fractions", dueDate: TEST_TODAY }
+	const { assignmentId } = await server.callFunction(teacher, "createAssignment", input)
+	return { teacher, assignmentId, task: await fixture.getTask({ id: `${assignmentId}_${fixture.child.id}` }) }
+}
+
+describe("assignments", () => {
+	it("creates an unrewarded task only for the grade's students", async () => {
+		await createTestChild(server, fixture, { grade: "5A" })
+
+		await postAssignment()
+
+		expect(await fixture.listTasks()).toMatchObject([
+			{ childId: fixture.child.id, source: "school", rewardValue: 0 },
+		])
+	})
+
+	it("refuses a grade that the teacher does not teach", async () => {
+		await expect(postAssignment("5A")).rejects.toMatchObject({ code: "permission-denied" })
+	})
+
+	it("records who has done the work", async () => {
+		const { assignmentId, task } = await postAssignment()
+
+		await fixture.submitTask(task)
+
+		expect((await server.database.get(assignmentsCollection, assignmentId)).doneChildIds).toEqual([
+			fixture.child.id,
+		])
+	})
+
+	it("keeps the family's reward through the teacher's edit", async () => {
+		const { teacher, assignmentId, task } = await postAssignment()
+		await server.callFunction(fixture.parent, "setTaskReward", {
+			taskId: task.id,
+			reward: { type: "points", starCount: 7 },
+		})
+
+		await server.callFunction(teacher, "updateAssignment", {
+			assignmentId,
+			title: "Decimals",
+			dueDate: "2027-03-11",
+		})
+
+		expect(await fixture.getTask(task)).toMatchObject({
+			title: "Decimals",
+			dueDate: "2027-03-11",
+			rewardValue: 7,
+		})
+	})
+
+	it("refuses a parent's deletion of a school task", async () => {
+		const { task } = await postAssignment()
+
+		await expect(
+			server.callFunction(fixture.parent, "deleteTask", { taskId: task.id }),
+		).rejects.toMatchObject({ code: "task-from-school" })
+	})
+
+	it("keeps only done work when the teacher deletes the assignment", async () => {
+		await createTestChild(server, fixture)
+		const { teacher, assignmentId, task } = await postAssignment()
+		await fixture.submitTask(task)
+
+		await server.callFunction(teacher, "deleteAssignment", { assignmentId })
+
+		expect(await fixture.listTasks()).toMatchObject([{ id: task.id, status: "submitted" }])
+	})
+})
+
+describe("leaving the school", () => {
+	it("cancels a queued money reward when the child leaves the school", async () => {
+		const task = await fixture.createSubmittedTask({ reward: { type: "wallet", amountMinor: 2000 } })
+
+		await server.database.runTransaction((transaction) => leaveSchool(transaction, fixture.child.id))
+
+		expect(await fixture.getTask(task)).toMatchObject({ rewardType: "points", rewardValue: 0 })
+		expect(await server.listWhere(approvalsCollection, "refId", task.id)).toMatchObject([{ amountMinor: 0 }])
+	})
+
+	it("deletes pending homework when the child leaves the school", async () => {
+		await postAssignment()
+
+		await server.database.runTransaction((transaction) => leaveSchool(transaction, fixture.child.id))
+
+		expect(await fixture.listTasks()).toEqual([])
+	})
+})
