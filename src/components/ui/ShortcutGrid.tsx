@@ -1,7 +1,8 @@
 import type { IllustrationName } from "@najma/domain"
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { AppText } from "./AppText"
 import { Card } from "./Card"
 import { Grid } from "./Grid"
@@ -10,13 +11,11 @@ import { Touchable } from "./Touchable"
 
 export type Shortcut = { label: string; illustration: IllustrationName; onPress: () => void }
 
-const FOUR_COLUMN_MIN_WIDTH = 375
-
 export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
-	const { width, fontScale } = useWindowDimensions()
+	const isNarrow = useIsNarrow()
 	return (
 		<Card style={styles.card}>
-			<Grid columnCount={width / fontScale >= FOUR_COLUMN_MIN_WIDTH ? 4 : 3} gap="xs">
+			<Grid columnCount={isNarrow ? 3 : 4} gap="xs">
 				{shortcuts.map(({ label, illustration, onPress }) => (
 					<Touchable key={label} onPress={onPress} style={styles.shortcut}>
 						<IllustrationTile name={illustration} size={56} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { theme, type Tone } from "../../helpers/theme"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { AppText } from "./AppText"
 import { Card } from "./Card"
 import type { IconName } from "./Icon"
@@ -10,14 +11,17 @@ import { IconTile } from "./Tile"
 type Props = { label: string; value: string; icon: IconName; tone: Tone; onPress?: () => void }
 
 export function StatTile({ label, value, icon, tone, onPress }: Props): ReactElement {
+	const isNarrow = useIsNarrow()
 	return (
 		<Card accessible aria-label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
-			<IconTile name={icon} tone={tone} />
+			<IconTile name={icon} tone={tone} size={isNarrow ? 28 : 40} />
 			<Column fill>
 				<AppText size="caption" color="textSecondary">
 					{label}
 				</AppText>
-				<AppText bold>{value}</AppText>
+				<AppText bold size={isNarrow ? "small" : "body"}>
+					{value}
+				</AppText>
 			</Column>
 		</Card>
 	)
