@@ -6,12 +6,11 @@ import {
 	type Query,
 	type StoredDocument,
 } from "@najma/domain"
-import useSWRSubscription, { type SWRSubscriptionOptions } from "swr/subscription"
-import {
-	restartFailedSubscriptions,
-	startLiveSubscription,
-	type Subscribe,
-} from "../services/liveSubscription"
+import { useLayoutEffect } from "react"
+import useSWR, { useSWRConfig } from "swr"
+import { useStore } from "zustand"
+import { restartFailedSubscriptions, type Subscribe } from "../services/liveSubscription"
+import { getSubscriptionRegistry } from "../services/subscriptionRegistry"
 import { useIsOffline } from "./useIsOffline"
 import { useServices } from "./useServices"
 
@@ -28,21 +27,27 @@ const NOT_FOUND_ERROR = new AppError("not-found", "the document is missing or no
 
 function useSubscription<Data>(key: string | null, subscribe: Subscribe<Data> | null): LiveResult<Data> {
 	const isOffline = useIsOffline()
-	const subscription = useSWRSubscription(
-		key,
-		(_key: string, { next }: SWRSubscriptionOptions<Data, AppError>) => {
-			if (!subscribe) throw new Error(`key=${key} has no subscribe function`)
-			return startLiveSubscription(subscribe, {
-				onData: (data) => next(null, data),
-				onError: (error) => next(error),
-				onRestart: () => next(null, (currentData) => currentData),
-			})
-		},
+	const { cache, mutate } = useSWRConfig()
+	const registry = getSubscriptionRegistry(cache)
+	const { data } = useSWR<Data>(key, null)
+	const listenerError = useStore(registry.errorStore, (errorsByKey) =>
+		key === null ? undefined : errorsByKey[key],
 	)
-	const isWaiting = key !== null && subscription.data === undefined
-	const error = subscription.error ?? (isWaiting && isOffline ? OFFLINE_ERROR : undefined)
+
+	useLayoutEffect(() => {
+		if (key === null || subscribe === null) return
+		return registry.retainSubscription(
+			key,
+			subscribe,
+			(nextData) => void mutate(key, nextData, { revalidate: false }),
+		)
+		// eslint-disable-next-line react-hooks/exhaustive-deps -- `key` identifies what `subscribe` reads.
+	}, [key, registry, mutate])
+
+	const isWaiting = key !== null && data === undefined
+	const error = listenerError ?? (isWaiting && isOffline ? OFFLINE_ERROR : undefined)
 	return {
-		data: subscription.data,
+		data,
 		error,
 		isLoading: isWaiting && !error,
 		retryQuery: restartFailedSubscriptions,
