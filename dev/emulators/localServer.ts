@@ -8,10 +8,12 @@ import {
 	usersCollection,
 } from "@najma/domain"
 import { initializeApp } from "firebase-admin/app"
+import { getAuth } from "firebase-admin/auth"
+import { getFirestore } from "firebase-admin/firestore"
 import type { Identity, ServerContext } from "../../functions/src/core/context"
-import { createServerContext } from "../../functions/src/core/createServerContext"
 import { runOperation } from "../../functions/src/runOperation"
 import { createFakeDependencies, type FakeDependencies } from "../fakes/server/createFakeDependencies"
+import { EmulatorDatabase } from "./emulatorDatabase"
 import { getEnvironmentAddress, getHostAndPort, PROJECT_ID } from "./ports"
 
 export type LocalContext = ServerContext & FakeDependencies
@@ -27,7 +29,12 @@ export function createLocalContext(
 	process.env.METADATA_SERVER_DETECTION = "none"
 
 	const dependencies = { ...createFakeDependencies(process.cwd()), ...overrides }
-	return { ...createServerContext(initializeApp({ projectId }, projectId), dependencies), ...dependencies }
+	const app = initializeApp({ projectId }, projectId)
+	return {
+		...dependencies,
+		auth: getAuth(app),
+		database: new EmulatorDatabase(getFirestore(app), dependencies.clock),
+	}
 }
 
 /** Returns the identity of a token issued while `user` was current. */

@@ -38,7 +38,14 @@ async function startDevelopment(): Promise<void> {
 	startAccountAutomation(context)
 
 	const hostOption = lan ? "--lan" : "--localhost"
-	const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", BROWSER: "none" }
+	const env = {
+		EXPO_OFFLINE: "1",
+		EXPO_NO_TELEMETRY: "1",
+		EXPO_UNSTABLE_HEADLESS: "1",
+		BROWSER: "none",
+		// The phone looks for the emulators at Metro's host.
+		REACT_NATIVE_PACKAGER_HOSTNAME: address.host,
+	}
 	const { result } = concurrently(
 		[
 			{

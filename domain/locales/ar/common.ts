@@ -57,8 +57,8 @@ export const common = {
 		hidePassword: "إخفاء كلمة المرور",
 		increase: "زيادة: {{label}}",
 		decrease: "إنقاص: {{label}}",
-		picture: "الرمز",
-		pictureOption: "الرمز {{position}}",
+		picture: "الرسمة",
+		pictureOption: "الرسمة {{position}}",
 	},
 	photo: {
 		add: "إضافة صورة",

@@ -16,10 +16,6 @@ export const home = {
 		age_many: "{{count}} سنةً من الفرح",
 		age_other: "{{count}} سنة من الفرح",
 	},
-	enrollment: {
-		pending: "لم تؤكد المدرسة تسجيل {{name}} بعد. المهام والمكافآت والمحفظة تعمل من الآن.",
-		inactive: "لا يوجد تسجيل مدرسي باسم {{name}}. يمكن لصاحب الحساب إرسال طلب جديد من الإعدادات.",
-	},
 	fromSchool: "من المدرسة",
 	thisWeek: "هذا الأسبوع في المدرسة",
 	todaysWork: "أعمال اليوم",
@@ -33,6 +29,6 @@ export const home = {
 		classes: "الحصص",
 		events: "الفعاليات",
 		store: "المتجر",
-		announcements: "الأخبار",
+		announcements: "الإعلانات",
 	},
 }

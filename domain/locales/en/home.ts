@@ -12,10 +12,6 @@ export const home = {
 		age_one: "{{count}} year old today",
 		age_other: "{{count}} years old today",
 	},
-	enrollment: {
-		pending: "The school hasn’t confirmed {{name}} yet. Tasks, rewards and the wallet already work.",
-		inactive: "{{name}} isn’t enrolled at a school. The account owner can send a new request from Settings.",
-	},
 	fromSchool: "From school",
 	thisWeek: "This week at school",
 	todaysWork: "Today’s work",
@@ -29,6 +25,6 @@ export const home = {
 		classes: "Classes",
 		events: "Events",
 		store: "Store",
-		announcements: "News",
+		announcements: "Announcements",
 	},
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from "@najma/domain"
 import type { ReactElement } from "react"
 import { AcademicsWorkRows } from "../../components/academics/AcademicsWorkRows"
 import { ChatWorkRows } from "../../components/chat/ChatWorkRows"
@@ -25,7 +26,7 @@ export function StaffHomeScreen(): ReactElement {
 
 	return (
 		<Screen title={<Greeting timeZone={school?.timeZone} />} headerActions={<NotificationBell />}>
-			<SchoolCard schoolId={schoolId} caption={permissionNames.join(" · ")} />
+			<SchoolCard schoolId={schoolId} caption={joinDetails(...permissionNames)} />
 			<SectionHeader title={t("home.todaysWork")} />
 			<AcademicsWorkRows />
 			<PurchasesWorkRows />

@@ -3,7 +3,8 @@ const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-nat
 const NodeXMLHttpRequest = require("xhr2")
 
 // With keep-alive, a request can reuse a socket that the emulator is closing, and fail.
-NodeXMLHttpRequest.nodejsSet({ httpAgent: new http.Agent({ keepAlive: false }) })
+http.globalAgent = new http.Agent({ keepAlive: false })
+NodeXMLHttpRequest.nodejsSet({ httpAgent: http.globalAgent })
 
 // Firestore sends "" with each GET, and xhr2 prints a warning for any body but null.
 class XMLHttpRequest extends NodeXMLHttpRequest {
