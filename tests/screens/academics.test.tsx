@@ -8,7 +8,7 @@ import { connectAppServer } from "../support/server"
 
 const server = connectAppServer()
 
-// The server refuses attendance after its own, real date.
+// The server rejects attendance after its own, real date.
 const PAST_TUESDAY = "2024-03-12"
 
 describe("taking attendance", () => {

@@ -7,7 +7,7 @@ import { connectAppServer } from "../support/server"
 
 const server = connectAppServer()
 
-/** Issues "Science Fair" to Layla and waits for the emulator's trigger to draw it. */
+/** Issues "Science Fair" to Layla and waits for the emulator's trigger to render it. */
 async function createReadyFixture() {
 	const fixture = await createCertificateFixture(server)
 	await fixture.issueCertificates()
@@ -38,7 +38,7 @@ describe("the list of certificates", () => {
 		expect(await screen.findByRole("tab", { name: "Certificates, 1" })).toBeVisible()
 	})
 
-	it("shows a child the way to the next achievement", async () => {
+	it("shows a child the progress toward the next achievement", async () => {
 		const { child } = await createCertificateFixture(server)
 		await renderApp({ user: child, path: "certificates" })
 
@@ -74,7 +74,7 @@ describe("the list of certificates", () => {
 })
 
 describe("a certificate's detail", () => {
-	it("gives a screen reader the page's words", async () => {
+	it("gives a screen reader the page's text", async () => {
 		const { parent, path } = await createReadyFixture()
 
 		await renderApp({ user: parent, path })
@@ -124,7 +124,7 @@ describe("a certificate's detail", () => {
 		expect(await screen.findByText("Saved on this phone. It opens offline too.")).toBeVisible()
 	})
 
-	it("draws a failed page again on Retry", async () => {
+	it("renders a failed page again on Retry", async () => {
 		const { parent, path, certificateId } = await createReadyFixture()
 		await server.updateDocument(certificatesCollection, certificateId, { status: "failed", files: null })
 		await renderApp({ user: parent, path })

@@ -94,7 +94,7 @@ describe("uploading a file", () => {
 		expect(await screen.findByRole("button", { name: "Spelling Bee" })).toBeVisible()
 	})
 
-	it("names the cause of a refusal on the filled form", async () => {
+	it("shows the upload error on the filled form", async () => {
 		const { teacher } = await createCertificateFixture(server)
 		const { services } = await renderApp({ user: teacher, path: "certificates" })
 		const file = { name: "locked.pdf", base64: buildPasswordProtectedPdf().toString("base64") }

@@ -113,7 +113,7 @@ describe("a restart", () => {
 	})
 })
 
-describe("a message that the server refuses", () => {
+describe("a message that the server rejects", () => {
 	beforeEach(async () => {
 		await server.callFunction(fixture.teacher, "openStudentThreads", { childId: fixture.child.id })
 		const { setConnected } = await openThread()

@@ -10,7 +10,7 @@ import {
 } from "@najma/domain"
 import { fireEvent, screen } from "@testing-library/react-native"
 import { tapCard } from "../support/cardReader"
-import { fillField, pressButton, pressRole } from "../support/interactions"
+import { fillField, findHeading, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { CARD_NUMBER, createTestStore } from "../support/store"
@@ -206,6 +206,19 @@ describe("a clerk", () => {
 		await pressButton("Save")
 
 		expect(await screen.findByRole("button", { name: /Pencil/ })).toHaveTextContent(/SAR 2\.50/)
+	})
+
+	it("returns to the list after deleting an edited item", async () => {
+		const { clerk } = await createTestStore(server)
+		await renderApp({ user: clerk, path: "sales/items" })
+		await pressButton(/Apple juice/)
+		await fillField("Price", "4")
+
+		await pressButton("Delete")
+		await screen.findByText("Delete Apple juice?")
+		await pressButton("Delete")
+
+		expect(await findHeading("Store items")).toBeVisible()
 	})
 
 	it("assigns the card that is tapped", async () => {

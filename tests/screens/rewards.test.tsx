@@ -1,4 +1,4 @@
-import { giftsCollection } from "@najma/domain"
+import { giftsCollection, usersCollection } from "@najma/domain"
 import { screen } from "@testing-library/react-native"
 import { fillField, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
@@ -50,6 +50,15 @@ describe("the parent's rewards", () => {
 		await pressButton("Set goal")
 
 		expect(await screen.findByText("Reward: SAR 12.50")).toBeVisible()
+	})
+
+	it("shows a goal's money reward in the display currency", async () => {
+		await fixture.createGoal({ reward: { type: "wallet", amountMinor: 3750 } })
+		await server.updateDocument(usersCollection, fixture.parent.id, { currency: "USD" })
+
+		await openRewards()
+
+		expect(await screen.findByText("Reward: ≈ USD 10.00")).toBeVisible()
 	})
 
 	it("shows a field error for a target below the balance", async () => {

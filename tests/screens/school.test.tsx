@@ -117,6 +117,19 @@ describe("enrollment requests", () => {
 	})
 })
 
+describe("the Class tab", () => {
+	it("opens a shortcut on the selected grade", async () => {
+		const { admin } = await createTestClass(server)
+		await renderApp({ user: admin, path: "class" })
+		await pressRole("radio", "Grade 5A")
+
+		await pressButton("Homework")
+		await pressButton("New assignment")
+
+		expect(await screen.findByRole("button", { name: "Post to Grade 5A" })).toBeVisible()
+	})
+})
+
 describe("school settings", () => {
 	it("lists the grades that the administrator adds", async () => {
 		const { admin } = await createTestClass(server)

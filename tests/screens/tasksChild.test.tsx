@@ -40,6 +40,18 @@ describe("marking a task done", () => {
 		await waitForStoredTask(task, { status: "submitted", revision: 1 })
 	})
 
+	it("asks before an unsent photo is discarded", async () => {
+		const task = await fixture.createTask()
+		await renderApp({ user: fixture.child, path: `tasks/${task.id}` })
+		await pressButton("Add a photo")
+		await pressButton("Take a photo")
+		await screen.findByRole("button", { name: "Change photo" })
+
+		await pressButton("Back")
+
+		expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen()
+	})
+
 	it("withdraws a submission", async () => {
 		const task = await fixture.createSubmittedTask()
 		await renderApp({ user: fixture.child, path: `tasks/${task.id}` })

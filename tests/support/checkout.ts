@@ -1,4 +1,3 @@
-import { screen } from "@testing-library/react-native"
 import type { PAYMENT_OUTCOMES } from "../../dev/fakes/wallet/fakePrompt"
 import { pressButton } from "./interactions"
 
@@ -6,8 +5,4 @@ import { pressButton } from "./interactions"
 export async function completeCheckout(buttonName: string, outcome: keyof typeof PAYMENT_OUTCOMES) {
 	await pressButton(buttonName)
 	await pressButton(outcome)
-}
-
-export function findHeading(name: string) {
-	return screen.findByRole("heading", { name })
 }

@@ -23,3 +23,7 @@ export async function pickDate(label: string, value: string) {
 	await fillField("Picker value", value)
 	fireEvent(await screen.findByDisplayValue(value), "submitEditing")
 }
+
+export function findHeading(name: string) {
+	return screen.findByRole("heading", { name })
+}

@@ -1,6 +1,6 @@
 export const auth = {
 	welcome: {
-		title: "البيت والمدرسة\nفي مكان واحد سعيد",
+		title: "البيت والمدرسة\nمعًا في مكان واحد",
 		message: "المهام والمكافآت والمصروف واليوم الدراسي.",
 		createAccount: "إنشاء حساب",
 		child: "دخول الأطفال بالرمز",
@@ -123,7 +123,7 @@ export const auth = {
 		terms: "شروط الاستخدام",
 		privacy: "سياسة الخصوصية",
 		licences: "التراخيص",
-		licencesMessage: "صُنع تطبيق نجمة بهذه الأعمال المفتوحة. شكرًا لأصحابها.",
+		licencesMessage: "يستخدم تطبيق نجمة هذه الأعمال مفتوحة المصدر. شكرًا لأصحابها.",
 	},
 	notifications: {
 		childSignedIn: {

@@ -38,9 +38,9 @@ export const certificateWording = {
 	},
 	achievements: {
 		tasks1: { title: "المهمة الأولى", citation: "كل عادة جميلة تبدأ بمهمة واحدة منجزة." },
-		tasks10: { title: "10 مهام مكتملة", citation: "عشر مهام منجزة ومعتمدة. يا لها من بداية!" },
-		tasks50: { title: "50 مهمة مكتملة", citation: "خمسون مهمة منجزة ومعتمدة، يومًا جميلًا بعد يوم." },
-		tasks100: { title: "100 مهمة مكتملة", citation: "مئة مهمة منجزة ومعتمدة. العائلة كلها تفخر بك." },
+		tasks10: { title: "10 مهام مكتملة", citation: "عشر مهام منجزة ومقبولة. يا لها من بداية!" },
+		tasks50: { title: "50 مهمة مكتملة", citation: "خمسون مهمة منجزة ومقبولة، يومًا جميلًا بعد يوم." },
+		tasks100: { title: "100 مهمة مكتملة", citation: "مئة مهمة منجزة ومقبولة. العائلة كلها تفخر بك." },
 		streak7: { title: "7 أيام متتالية", citation: "كل المهام منجزة، سبعة أيام دون انقطاع." },
 		streak30: {
 			title: "30 يومًا متتاليًا",
@@ -54,7 +54,7 @@ export const certificateWording = {
 		title: "حصاد {{month}}",
 		caption: "شهر من المهام والنجوم والادخار والإنفاق",
 		taskShare: "إنجاز المهام",
-		approvedTaskCount: "المهام المعتمدة",
+		approvedTaskCount: "المهام المقبولة",
 		dueTaskCount: "المهام المطلوبة",
 		earnedStarCount: "النجوم المكتسبة",
 		receivedMinor: "المبالغ المستلمة",

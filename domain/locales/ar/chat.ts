@@ -1,12 +1,12 @@
 export const chat = {
 	title: "الرسائل",
 	offline: "تُرسل الرسائل عند عودة الاتصال",
-	relations: { teacher: "من معلّمي {{child}}", parent: "وليّ أمر {{child}}", guardian: "من عائلة {{child}}" },
+	relations: { teacher: "من معلمي {{child}}", parent: "ولي أمر {{child}}", guardian: "من عائلة {{child}}" },
 	states: { queued: "في الانتظار", sent: "أُرسلت", read: "قُرئت", failed: "لم تُرسل" },
 	inbox: {
 		conversations: "المحادثات",
 		start: "بدء محادثة",
-		search: "البحث باسم وليّ الأمر أو الطالب",
+		search: "البحث باسم ولي الأمر أو الطالب",
 		unread_zero: "لا رسائل غير مقروءة",
 		unread_one: "رسالة واحدة غير مقروءة",
 		unread_two: "رسالتان غير مقروءتين",
@@ -17,10 +17,10 @@ export const chat = {
 		noMatchMessage: "يرجى التأكد من الاسم، أو بدء رسالة جديدة.",
 		emptyTeacherTitle: "لا رسائل بعد",
 		emptyTeacherMessage: "تصل هنا رسائل أهالي طلابك، ويمكنك المبادرة بالكتابة أيضًا.",
-		emptyFamilyTitle: "لا معلّمين هنا بعد",
-		emptyFamilyMessage: "يظهر معلّمو طفلك هنا عندما تعيّنهم المدرسة للصف.",
+		emptyFamilyTitle: "لا معلمين هنا بعد",
+		emptyFamilyMessage: "يظهر معلمو طفلك هنا عندما تعيّنهم المدرسة للصف.",
 		unenrolledTitle: "بانتظار المدرسة",
-		unenrolledMessage: "يمكنك مراسلة المعلّمين بعد أن تؤكّد المدرسة تسجيل طفلك.",
+		unenrolledMessage: "يمكنك مراسلة المعلمين بعد أن تؤكّد المدرسة تسجيل طفلك.",
 	},
 	newMessage: {
 		title: "رسالة جديدة",
@@ -79,7 +79,7 @@ export const chat = {
 		resolve: "إنهاء المعالجة",
 		resolved: "تمت المعالجة وأخبرنا {{name}}.",
 		empty: {
-			open: { title: "لا شيء للمراجعة", message: "تظهر هنا بلاغات الأهالي والمعلّمين عن المحادثات." },
+			open: { title: "لا شيء للمراجعة", message: "تظهر هنا بلاغات الأهالي والمعلمين عن المحادثات." },
 			resolved: { title: "لا بلاغات معالَجة", message: "تُحفظ هنا البلاغات بعد معالجتها." },
 		},
 	},
@@ -88,7 +88,7 @@ export const chat = {
 		writeToFamilies: "التواصل مع أهالي طلابك",
 		unreadThreads: "محادثات غير مقروءة: {{countText}}",
 		openReports: "بانتظار مراجعتك: {{countText}}",
-		reportsHint: "من الأهالي والمعلّمين",
+		reportsHint: "من الأهالي والمعلمين",
 	},
 	notifications: {
 		message: "رسالة من {{sender}} بشأن {{child}}",

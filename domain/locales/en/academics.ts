@@ -1,14 +1,13 @@
 export const academics = {
 	title: "Academics",
 	noteDeleted: "Note deleted",
-	sections: { attendance: "Attendance", grades: "Grades", behaviour: "Behaviour" },
+	sections: { attendance: "Attendance", grades: "Marks", behaviour: "Behaviour" },
 	statuses: { present: "Present", late: "Late", absent: "Absent", excused: "Excused", none: "No record" },
 	attendance: {
 		atSchool: "At school",
 		notTaken: "Not taken yet",
 		weekend: "Weekend",
-		notEnrolled: "Not enrolled",
-		unavailable: "Didn’t load",
+
 		take: "Take attendance",
 		review: "Review attendance",
 		summary: "{{attended}} of {{total}} at school",

@@ -76,7 +76,7 @@ export const certificates = {
 		emptyTitle: "Nothing issued yet",
 		emptyMessage: "What you issue to this grade appears here, with the families that opened it.",
 		batchTitle: "Who opened it",
-		summary: "{{date}} · {{openedCount}} of {{certificateCount}} opened",
+		summary: "{{openedCount}} of {{certificateCount}} opened",
 		opened: "Opened",
 		notOpened: "Not opened",
 		openedHint: "A document counts as opened once a parent or guardian has seen it.",

@@ -106,7 +106,7 @@ export const dismissal = {
 		workTitle: "Dismissal queue",
 		waitingTab: "Waiting",
 		search: "Search by child, adult or grade",
-		section: "{{status}} · {{total}}",
+
 		waiting: "{{total}} waiting",
 		locked: "Locked",
 		emptyTitle: "Nobody is waiting",

@@ -33,8 +33,7 @@ export const events = {
 		emptyMessage: "When a teacher schedules a virtual class for {{name}}, it shows here.",
 		staffEmptyMessage:
 			"Schedule a class with your school’s meeting link, and the grade’s families are told at once.",
-		noGradesTitle: "No grades yet",
-		noGradesMessage: "Ask an administrator to give you a grade.",
+
 		schedule: "Schedule a class",
 		scheduleSubmit: "Schedule class",
 		scheduled: "Class scheduled",

@@ -31,6 +31,7 @@ export const family = {
 	addChild: {
 		title: "Add a child",
 		submit: "Add child",
+		openLoginCode: "Sign-in code",
 		added: "{{name}} is added. We’ve asked the school to confirm.",
 	},
 	editChild: {

@@ -4,7 +4,6 @@ export const purchases = {
 	source: { card: "School card", store: "School store", meal: "Cafeteria", refund: "Refund" },
 	title: "Store & cafeteria",
 	offline: "Payments need a connection",
-	formerStudent: "Former student",
 	status: {
 		awaiting: "{{minutes}} min left",
 		approved: "To collect",

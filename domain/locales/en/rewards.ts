@@ -7,7 +7,6 @@ export const rewards = {
 	ideas: "Ideas",
 	requests: {
 		title: "Waiting for you",
-		gift: "Gift request · {{stars}}",
 		goal: "Goal reached · reward: {{reward}}",
 		approve: "Approve {{title}}",
 		decline: "Decline {{title}}",

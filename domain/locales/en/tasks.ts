@@ -28,13 +28,13 @@ export const tasks = {
 			pending: "Nothing to do",
 			submitted: "Nothing to review",
 			approved: "Nothing approved yet",
-			rejected: "Nothing sent back",
+			rejected: "Nothing rejected",
 		},
 		emptyMessage: {
 			pending: "Give {{name}} a task and a reward to work for.",
 			submitted: "Tasks that {{name}} marks done wait here for you.",
 			approved: "Tasks that you approve for {{name}} are kept here.",
-			rejected: "Tasks that you send back stay here until {{name}} tries again.",
+			rejected: "Tasks that you reject stay here until {{name}} tries again.",
 		},
 	},
 	tile: {
@@ -225,7 +225,7 @@ export const tasks = {
 	},
 	celebration: { title: "You did it, {{name}}!", noteFrom: "“{{note}}” from {{name}}", dismiss: "Yay!" },
 	assignments: {
-		title: "Assignments",
+		title: "Homework",
 		assignment: "Assignment",
 		new: "New assignment",
 		editTitle: "Edit assignment",
@@ -240,8 +240,6 @@ export const tasks = {
 		deleted: "Assignment deleted",
 		emptyTitle: "No assignments yet",
 		emptyMessage: "Post homework to the whole grade and see who has done it.",
-		noGradesTitle: "No grade yet",
-		noGradesMessage: "An administrator chooses the grades that you teach.",
 	},
 	notifications: {
 		taskAssigned: "New task from {{name}}",

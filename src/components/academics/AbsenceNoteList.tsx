@@ -78,7 +78,7 @@ function AbsenceNoteRow({ note }: { note: AbsenceNote }): ReactElement {
 	)
 }
 
-/** A child's absence notes, latest first. It draws nothing when there are none. */
+/** A child's absence notes, latest first. It renders nothing when there are none. */
 export function AbsenceNoteList({ scope }: { scope: ChildScope }): ReactElement {
 	const { t } = useLocale()
 	const notes = usePagedQuery(queryChildAbsenceNotes(scope))

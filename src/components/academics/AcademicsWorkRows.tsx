@@ -5,9 +5,11 @@ import { useRoster } from "../../hooks/academics/useRoster"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useStaffUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
+import { mapResult } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
+import { SummaryRow } from "../ui/SummaryRow"
 import { IllustrationTile } from "../ui/Tile"
 import { describeRoster } from "./describeRoster"
 
@@ -19,13 +21,15 @@ function AttendanceWorkRow({ school, grade }: { school: School; grade: string })
 	const navigation = useNavigation()
 	const { today, formatDay } = useDateFormat(school.timeZone)
 	const date = getLatestSchoolDay(school, today)
-	const { data: roster } = useRoster(grade, date)
+	const summary = mapResult(useRoster(grade, date), (roster) =>
+		joinDetails(formatDay(date), describeRoster(roster, t)),
+	)
 
 	return (
-		<ListRow
+		<SummaryRow
+			illustration="clipboard"
 			title={t("academics.attendance.gradeTitle", { grade })}
-			subtitle={joinDetails(formatDay(date), roster !== undefined && describeRoster(roster, t))}
-			leading={<IllustrationTile name="clipboard" />}
+			summary={summary}
 			onPress={() => navigation.navigate("Attendance", { grade, date })}
 		/>
 	)
@@ -48,7 +52,7 @@ export function AcademicsWorkRows(): ReactElement | null {
 					title={t("academics.attendance.otherGrades")}
 					subtitle={grades.slice(MAX_ROW_COUNT).join(t("common.listSeparator"))}
 					leading={<IllustrationTile name="bustsInSilhouette" />}
-					onPress={() => navigation.navigate("Tabs", { screen: "Class" })}
+					onPress={() => navigation.navigate("Class")}
 				/>
 			)}
 		</RowGroup>

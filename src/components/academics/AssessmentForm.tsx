@@ -1,17 +1,16 @@
 import { getTermLabel, type School } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { showSuccessToast } from "../../helpers/toasts"
 import { type AssessmentSource, useAssessmentForm } from "../../hooks/academics/useAssessmentForm"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
-import { FormScreen } from "../form/FormScreen"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { TextField } from "../form/TextField"
 import { NoStudentsState } from "../school/NoStudentsState"
 import { AppText } from "../ui/AppText"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
-import { IconButton } from "../ui/IconButton"
+import type { Deletion } from "../ui/DeleteButton"
 import { Column, Row } from "../ui/Layout"
 import { Pill } from "../ui/Pill"
 import { RowGroup } from "../ui/RowGroup"
@@ -22,37 +21,36 @@ export function AssessmentForm({ school, ...source }: AssessmentSource & { schoo
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [isDeleting, setIsDeleting] = useState(false)
 	const { assessment, students } = source
 	const subject = school.subjects.find(({ id }) => id === assessment.subjectId)
 	const term = school.terms.find(({ id }) => id === assessment.termId)
 
-	function leaveWithToast(message: string): void {
+	function closeScreenWithToast(message: string): void {
 		showSuccessToast(message)
 		navigation.goBack()
 	}
 
-	const form = useAssessmentForm(source, () => leaveWithToast(t("academics.marks.saved")))
+	const form = useAssessmentForm(source, () => closeScreenWithToast(t("academics.marks.saved")))
 
 	async function deleteAssessment(assessmentId: string): Promise<void> {
 		await callFunction("deleteAssessment", { assessmentId })
-		leaveWithToast(t("academics.marks.deleted"))
+		closeScreenWithToast(t("academics.marks.deleted"))
 	}
 
-	const deleteButton = (
-		<IconButton
-			icon="trash-outline"
-			accessibilityLabel={t("academics.marks.delete")}
-			onPress={() => setIsDeleting(true)}
-		/>
-	)
+	function buildDeletion(assessmentId: string): Deletion {
+		return {
+			label: t("academics.marks.delete"),
+			title: t("academics.marks.deleteTitle", { title: assessment.title }),
+			message: t("academics.marks.deleteMessage"),
+			onDelete: () => deleteAssessment(assessmentId),
+		}
+	}
 	return (
-		<FormScreen
+		<DeletableFormScreen
 			form={form}
 			title={t(assessment.id ? "academics.marks.edit" : "academics.marks.add")}
 			submitLabel={t("academics.marks.save")}
-			confirmsDiscard={!isDeleting}
-			headerActions={assessment.id !== null && deleteButton}
+			deletion={assessment.id === null ? null : buildDeletion(assessment.id)}
 		>
 			<Row wrap gap="sm">
 				{subject && <Pill tone="violet" label={subject.name[language]} />}
@@ -90,16 +88,7 @@ export function AssessmentForm({ school, ...source }: AssessmentSource & { schoo
 					))}
 				</RowGroup>
 			)}
-			<ConfirmSheet
-				isVisible={isDeleting}
-				title={t("academics.marks.deleteTitle", { title: assessment.title })}
-				message={t("academics.marks.deleteMessage")}
-				confirmLabel={t("common.delete")}
-				isDestructive
-				onConfirm={() => assessment.id && deleteAssessment(assessment.id)}
-				onClose={() => setIsDeleting(false)}
-			/>
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }
 

@@ -15,8 +15,8 @@ export function AttendanceTile({ child }: { child: Child }): ReactElement {
 	const day = week.data?.find(({ date }) => date === today)
 
 	function getValueKey(): TranslationKey {
-		if (child.enrollmentStatus !== "confirmed") return "academics.attendance.notEnrolled"
-		if (week.error) return "academics.attendance.unavailable"
+		if (child.enrollmentStatus !== "confirmed") return `family.enrollment.status.${child.enrollmentStatus}`
+		if (week.error) return "common.state.errorTitle"
 		if (week.isLoading) return "common.loading"
 		if (!day) return "academics.attendance.weekend"
 		if (!day.status) return "academics.attendance.notTaken"

@@ -34,7 +34,7 @@ function DayColumn({ date, status, isToday }: AttendanceDay & { isToday: boolean
 	)
 }
 
-/** The week's school days with their attendance. It draws nothing until the enrollment is confirmed. */
+/** The week's school days with their attendance. It renders nothing until the enrollment is confirmed. */
 export function AttendanceWeekStrip({ child }: { child: Child }): ReactElement | null {
 	const today = useToday(child.timeZone)
 	const week = useAttendanceWeek(child, today)

@@ -5,7 +5,7 @@ import { Chip, ScrollRow } from "../ui/Chip"
 
 type Props = { school: School; today: string; selectedTerm: Term; onSelect: (term: Term) => void }
 
-/** Chips for the terms that have started, newest first. It draws nothing when there is only one. */
+/** Chips for the terms that have started, newest first. It renders nothing when there is only one. */
 export function TermPicker({ school, today, selectedTerm, onSelect }: Props): ReactElement | null {
 	const language = useLanguage()
 	const terms = getStartedTerms(school, today).reverse()

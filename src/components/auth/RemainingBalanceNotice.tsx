@@ -9,7 +9,7 @@ import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 
-/** Tells the owner how much money the whole family still holds. It draws nothing when that is zero. */
+/** Tells the owner how much money the whole family still holds. It renders nothing when that is zero. */
 export function RemainingBalanceNotice(): ReactElement | null {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()

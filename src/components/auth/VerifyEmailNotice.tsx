@@ -8,7 +8,7 @@ import { sendVerificationLink } from "../../services/auth"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 
-/** Asks an adult to verify their email. It draws nothing once they have. */
+/** Asks an adult to verify their email. It renders nothing once they have. */
 export function VerifyEmailNotice(): ReactElement | null {
 	const { t, language } = useLocale()
 	const { auth } = useServices()

@@ -1,4 +1,4 @@
-import type { CertificateBatch } from "@najma/domain"
+import { type CertificateBatch, joinDetails } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useDateFormat } from "../../hooks/useDateFormat"
@@ -20,11 +20,10 @@ export function BatchRow({
 	return (
 		<ListRow
 			title={batch.title[language]}
-			subtitle={t("certificates.issued.summary", {
-				date: formatInstantDay(batch.issuedAt),
-				openedCount,
-				certificateCount,
-			})}
+			subtitle={joinDetails(
+				formatInstantDay(batch.issuedAt),
+				t("certificates.issued.summary", { openedCount, certificateCount }),
+			)}
 			leading={<IllustrationTile name={batch.emblem} tone={KIND_TONES[batch.kind]} />}
 			onPress={onPress}
 		/>

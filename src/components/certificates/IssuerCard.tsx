@@ -11,7 +11,7 @@ import { RowGroup } from "../ui/RowGroup"
 
 type Props = { certificate: Certificate }
 
-/** Draws nothing unless the issuer still teaches the child, since no other thread can be opened. */
+/** Renders nothing unless the issuer still teaches the child, since no other thread can be opened. */
 function IssuerChatButton({ certificate }: Props): ReactElement | null {
 	const { t, language } = useLocale()
 	const openThread = useOpenThread()

@@ -29,7 +29,7 @@ function MilestoneRow({ milestone, count }: MilestoneProgress): ReactElement {
 	)
 }
 
-/** Progress toward the next task and streak achievements. It draws nothing once all are earned. */
+/** Progress toward the next task and streak achievements. It renders nothing once all are earned. */
 export function NextMilestones({ child }: { child: Child }): ReactElement | null {
 	const { data: summary } = useCertificateSummary(child)
 	const rows = summary ? getMilestoneProgress(child, summary.milestones) : []

@@ -52,7 +52,7 @@ function DraftPage({ preview }: { preview: DraftPreview }): ReactElement {
 	)
 }
 
-/** Shows the page as the server draws it, and asks before issuing. */
+/** Shows the page as the server renders it, and asks before issuing. */
 export function PreviewSheet({ preview, children, ...sheetProps }: Props): ReactElement {
 	const { t } = useLocale()
 	return (

@@ -5,7 +5,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 
-/** Takes the place of the download buttons until the files are ready. */
+/** Replaces the download buttons until the files are ready. */
 export function RenderStatusNotice({ certificate }: { certificate: Certificate }): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()

@@ -2,21 +2,23 @@ import { getChatKey, queryChatReports, queryUnreadInboxEntries } from "@najma/do
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useStaffUser } from "../../hooks/useCurrentUser"
+import { mapResult } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { useRowCountText } from "../../hooks/useRowCountText"
-import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
-import { IllustrationTile } from "../ui/Tile"
+import { SummaryRow } from "../ui/SummaryRow"
 
 function MessagesRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { data: countText } = useRowCountText(queryUnreadInboxEntries(getChatKey(useStaffUser())))
+	const unreadCount = useRowCountText(queryUnreadInboxEntries(getChatKey(useStaffUser())))
 	return (
-		<ListRow
+		<SummaryRow
+			illustration="speechBalloon"
 			title={t("chat.work.messages")}
-			subtitle={countText ? t("chat.work.unreadThreads", { countText }) : t("chat.work.writeToFamilies")}
-			leading={<IllustrationTile name="speechBalloon" />}
+			summary={mapResult(unreadCount, (countText) =>
+				countText ? t("chat.work.unreadThreads", { countText }) : t("chat.work.writeToFamilies"),
+			)}
 			onPress={() => navigation.navigate("Chat")}
 		/>
 	)
@@ -25,12 +27,14 @@ function MessagesRow(): ReactElement {
 function ReportsRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { data: countText } = useRowCountText(queryChatReports(useStaffUser().schoolId, "open"))
+	const openCount = useRowCountText(queryChatReports(useStaffUser().schoolId, "open"))
 	return (
-		<ListRow
+		<SummaryRow
+			illustration="shield"
 			title={t("chat.reports.title")}
-			subtitle={countText ? t("chat.work.openReports", { countText }) : t("chat.work.reportsHint")}
-			leading={<IllustrationTile name="shield" />}
+			summary={mapResult(openCount, (countText) =>
+				countText ? t("chat.work.openReports", { countText }) : t("chat.work.reportsHint"),
+			)}
 			onPress={() => navigation.navigate("ChatReports")}
 		/>
 	)
@@ -39,13 +43,13 @@ function ReportsRow(): ReactElement {
 export function ChatWorkRows(): ReactElement | null {
 	const { permissions } = useStaffUser()
 	const isTeacher = permissions.includes("teacher")
-	const isAdministrator = permissions.includes("admin")
-	if (!isTeacher && !isAdministrator) return null
+	const isAdmin = permissions.includes("admin")
+	if (!isTeacher && !isAdmin) return null
 
 	return (
 		<RowGroup>
 			{isTeacher && <MessagesRow />}
-			{isAdministrator && <ReportsRow />}
+			{isAdmin && <ReportsRow />}
 		</RowGroup>
 	)
 }

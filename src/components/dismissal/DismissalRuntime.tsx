@@ -9,7 +9,7 @@ import { useLiveDocument } from "../../hooks/useLiveQuery"
 
 function GroupReporter({ group }: { group: PickupGroup }): null {
 	usePickupReporting(group)
-	// Saves the code on this phone, so that it shows at a gate with no signal.
+	// Caches the code on this phone, so that it shows at a gate with no signal.
 	useLiveDocument(handoverCodesCollection, group.id)
 	return null
 }

@@ -19,7 +19,7 @@ const handoverFormSchema = z.object({ handoverCode: handoverCodeSchema })
 export function HandoverForm({ group, scannedCode, onSubmit }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
-	// The officer may not notice a sibling who appears live, so one counts as seen only after a refusal says so.
+	// The officer may not notice a sibling who appears live, so one counts as seen only after a "pickup-changed" error.
 	const [seenChildIds, setSeenChildIds] = useState<string[] | null>(group.childIds)
 
 	const form = useZodForm({

@@ -1,17 +1,16 @@
 import type { PickupGroup } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { Button } from "../ui/Button"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { ConfirmButton } from "../ui/ConfirmButton"
 import { Row } from "../ui/Layout"
 
 export function PickupActions({ group }: { group: PickupGroup }): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
-	const [isConfirmingCancel, setIsConfirmingCancel] = useState(false)
 	const canReportArrival = useCurrentUser().id === group.pickerId && group.status !== "arrived"
 
 	async function reportArrival(): Promise<void> {
@@ -26,26 +25,23 @@ export function PickupActions({ group }: { group: PickupGroup }): ReactElement {
 
 	return (
 		<Row align="stretch">
-			<Button
+			<ConfirmButton
 				label={t(canReportArrival ? "common.cancel" : "dismissal.cancel.action")}
 				variant="surface"
 				fill={!canReportArrival}
-				onPress={() => setIsConfirmingCancel(true)}
+				confirmation={{
+					illustration: "automobile",
+					title: t("dismissal.cancel.title"),
+					message: t("dismissal.cancel.message"),
+					confirmLabel: t("dismissal.cancel.action"),
+					cancelLabel: t("dismissal.cancel.keep"),
+					isDestructive: true,
+				}}
+				onConfirm={cancelPickup}
 			/>
 			{canReportArrival && (
 				<Button label={t("dismissal.active.arrive")} fill requiresNetwork onPress={reportArrival} />
 			)}
-			<ConfirmSheet
-				isVisible={isConfirmingCancel}
-				onClose={() => setIsConfirmingCancel(false)}
-				illustration="automobile"
-				title={t("dismissal.cancel.title")}
-				message={t("dismissal.cancel.message")}
-				confirmLabel={t("dismissal.cancel.action")}
-				cancelLabel={t("dismissal.cancel.keep")}
-				isDestructive
-				onConfirm={cancelPickup}
-			/>
 		</Row>
 	)
 }

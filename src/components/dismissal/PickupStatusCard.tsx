@@ -13,10 +13,10 @@ import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { useNow } from "../../hooks/useNow"
 import { AppText } from "../ui/AppText"
+import { AvatarStack } from "../ui/AvatarStack"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Layout"
 import { Pill } from "../ui/Pill"
-import { AvatarStack } from "./AvatarStack"
 import { PickupSteps } from "./PickupSteps"
 
 type Props = {

@@ -4,7 +4,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { Avatar } from "../ui/Avatar"
 import { Chip, ScrollRow } from "../ui/Chip"
 
-/** The selection that stands for a pickup that has not started. */
+/** The selection value of a pickup that has not started. */
 export const NEW_PICKUP = "new"
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 	onSelect: (selection: string) => void
 }
 
-/** Chips for a family with several pickups at once. It draws nothing when there is no choice. */
+/** Chips for a family with several pickups at once. It renders nothing when there is no choice. */
 export function PickupSwitcher({ groups, canStartAnother, selection, onSelect }: Props): ReactElement | null {
 	const { t } = useLocale()
 	const optionCount = groups.length + (canStartAnother ? 1 : 0)

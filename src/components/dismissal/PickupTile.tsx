@@ -14,7 +14,7 @@ export function PickupTile({ child }: { child: Child }): ReactElement {
 	const navigation = useNavigation()
 	const today = useToday(child.timeZone)
 	const { data: school } = useSchool(child.schoolId)
-	const { data: openGroups = [] } = useOpenPickups()
+	const { data: openGroups = [], error } = useOpenPickups()
 	const { data: recentGroups = [] } = useRecentPickups()
 
 	const todayHandovers = recentGroups.filter(
@@ -24,6 +24,7 @@ export function PickupTile({ child }: { child: Child }): ReactElement {
 	const group = [...openGroups, ...todayHandovers].find(({ childIds }) => childIds.includes(child.id))
 	const tileProps = { label: t("dismissal.title"), onPress: () => navigation.navigate("Pickup") }
 
+	if (error) return <StatTile {...tileProps} value={t("common.state.errorTitle")} tone="neutral" icon="car" />
 	if (group) {
 		const { labelKey, tone, icon } = PICKUP_STATUS_STYLES[group.status]
 		return <StatTile {...tileProps} value={t(labelKey)} tone={tone} icon={icon} />

@@ -1,4 +1,4 @@
-import { matchesPickupSearch, type PickupGroup } from "@najma/domain"
+import { joinDetails, matchesPickupSearch, type PickupGroup } from "@najma/domain"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { useDismissalQueue } from "../../hooks/dismissal/usePickups"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -22,7 +22,7 @@ export function WaitingQueue({ header }: { header: ReactNode }): ReactElement {
 
 	function getSectionTitle({ status }: PickupGroup): string {
 		const total = result.data?.filter((group) => group.status === status).length
-		return t("dismissal.queue.section", { status: t(PICKUP_STATUS_STYLES[status].labelKey), total })
+		return joinDetails(t(PICKUP_STATUS_STYLES[status].labelKey), String(total))
 	}
 
 	return (

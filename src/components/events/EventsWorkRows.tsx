@@ -8,12 +8,11 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useStaffUser } from "../../hooks/useCurrentUser"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { mapResult, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { useNow } from "../../hooks/useNow"
-import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
-import { IllustrationTile } from "../ui/Tile"
+import { SummaryRow } from "../ui/SummaryRow"
 
 // More than one, because the first rows may have ended since the last run of the archiving job.
 const PREVIEW_ROW_COUNT = 3
@@ -25,12 +24,12 @@ export function EventsWorkRows(): ReactElement | null {
 	const { id, schoolId, permissions } = useStaffUser()
 	const isAdmin = permissions.includes("admin")
 	const canScheduleClasses = isAdmin || permissions.includes("teacher")
-	const { data: virtualClasses } = useLiveQuery(
+	const virtualClasses = useLiveQuery(
 		canScheduleClasses
 			? { ...queryScheduledClasses(schoolId, isAdmin ? null : id), limit: PREVIEW_ROW_COUNT }
 			: null,
 	)
-	const { data: events } = useLiveQuery(
+	const events = useLiveQuery(
 		isAdmin ? { ...queryScheduledEvents(schoolId), limit: PREVIEW_ROW_COUNT } : null,
 	)
 	if (!canScheduleClasses) return null
@@ -42,17 +41,17 @@ export function EventsWorkRows(): ReactElement | null {
 
 	return (
 		<RowGroup>
-			<ListRow
-				leading={<IllustrationTile name="laptop" />}
+			<SummaryRow
+				illustration="laptop"
 				title={t("events.classes.title")}
-				subtitle={virtualClasses && describeNextSlot(virtualClasses)}
+				summary={mapResult(virtualClasses, describeNextSlot)}
 				onPress={() => navigation.navigate("StaffClasses")}
 			/>
 			{isAdmin && (
-				<ListRow
-					leading={<IllustrationTile name="partyPopper" />}
+				<SummaryRow
+					illustration="partyPopper"
 					title={t("events.list.title")}
-					subtitle={events && describeNextSlot(events)}
+					summary={mapResult(events, describeNextSlot)}
 					onPress={() => navigation.navigate("StaffEvents")}
 				/>
 			)}

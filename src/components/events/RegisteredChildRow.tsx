@@ -1,11 +1,10 @@
 import { type Child, getFirstName } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { Avatar } from "../ui/Avatar"
-import { Button } from "../ui/Button"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { ConfirmButton } from "../ui/ConfirmButton"
 import { ListRow } from "../ui/ListRow"
 import { IconText } from "./IconText"
 
@@ -14,7 +13,6 @@ type Props = { eventId: string; child: Child; canCancel: boolean }
 export function RegisteredChildRow({ eventId, child, canCancel }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
-	const [isConfirming, setIsConfirming] = useState(false)
 	const name = getFirstName(child.name)
 
 	async function cancelRegistration(): Promise<void> {
@@ -23,36 +21,29 @@ export function RegisteredChildRow({ eventId, child, canCancel }: Props): ReactE
 	}
 
 	const cancelButton = (
-		<Button
+		<ConfirmButton
 			label={t("common.cancel")}
 			accessibilityLabel={t("events.registration.cancelNamed", { name })}
 			variant="surface"
 			size="small"
-			onPress={() => setIsConfirming(true)}
+			confirmation={{
+				illustration: "ticket",
+				title: t("events.registration.cancelTitle", { name }),
+				message: t("events.registration.cancelMessage"),
+				confirmLabel: t("events.registration.cancel"),
+				cancelLabel: t("events.registration.keep"),
+				isDestructive: true,
+			}}
+			onConfirm={cancelRegistration}
 		/>
 	)
 
 	return (
-		<>
-			<ListRow
-				leading={<Avatar person={child} size={48} />}
-				title={child.name}
-				subtitle={
-					<IconText icon="checkmark-circle" color="green" text={t("events.registration.registered")} />
-				}
-				action={canCancel && cancelButton}
-			/>
-			<ConfirmSheet
-				isVisible={isConfirming}
-				onClose={() => setIsConfirming(false)}
-				illustration="ticket"
-				title={t("events.registration.cancelTitle", { name })}
-				message={t("events.registration.cancelMessage")}
-				confirmLabel={t("events.registration.cancel")}
-				cancelLabel={t("events.registration.keep")}
-				isDestructive
-				onConfirm={cancelRegistration}
-			/>
-		</>
+		<ListRow
+			leading={<Avatar person={child} size={48} />}
+			title={child.name}
+			subtitle={<IconText icon="checkmark-circle" color="green" text={t("events.registration.registered")} />}
+			action={canCancel && cancelButton}
+		/>
 	)
 }

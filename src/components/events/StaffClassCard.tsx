@@ -11,12 +11,18 @@ import { JoinClassButton } from "./JoinClassButton"
 type Props = { virtualClass: VirtualClass; timeZone: string; onCancel: () => void }
 
 function HostJoinButton({ virtualClass }: { virtualClass: VirtualClass }): ReactElement {
-	const { data: link } = useLiveDocument(meetingLinksCollection, virtualClass.id)
+	const { data: link, error } = useLiveDocument(meetingLinksCollection, virtualClass.id)
+
+	async function openMeeting(): Promise<void> {
+		if (!link) throw error
+		await Linking.openURL(link.meetingUrl)
+	}
+
 	return (
 		<JoinClassButton
 			title={virtualClass.title}
-			isJoinable={link !== undefined}
-			onPress={() => link && Linking.openURL(link.meetingUrl)}
+			isJoinable={link !== undefined || error !== undefined}
+			onPress={openMeeting}
 		/>
 	)
 }

@@ -5,7 +5,7 @@ import { selectChild } from "../../stores/session"
 import { Avatar } from "../ui/Avatar"
 import { Chip, ScrollRow } from "../ui/Chip"
 
-/** Chips that change the selected child. It draws nothing when there is only one. */
+/** Chips that change the selected child. It renders nothing when there is only one. */
 export function ChildPicker(): ReactElement | null {
 	const { data: children = [] } = useChildren()
 	const { data: selectedChild } = useSelectedChild()

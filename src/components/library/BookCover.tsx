@@ -1,4 +1,4 @@
-import type { Book } from "@najma/domain"
+import { type Book, hasArabicLetters } from "@najma/domain"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import Svg, { Path } from "react-native-svg"
@@ -36,6 +36,8 @@ export function BookCover({
 	const { fill: lightColor, text: darkColor } = theme.tones[tone]
 	const hash = hashTitle(title)
 	const hasTitle = width >= MIN_TITLED_WIDTH
+	// iOS clips Arabic letters whose line height is under 1.65 times the font size.
+	const fontSize = width * (hasArabicLetters(title) ? 0.108 : 0.125)
 	const discSize = width * (hasTitle ? 0.5 : 0.66)
 	const coverStyle = {
 		width,
@@ -58,7 +60,7 @@ export function BookCover({
 					align="center"
 					numberOfLines={3}
 					allowFontScaling={false}
-					style={[styles.title, { fontSize: width * 0.125, lineHeight: width * 0.175 }]}
+					style={[styles.title, { fontSize, lineHeight: width * 0.18 }]}
 				>
 					{title}
 				</AppText>

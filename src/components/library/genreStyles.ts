@@ -3,7 +3,7 @@ import type { Tone } from "../../helpers/theme"
 
 type GenreStyle = {
 	tone: Tone
-	/** The first stands for the genre; a cover takes one by its title. */
+	/** The first is the genre's icon; a cover selects one by the hash of its title. */
 	illustrations: [IllustrationName, ...IllustrationName[]]
 }
 

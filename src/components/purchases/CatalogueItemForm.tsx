@@ -8,7 +8,7 @@ import {
 	type School,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { Controller } from "react-hook-form"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -16,7 +16,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
 import { AllergenField } from "../form/AllergenField"
-import { FormScreen } from "../form/FormScreen"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { MoneyField } from "../form/MoneyField"
 import { WeekdayField } from "../form/WeekdayField"
@@ -31,11 +31,10 @@ type Props = {
 	/** The item to edit; a new one when omitted. */
 	item?: CatalogueItem
 	title: string
-	headerActions?: ReactNode
 }
 
-export function CatalogueItemForm({ school, kind, item, title, headerActions }: Props): ReactElement {
-	const { t } = useLocale()
+export function CatalogueItemForm({ school, kind, item, title }: Props): ReactElement {
+	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
@@ -61,8 +60,26 @@ export function CatalogueItemForm({ school, kind, item, title, headerActions }: 
 	})
 	const { control } = form
 
+	async function removeItem(itemId: string): Promise<void> {
+		await callFunction("removeCatalogueItem", { itemId })
+		showSuccessToast(t("purchases.catalogue.removed"))
+		navigation.goBack()
+	}
+
 	return (
-		<FormScreen title={title} headerActions={headerActions} form={form} submitLabel={t("common.save")}>
+		<DeletableFormScreen
+			title={title}
+			deletion={
+				item && {
+					label: t("common.delete"),
+					title: t("purchases.catalogue.removeTitle", { name: item.name[language] }),
+					message: t("purchases.catalogue.removeMessage"),
+					onDelete: () => removeItem(item.id),
+				}
+			}
+			form={form}
+			submitLabel={t("common.save")}
+		>
 			<IllustrationField control={control} name="illustration" options={ITEM_ILLUSTRATIONS[kind]} />
 			<NameFields control={control} />
 			<MoneyField
@@ -94,6 +111,6 @@ export function CatalogueItemForm({ school, kind, item, title, headerActions }: 
 				/>
 			)}
 			<AllergenField control={control} name="allergens" label={t("purchases.catalogue.allergens")} />
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }

@@ -16,7 +16,7 @@ import { RowGroup } from "../ui/RowGroup"
 import { IllustrationTile } from "../ui/Tile"
 import { HandOverButton } from "./HandOverButton"
 
-/** What the student at the counter has paid for and not collected. Most have nothing, so loading draws nothing. */
+/** What the student at the counter has paid for and not collected. Most have nothing, so loading renders nothing. */
 export function UncollectedOrders({
 	school,
 	childId,

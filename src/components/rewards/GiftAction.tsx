@@ -13,7 +13,7 @@ import { Touchable } from "../ui/Touchable"
 
 type Props = { gift: Gift; starBalance: number; onRedeem: () => void; onCancelRequest: () => void }
 
-/** The foot of a gift's card: its status, the progress towards its cost, or Redeem. */
+/** The footer of a gift's card: its status, the progress towards its cost, or Redeem. */
 export function GiftAction({ gift, starBalance, onRedeem, onCancelRequest }: Props): ReactElement {
 	const { t } = useLocale()
 	const { role } = useCurrentUser()

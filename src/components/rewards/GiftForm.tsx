@@ -10,16 +10,14 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useChildren } from "../../hooks/family/useChildren"
-import { useAction } from "../../hooks/useAction"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
 import { ChipField } from "../form/ChipField"
-import { FormScreen } from "../form/FormScreen"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
-import { DeleteButton } from "../tasks/DeleteButton"
 import { Avatar } from "../ui/Avatar"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
@@ -30,7 +28,6 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
 	const { data: children = [] } = useChildren()
-	const deletion = useAction(deleteGift)
 	const form = useZodForm({
 		schema: giftFormSchema,
 		defaultValues: {
@@ -63,20 +60,17 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 	}
 
 	return (
-		<FormScreen
+		<DeletableFormScreen
 			form={form}
 			title={t(gift ? "rewards.gifts.edit" : "rewards.gifts.new")}
 			submitLabel={t(gift ? "common.save" : "rewards.gifts.add")}
-			confirmsDiscard={!deletion.isPending}
-			headerActions={
-				gift && (
-					<DeleteButton
-						label={t("rewards.gifts.delete")}
-						title={t("rewards.deleteTitle", { title: gift.name })}
-						message={t("rewards.gifts.deleteMessage")}
-						onDelete={() => deletion.runAction(gift.id)}
-					/>
-				)
+			deletion={
+				gift && {
+					label: t("rewards.gifts.delete"),
+					title: t("rewards.deleteTitle", { title: gift.name }),
+					message: t("rewards.gifts.deleteMessage"),
+					onDelete: () => deleteGift(gift.id),
+				}
 			}
 		>
 			{!gift && (
@@ -108,6 +102,6 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 					]}
 				/>
 			)}
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }

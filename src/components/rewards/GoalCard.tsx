@@ -1,5 +1,6 @@
-import { formatGoalReward, type Goal } from "@najma/domain"
+import type { Goal } from "@najma/domain"
 import type { ReactElement } from "react"
+import { useGoalRewardFormat } from "../../hooks/rewards/useGoalRewardFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
@@ -12,7 +13,8 @@ import { IllustrationTile } from "../ui/Tile"
 type Props = { goal: Goal; starBalance: number; onPress?: () => void }
 
 export function GoalCard({ goal, starBalance, onPress }: Props): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
+	const formatReward = useGoalRewardFormat()
 	const isReached = goal.status !== "active"
 
 	return (
@@ -41,7 +43,7 @@ export function GoalCard({ goal, starBalance, onPress }: Props): ReactElement {
 					<Pill
 						tone="violet"
 						icon="gift"
-						label={t("rewards.goals.rewardLine", { reward: formatGoalReward(goal.reward, t, language) })}
+						label={t("rewards.goals.rewardLine", { reward: formatReward(goal.reward) })}
 					/>
 				</Row>
 			)}

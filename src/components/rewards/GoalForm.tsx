@@ -12,15 +12,13 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
-import { useAction } from "../../hooks/useAction"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
-import { FormScreen } from "../form/FormScreen"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
-import { DeleteButton } from "../tasks/DeleteButton"
 import { GoalRewardFields } from "./GoalRewardFields"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
@@ -30,7 +28,6 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
-	const deletion = useAction(deleteGoal)
 	const form = useZodForm({
 		schema: createGoalFormSchema(child.currency),
 		defaultValues: getGoalFormValues(goal),
@@ -60,20 +57,17 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 	}
 
 	return (
-		<FormScreen
+		<DeletableFormScreen
 			form={form}
 			title={goal ? t("rewards.goals.edit") : t("rewards.goals.newFor", { name })}
 			submitLabel={t(goal ? "common.save" : "rewards.goals.add")}
-			confirmsDiscard={!deletion.isPending}
-			headerActions={
-				goal && (
-					<DeleteButton
-						label={t("rewards.goals.delete")}
-						title={t("rewards.deleteTitle", { title: goal.title })}
-						message={t("rewards.goals.deleteMessage")}
-						onDelete={() => deletion.runAction(goal.id)}
-					/>
-				)
+			deletion={
+				goal && {
+					label: t("rewards.goals.delete"),
+					title: t("rewards.deleteTitle", { title: goal.title }),
+					message: t("rewards.goals.deleteMessage"),
+					onDelete: () => deleteGoal(goal.id),
+				}
 			}
 		>
 			{!goal && (
@@ -100,6 +94,6 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 				child={child}
 				reservedGiftId={goal?.reward?.type === "gift" ? goal.reward.giftId : null}
 			/>
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }

@@ -1,6 +1,7 @@
-import { type Child, formatGoalReward, getFirstName, type Gift, type Goal } from "@najma/domain"
+import { type Child, getFirstName, type Gift, type Goal, joinDetails } from "@najma/domain"
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useGoalRewardFormat } from "../../hooks/rewards/useGoalRewardFormat"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useFundedAction } from "../../hooks/wallet/useFundedAction"
@@ -11,7 +12,8 @@ type Props = { child: Child; gifts: Gift[]; goals: Goal[] }
 
 /** The child's gift requests and goal rewards that wait for the owner. */
 export function RewardRequests({ child, gifts, goals }: Props): ReactElement | null {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
+	const formatReward = useGoalRewardFormat()
 	const callFunction = useCallFunction()
 	const runFundedAction = useFundedAction()
 	const name = getFirstName(child.name)
@@ -44,7 +46,7 @@ export function RewardRequests({ child, gifts, goals }: Props): ReactElement | n
 				<RewardRequestCard
 					key={gift.id}
 					title={gift.name}
-					subtitle={t("rewards.requests.gift", { stars: t("common.stars", { count: gift.starCost }) })}
+					subtitle={joinDetails(t("tasks.queue.kind.gift"), t("common.stars", { count: gift.starCost }))}
 					illustration={gift.illustration}
 					declineMessage={t("rewards.requests.declineGiftMessage", { name })}
 					onDecide={(isApproved) => decideRedemption(gift, isApproved)}
@@ -55,7 +57,7 @@ export function RewardRequests({ child, gifts, goals }: Props): ReactElement | n
 					key={goal.id}
 					title={goal.title}
 					subtitle={t("rewards.requests.goal", {
-						reward: goal.reward && formatGoalReward(goal.reward, t, language),
+						reward: goal.reward && formatReward(goal.reward),
 					})}
 					illustration={goal.illustration}
 					declineMessage={t("rewards.requests.declineGoalMessage", { name })}

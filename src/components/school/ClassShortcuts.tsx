@@ -25,17 +25,17 @@ export function ClassShortcuts({ grade }: { grade: string }): ReactElement {
 		{
 			label: t("school.class.assignments"),
 			illustration: "notebook",
-			onPress: () => navigate("Assignments"),
+			onPress: () => navigate("Assignments", { grade }),
 		},
 		{
 			label: t("school.class.certificates"),
 			illustration: "trophy",
-			onPress: () => navigate("IssuedCertificates"),
+			onPress: () => navigate("IssuedCertificates", { grade }),
 		},
 		{
 			label: t("school.class.onlineClasses"),
 			illustration: "laptop",
-			onPress: () => navigate("StaffClasses"),
+			onPress: () => navigate("StaffClasses", { grade }),
 		},
 		{
 			label: t("school.class.announcements"),

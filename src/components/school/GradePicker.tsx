@@ -4,7 +4,7 @@ import { Chip, ScrollRow } from "../ui/Chip"
 
 type Props = { grades: string[]; selectedGrade: string | null; onSelect: (grade: string) => void }
 
-/** Chips that choose one grade. It draws nothing when there is only one. */
+/** Chips that choose one grade. It renders nothing when there is only one. */
 export function GradePicker({ grades, selectedGrade, onSelect }: Props): ReactElement | null {
 	const { t } = useLocale()
 	if (grades.length < 2) return null

@@ -1,5 +1,5 @@
 import { formatCode, type School } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useJoinCode } from "../../hooks/school/useJoinCode"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -7,7 +7,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { HeroCard } from "../ui/Card"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { ConfirmButton } from "../ui/ConfirmButton"
 import { Column, Row } from "../ui/Layout"
 import { QueryView } from "../ui/QueryView"
 import { SkeletonBlock } from "../ui/Skeleton"
@@ -15,7 +15,6 @@ import { SkeletonBlock } from "../ui/Skeleton"
 export function JoinCodeCard({ school }: { school: School }): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
-	const [isReplacing, setIsReplacing] = useState(false)
 
 	async function replaceCode(): Promise<void> {
 		await callFunction("replaceJoinCode", {})
@@ -39,24 +38,21 @@ export function JoinCodeCard({ school }: { school: School }): ReactElement {
 					</Column>
 					<Row gap="sm">
 						<Button label={t("common.share")} icon="share-outline" size="small" fill onPress={shareCode} />
-						<Button
+						<ConfirmButton
 							label={t("school.joinCode.replace")}
 							icon="refresh"
 							variant="surface"
 							size="small"
 							fill
-							onPress={() => setIsReplacing(true)}
+							confirmation={{
+								illustration: "key",
+								title: t("school.joinCode.replaceTitle"),
+								message: t("school.joinCode.replaceMessage"),
+								confirmLabel: t("school.joinCode.replaceConfirm"),
+							}}
+							onConfirm={replaceCode}
 						/>
 					</Row>
-					<ConfirmSheet
-						isVisible={isReplacing}
-						illustration="key"
-						title={t("school.joinCode.replaceTitle")}
-						message={t("school.joinCode.replaceMessage")}
-						confirmLabel={t("school.joinCode.replaceConfirm")}
-						onConfirm={replaceCode}
-						onClose={() => setIsReplacing(false)}
-					/>
 				</HeroCard>
 			)}
 		</QueryView>

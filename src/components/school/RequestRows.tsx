@@ -3,26 +3,25 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { usePendingEnrollments } from "../../hooks/school/usePendingEnrollments"
 import { useStaffUser } from "../../hooks/useCurrentUser"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { mapResult, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
-import { ListRow } from "../ui/ListRow"
-import { IllustrationTile } from "../ui/Tile"
+import { SummaryRow } from "../ui/SummaryRow"
 
 export function EnrollmentRequestsRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { data: enrollments, hasNextPage } = usePendingEnrollments()
+	const enrollments = usePendingEnrollments()
 
 	function describeCount(count: number): string {
 		if (count === 0) return t("school.enrollments.noneWaiting")
-		return t("school.enrollments.waiting", { total: hasNextPage ? `${count}+` : count })
+		return t("school.enrollments.waiting", { total: enrollments.hasNextPage ? `${count}+` : count })
 	}
 
 	return (
-		<ListRow
+		<SummaryRow
+			illustration="backpack"
 			title={t("school.enrollments.title")}
-			subtitle={enrollments && describeCount(enrollments.length)}
-			leading={<IllustrationTile name="backpack" />}
+			summary={mapResult(enrollments, ({ length }) => describeCount(length))}
 			onPress={() => navigation.navigate("Enrollments")}
 		/>
 	)
@@ -32,12 +31,14 @@ export function EnrollmentRequestsRow(): ReactElement {
 export function StaffRequestsRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const total = useLiveQuery(queryPendingStaff(useStaffUser().schoolId)).data?.length ?? 0
+	const summary = mapResult(useLiveQuery(queryPendingStaff(useStaffUser().schoolId)), ({ length: total }) =>
+		total > 0 ? t("school.enrollments.waiting", { total }) : t("school.staff.subtitle"),
+	)
 	return (
-		<ListRow
+		<SummaryRow
+			illustration="identificationCard"
 			title={t("school.staff.title")}
-			subtitle={total > 0 ? t("school.enrollments.waiting", { total }) : t("school.staff.subtitle")}
-			leading={<IllustrationTile name="identificationCard" />}
+			summary={summary}
 			onPress={() => navigation.navigate("Staff")}
 		/>
 	)

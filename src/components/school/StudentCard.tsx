@@ -1,4 +1,4 @@
-import { enrollmentsCollection, type Student } from "@najma/domain"
+import { enrollmentsCollection, formatAllergens, type Student } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useOpenThread } from "../../hooks/chat/useOpenThread"
 import { useStaffUser } from "../../hooks/useCurrentUser"
@@ -13,13 +13,11 @@ import { ContactRow } from "./ContactRow"
 
 /** A student's photo, grade and allergies, with their parent's contact details. */
 export function StudentCard({ student }: { student: Student }): ReactElement {
-	const { t } = useLocale()
+	const { t, language } = useLocale()
 	const openThread = useOpenThread()
 	const teachesStudent = useStaffUser().grades.includes(student.grade)
 	const { data: enrollment } = useLiveDocument(enrollmentsCollection, student.id)
-	const allergens = student.allergens
-		.map((name) => t(`common.allergens.${name}`))
-		.join(t("common.listSeparator"))
+	const allergens = formatAllergens(student.allergens, language)
 
 	return (
 		<RowGroup>

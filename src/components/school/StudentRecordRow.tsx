@@ -22,7 +22,7 @@ export function StudentRecordRow({ childId, renderSubtitle, ...rowProps }: Props
 			leading={
 				student ? <Avatar person={student} size={48} /> : <IconTile name="person" tone="neutral" size={48} />
 			}
-			title={student?.name ?? t(error?.code === "not-found" ? "purchases.formerStudent" : "common.loading")}
+			title={student?.name ?? t(error?.code === "not-found" ? "school.students.former" : "common.loading")}
 			subtitle={renderSubtitle(student)}
 		/>
 	)

@@ -6,6 +6,7 @@ import { type QueueItem, useApprovalCount, useApprovalQueue } from "../../hooks/
 import { useQueueActions } from "../../hooks/tasks/useQueueActions"
 import { useQueueItemDetails } from "../../hooks/tasks/useQueueItemDetails"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -17,7 +18,7 @@ import { SkeletonBlock } from "../ui/Skeleton"
 import { IllustrationTile } from "../ui/Tile"
 import { Touchable } from "../ui/Touchable"
 
-/** The row on show and the one that replaces it. */
+/** The visible row and the one that replaces it. */
 const LOADED_ROW_COUNT = 2
 
 function FirstItem({ item }: { item: QueueItem }): ReactElement {
@@ -25,12 +26,13 @@ function FirstItem({ item }: { item: QueueItem }): ReactElement {
 	const { formatActionLabel } = useTaskText()
 	const { approveItem, openItem } = useQueueActions()
 	const { details, kindLabel, isExpired } = useQueueItemDetails(item)
+	const isNarrowWindow = useIsNarrowWindow()
 	const title = item.title[language]
 
 	return (
 		<Row gap="sm">
 			<Touchable onPress={() => openItem(item)} style={styles.item}>
-				<IllustrationTile name={item.illustration} size={44} />
+				{!isNarrowWindow && <IllustrationTile name={item.illustration} size={44} />}
 				<Column fill>
 					<AppText bold color="textInverse" numberOfLines={2}>
 						{title}
@@ -58,7 +60,7 @@ function FirstItem({ item }: { item: QueueItem }): ReactElement {
 	)
 }
 
-/** The head of the approval queue, for the dashboard. It draws nothing while nothing is waiting. */
+/** The head of the approval queue, for the dashboard. It renders nothing while nothing is waiting. */
 export function ApprovalQueueCard(): ReactElement | null {
 	const { t } = useLocale()
 	const navigation = useNavigation()

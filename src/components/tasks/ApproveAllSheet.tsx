@@ -51,7 +51,7 @@ function ChildTotals({ items }: Pick<Props, "items">): ReactElement {
 	)
 }
 
-/** Lists the refused tasks first. */
+/** Lists the failed tasks first. */
 function ApprovalResults({ items, failures }: Pick<Props, "items"> & { failures: Failures }): ReactElement {
 	const { t, language } = useLocale()
 	const results = items.map((item) => ({

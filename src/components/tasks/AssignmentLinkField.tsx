@@ -1,8 +1,16 @@
-import { type Child, getRewardAmounts, joinDetails, queryOpenSchoolTasks, type Task } from "@najma/domain"
+import {
+	canManageReward,
+	type Child,
+	getRewardAmounts,
+	joinDetails,
+	queryOpenSchoolTasks,
+	type Task,
+} from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { useWatch } from "react-hook-form"
 import type { TaskFormState } from "../../hooks/tasks/useTaskForm"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
+import { useFamilyUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
@@ -10,26 +18,19 @@ import { Field } from "../form/Field"
 import { SelectBox } from "../form/SelectBox"
 import { Button } from "../ui/Button"
 import { CheckRow } from "../ui/CheckRow"
+import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 import { RowGroup } from "../ui/RowGroup"
 import { Sheet } from "../ui/Sheet"
 import { IllustrationTile } from "../ui/Tile"
 
-/** Lets a new task stand for one of the child's open school assignments. It draws nothing when there are none. */
-export function AssignmentLinkField({
-	form,
-	child,
-}: {
-	form: TaskFormState
-	child: Child
-}): ReactElement | null {
+/** Links the form to an open school assignment whose reward the user may set. Renders nothing when there is none. */
+export function AssignmentLinkField({ form, child }: { form: TaskFormState; child: Child }): ReactElement {
 	const { t } = useLocale()
 	const { formatDay } = useDateFormat(child.timeZone)
 	const { formatRewards } = useTaskText()
-	const {
-		data: schoolTasks = [],
-		hasNextPage,
-		loadNextPage,
-	} = usePagedQuery(queryOpenSchoolTasks(child.familyId, child.id))
+	const { role } = useFamilyUser()
+	const result = usePagedQuery(queryOpenSchoolTasks(child.familyId, child.id))
+	const schoolTasks = (result.data ?? []).filter((task) => canManageReward(role, task))
 	const linkedTaskId = useWatch({ control: form.control, name: "linkedTaskId" })
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 
@@ -42,7 +43,8 @@ export function AssignmentLinkField({
 		form.setValue("illustration", task.illustration)
 	}
 
-	if (schoolTasks.length === 0 && linkedTaskId === null) return null
+	if (schoolTasks.length === 0 && !result.hasNextPage && linkedTaskId === null)
+		return <QueryErrorNotice result={result} />
 	return (
 		<Field label={t("tasks.form.link")}>
 			<SelectBox
@@ -79,7 +81,9 @@ export function AssignmentLinkField({
 						onChange={() => linkTask(null)}
 					/>
 				</RowGroup>
-				{hasNextPage && <Button label={t("common.showMore")} variant="link" onPress={loadNextPage} />}
+				{result.hasNextPage && (
+					<Button label={t("common.showMore")} variant="link" onPress={result.loadNextPage} />
+				)}
 			</Sheet>
 		</Field>
 	)

@@ -12,7 +12,6 @@ import * as Haptics from "expo-haptics"
 import { StatusBar } from "expo-status-bar"
 import { type ReactElement, useEffect } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
-import { Modal, Portal } from "react-native-paper"
 import { theme } from "../../helpers/theme"
 import { useNextGoal } from "../../hooks/rewards/useNextGoal"
 import { useCountUp } from "../../hooks/tasks/useCountUp"
@@ -20,6 +19,7 @@ import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
+import { FullScreenModal } from "../ui/FullScreenModal"
 import { Column } from "../ui/Layout"
 import { NextGoalProgress } from "./NextGoalProgress"
 import { StarBurst } from "./StarBurst"
@@ -63,60 +63,49 @@ export function Celebration({ child, tasks, onDismiss }: Props): ReactElement {
 	useEffect(() => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success), [])
 
 	return (
-		<Portal>
+		<FullScreenModal isVisible onClose={onDismiss} backdropColor="surfaceInverse">
 			<StatusBar style="light" />
-			<Modal
-				visible
-				dismissable={false}
-				dismissableBackButton
-				onDismiss={onDismiss}
-				overlayAccessibilityLabel={t("common.close")}
-				theme={{ colors: { backdrop: theme.colors.surfaceInverse } }}
-				contentContainerStyle={styles.screen}
-			>
-				<ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-					<StarBurst
-						illustration={getRewardIllustration(rewards)}
-						size={Math.min(height * 0.3, MAX_BURST_SIZE)}
-					/>
-					<Column gap="xs">
-						{starCount > 0 && <EarnedStars starCount={starCount} />}
-						{otherRewards !== "" && (
-							<AppText bold size="headline" color="starProgress" align="center">
-								{otherRewards}
+			<ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+				<StarBurst
+					illustration={getRewardIllustration(rewards)}
+					size={Math.min(height * 0.3, MAX_BURST_SIZE)}
+				/>
+				<Column gap="xs">
+					{starCount > 0 && <EarnedStars starCount={starCount} />}
+					{otherRewards !== "" && (
+						<AppText bold size="headline" color="starProgress" align="center">
+							{otherRewards}
+						</AppText>
+					)}
+					<AppText role="heading" bold size="headline" color="textInverse" align="center">
+						{t("tasks.celebration.title", { name: getFirstName(child.name) })}
+					</AppText>
+					<AppText color="textInverseSecondary" align="center" numberOfLines={3}>
+						{joinDetails(...new Set(tasks.map(({ title }) => title)))}
+					</AppText>
+				</Column>
+				{(notedApproval || goal) && (
+					<Column gap="md" style={styles.panel}>
+						{notedApproval && (
+							<AppText bold color="textInverse" align="center">
+								{t("tasks.celebration.noteFrom", {
+									note: notedApproval.note,
+									name: notedApproval.actorName,
+								})}
 							</AppText>
 						)}
-						<AppText role="heading" bold size="headline" color="textInverse" align="center">
-							{t("tasks.celebration.title", { name: getFirstName(child.name) })}
-						</AppText>
-						<AppText color="textInverseSecondary" align="center" numberOfLines={3}>
-							{joinDetails(...new Set(tasks.map(({ title }) => title)))}
-						</AppText>
+						{goal && <NextGoalProgress goal={goal} starBalance={child.starBalance} />}
 					</Column>
-					{(notedApproval || goal) && (
-						<Column gap="md" style={styles.panel}>
-							{notedApproval && (
-								<AppText bold color="textInverse" align="center">
-									{t("tasks.celebration.noteFrom", {
-										note: notedApproval.note,
-										name: notedApproval.actorName,
-									})}
-								</AppText>
-							)}
-							{goal && <NextGoalProgress goal={goal} starBalance={child.starBalance} />}
-						</Column>
-					)}
-				</ScrollView>
-				<View style={styles.footer}>
-					<Button label={t("tasks.celebration.dismiss")} variant="gold" onPress={onDismiss} />
-				</View>
-			</Modal>
-		</Portal>
+				)}
+			</ScrollView>
+			<View style={styles.footer}>
+				<Button label={t("tasks.celebration.dismiss")} variant="gold" onPress={onDismiss} />
+			</View>
+		</FullScreenModal>
 	)
 }
 
 const styles = StyleSheet.create({
-	screen: { flex: 1, shadowOpacity: 0 },
 	content: { flexGrow: 1, justifyContent: "center", gap: theme.spacing.lg, padding: theme.spacing.lg },
 	starCount: { fontSize: 56, lineHeight: 76 },
 	panel: {

@@ -4,10 +4,11 @@ import Animated, { FadeIn } from "react-native-reanimated"
 import { useSubmissions } from "../../hooks/tasks/useSubmissions"
 import { useDayTasks } from "../../hooks/tasks/useTasks"
 import { useDateFormat } from "../../hooks/useDateFormat"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { combineResults, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 import { EmptyState } from "../ui/EmptyState"
+import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 import { QueryView } from "../ui/QueryView"
 import { RowGroup } from "../ui/RowGroup"
 import { SectionHeader } from "../ui/SectionHeader"
@@ -43,13 +44,14 @@ export function ChildDayTasks({ child }: { child: Child }): ReactElement {
 		...queryPastTasks(child.familyId, child.id, today, OPEN_TASK_STATUSES),
 		limit: OVERDUE_PAGE_SIZE,
 	})
-	const { data: upcomingTasks = [] } = useLiveQuery({
+	const upcoming = useLiveQuery({
 		...queryUpcomingTasks(child.familyId, child.id, today),
 		limit: UPCOMING_ROW_COUNT,
 	})
 	const result = useDayTasks(child, today)
 	const tasks = result.data ?? []
 	const overdueTasks = overdue.data ?? []
+	const upcomingTasks = upcoming.data ?? []
 	const openTasks = tasks.filter(needsWork)
 	const doneTasks = tasks.filter((task) => !needsWork(task))
 
@@ -88,6 +90,7 @@ export function ChildDayTasks({ child }: { child: Child }): ReactElement {
 					)
 				}
 			</QueryView>
+			{!result.error && <QueryErrorNotice result={combineResults({ overdue, upcoming })} />}
 			{overdueTasks.length > 0 && (
 				<>
 					<SectionHeader

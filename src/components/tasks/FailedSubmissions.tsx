@@ -8,7 +8,7 @@ import { Button } from "../ui/Button"
 import { Row } from "../ui/Layout"
 import { Notice } from "../ui/Notice"
 
-/** Keeps each submission or photo that the server refused in view, with Retry and Delete. */
+/** Shows each submission or photo that the server rejected, with Retry and Delete. */
 export function FailedSubmissions({ taskId }: { taskId?: string }): ReactElement[] {
 	const { t, language } = useLocale()
 	const { retryItem, removeItem } = useOutbox()

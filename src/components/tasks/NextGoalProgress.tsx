@@ -5,7 +5,7 @@ import { AppText } from "../ui/AppText"
 import { Column, Row } from "../ui/Layout"
 import { ProgressBar } from "../ui/ProgressBar"
 
-/** The bar towards a goal, on a dark ground. */
+/** The bar towards a goal, on a dark background. */
 export function NextGoalProgress({ goal, starBalance }: { goal: Goal; starBalance: number }): ReactElement {
 	const { t } = useLocale()
 	return (

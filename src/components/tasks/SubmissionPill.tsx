@@ -6,7 +6,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { Pill } from "../ui/Pill"
 import { TaskStatusPill } from "./TaskPills"
 
-/** Says where work that the child has marked done is: on the phone, refused, or with an adult. */
+/** The state of a task that the child has marked done: queued, failed, submitted or approved. */
 export function SubmissionPill({ task }: { task: Task }): ReactElement {
 	const { t } = useLocale()
 	const isOffline = useIsOffline()

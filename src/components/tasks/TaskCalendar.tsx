@@ -9,9 +9,10 @@ import {
 import { type ReactElement, useState } from "react"
 import type { ColorName } from "../../helpers/theme"
 import { useTaskSeries } from "../../hooks/tasks/useTasks"
-import { useLiveQuery } from "../../hooks/useLiveQuery"
+import { combineResults, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { type DayMark, MonthCalendar } from "../ui/MonthCalendar"
+import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 
 type Props = { child: Child; today: string; selectedDate: string; onSelectDate: (date: string) => void }
 
@@ -19,12 +20,13 @@ type Props = { child: Child; today: string; selectedDate: string; onSelectDate: 
 export function TaskCalendar({ child, today, selectedDate, onSelectDate }: Props): ReactElement {
 	const { t } = useLocale()
 	const [month, setMonth] = useState(selectedDate.slice(0, 7))
-	const { data: [taskMonth] = [] } = useLiveQuery(queryTaskMonth(child.familyId, child.id, month))
-	const { data: childSeries = [] } = useTaskSeries(child)
 	const { firstDate, lastDate } = getMonthRange(month)
-	const { data: submittedTasks = [] } = useLiveQuery(
-		querySubmittedTasksInMonth(child.familyId, child.id, firstDate, lastDate),
-	)
+	const result = combineResults({
+		taskMonths: useLiveQuery(queryTaskMonth(child.familyId, child.id, month)),
+		childSeries: useTaskSeries(child),
+		submittedTasks: useLiveQuery(querySubmittedTasksInMonth(child.familyId, child.id, firstDate, lastDate)),
+	})
+	const { taskMonths: [taskMonth] = [], childSeries = [], submittedTasks = [] } = result.data ?? {}
 
 	const marksByDate: Record<string, DayMark> = {}
 
@@ -42,13 +44,16 @@ export function TaskCalendar({ child, today, selectedDate, onSelectDate }: Props
 	}
 
 	return (
-		<MonthCalendar
-			month={month}
-			today={today}
-			selectedDate={selectedDate}
-			marksByDate={marksByDate}
-			onChangeMonth={setMonth}
-			onSelectDate={onSelectDate}
-		/>
+		<>
+			<MonthCalendar
+				month={month}
+				today={today}
+				selectedDate={selectedDate}
+				marksByDate={marksByDate}
+				onChangeMonth={setMonth}
+				onSelectDate={onSelectDate}
+			/>
+			<QueryErrorNotice result={result} />
+		</>
 	)
 }

@@ -1,6 +1,6 @@
 import { type Child, getAge, getFirstName, TASK_ILLUSTRATIONS } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useChildren } from "../../hooks/family/useChildren"
@@ -9,10 +9,12 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 import { ChipField } from "../form/ChipField"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { FormScreen } from "../form/FormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
 import { Avatar } from "../ui/Avatar"
+import type { Deletion } from "../ui/DeleteButton"
 import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
 import { RowGroup } from "../ui/RowGroup"
@@ -29,7 +31,7 @@ type Props = {
 	draft: TaskDraft
 	/** Saves everything but the reward of a linked school task, which the form saves itself. */
 	onSave: (values: TaskFormValues) => Promise<unknown>
-	headerActions?: ReactNode
+	deletion?: Deletion
 }
 
 const FREQUENCIES_BY_MODE = {
@@ -38,7 +40,7 @@ const FREQUENCIES_BY_MODE = {
 	editSeries: ["daily", "weekly", "monthly"],
 } satisfies Record<string, TaskFormValues["repeat"]["frequency"][]>
 
-export function TaskForm({ mode, title, child, draft, onSave, headerActions }: Props): ReactElement {
+export function TaskForm({ mode, title, child, draft, onSave, deletion }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
@@ -79,9 +81,9 @@ export function TaskForm({ mode, title, child, draft, onSave, headerActions }: P
 		)
 	}
 	return (
-		<FormScreen
+		<DeletableFormScreen
 			title={title}
-			headerActions={headerActions}
+			deletion={deletion}
 			form={form}
 			submitLabel={t(isNew ? "tasks.form.create" : "common.save")}
 		>
@@ -110,6 +112,6 @@ export function TaskForm({ mode, title, child, draft, onSave, headerActions }: P
 			{linkField}
 			<IllustrationField control={control} name="illustration" options={TASK_ILLUSTRATIONS} />
 			<TextField control={control} name="instructions" label={t("tasks.form.instructions")} multiline />
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }

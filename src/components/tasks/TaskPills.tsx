@@ -25,12 +25,12 @@ export function OverduePill(): ReactElement {
 
 /** One pill for each part of a task's reward; nothing for a task without one. */
 export function RewardPills({ task }: { task: Task }): ReactElement {
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	const { starCount, amountMinor, currency, giftName } = getRewardAmounts(task)
 	return (
 		<>
 			{starCount > 0 && <StarPill count={starCount} isCredit={task.status === "approved"} />}
-			{amountMinor > 0 && <Pill label={formatMoney(amountMinor, currency)} tone="green" />}
+			{amountMinor > 0 && <Pill label={formatDisplayMoney(amountMinor, currency)} tone="green" />}
 			{giftName !== null && <Pill label={giftName} tone="violet" illustration="wrappedGift" />}
 		</>
 	)

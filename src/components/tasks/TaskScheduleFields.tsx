@@ -1,10 +1,11 @@
-import { addDays, formatWeekday, MAX_DUE_DAYS_AHEAD } from "@najma/domain"
+import { addDays, MAX_DUE_DAYS_AHEAD } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import type { TaskFormState, TaskFormValues } from "../../hooks/tasks/useTaskForm"
 import { useLocale } from "../../hooks/useLocale"
 import { ChipField } from "../form/ChipField"
 import { DateField } from "../form/DateField"
+import { WeekdayField } from "../form/WeekdayField"
 
 type Props = {
 	form: TaskFormState
@@ -13,10 +14,8 @@ type Props = {
 	frequencies: TaskFormValues["repeat"]["frequency"][]
 }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
-
 export function TaskScheduleFields({ form: { control }, today, frequencies }: Props): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
 	const frequency = useWatch({ control, name: "repeat.frequency" })
 	return (
 		<>
@@ -36,15 +35,7 @@ export function TaskScheduleFields({ form: { control }, today, frequencies }: Pr
 				/>
 			)}
 			{frequency === "weekly" && (
-				<ChipField
-					control={control}
-					name="repeat.weekdays"
-					label={t("tasks.form.weekdays")}
-					options={WEEKDAYS.map((value) => ({
-						value,
-						label: formatWeekday(value, language, "shortWeekday"),
-					}))}
-				/>
+				<WeekdayField control={control} name="repeat.weekdays" label={t("tasks.form.weekdays")} />
 			)}
 		</>
 	)

@@ -9,10 +9,11 @@ import { StatTile } from "../ui/StatTile"
 export function TasksTile({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { data: tasks } = useDayTasks(child, useToday(child.timeZone))
+	const { data: tasks, error } = useDayTasks(child, useToday(child.timeZone))
 
 	function formatProgress(): string {
-		if (!tasks) return "–"
+		if (error) return t("common.state.errorTitle")
+		if (!tasks) return t("common.loading")
 		const { doneCount, totalCount } = getTaskProgress(tasks)
 		if (totalCount === 0) return t("tasks.tile.nothingDue")
 		return doneCount === totalCount

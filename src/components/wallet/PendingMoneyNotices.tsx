@@ -8,7 +8,7 @@ import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 
-/** Money on its way into or out of a parent wallet: top-ups being verified, and a payout to collect. */
+/** The pending transactions of a parent wallet: top-ups being verified, and a payout to collect. */
 export function PendingMoneyNotices({
 	wallet: { familyId, schoolId, currency },
 }: {

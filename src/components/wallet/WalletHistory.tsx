@@ -15,7 +15,7 @@ type Props = {
 	ownerId: string
 	timeZone: string | undefined
 	header: ReactNode
-	/** A failed read of the header. It takes the place of the rows, so that the screen shows one error. */
+	/** A failed read of the header. It replaces the rows, so that the screen shows one error. */
 	headerError?: AppError
 }
 

@@ -56,7 +56,7 @@ export function useAssessmentForm(
 		},
 	})
 
-	// The form can open on saved data, so fields that the user has not edited follow the server.
+	// The form can open on cached data, so fields that the user has not edited follow the server.
 	const refreshFields = useEffectEvent(() =>
 		form.reset(savedValues, {
 			keepDirtyValues: true,

@@ -15,7 +15,7 @@ export function useReportCardCheck(grade: string, termId: string): LiveResult<Re
 		() => callFunction("checkReportCards", { grade, termId }),
 		{ revalidateOnFocus: false },
 	)
-	// A saved result could hide a mark that has since been removed, so only a fresh one is returned.
+	// A cached result could hide a mark that has since been removed, so only a fresh one is returned.
 	return {
 		data: isValidating ? undefined : data,
 		error,

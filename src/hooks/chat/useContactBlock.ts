@@ -10,7 +10,7 @@ type ContactBlock = {
 	setBlocked: (isBlocked: boolean) => Promise<void>
 }
 
-/** Until the block has loaded, nobody counts as blocked; the server still refuses a blocked message. */
+/** Until the block has loaded, nobody counts as blocked; the server still rejects a blocked message. */
 export function useContactBlock({ threadId, ownerId, contactId, contactName }: InboxEntry): ContactBlock {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()

@@ -19,7 +19,7 @@ export function useInbox(searchText = ""): PagedResult<InboxEntry> {
 		if (needsNextPage) loadNextPage()
 	}, [needsNextPage, loadNextPage])
 
-	// With no saved inbox, the saved teachers still let an adult write offline.
+	// With no cached inbox, the cached teachers still let an adult write offline.
 	if (inbox.error?.code === "offline" && teachers.data?.length) return { ...inbox, ...teachers }
 
 	const error = inbox.error ?? teachers.error

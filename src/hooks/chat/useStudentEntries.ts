@@ -13,7 +13,7 @@ export function useStudentEntries(childId: string): LiveResult<InboxEntry[]> {
 		async () => (await callFunction("openStudentThreads", { childId })).entries,
 		{ shouldRetryOnError: false },
 	)
-	// A saved list can lack a new guardian, so it is hidden while the call runs.
+	// A cached list can lack a new guardian, so it is hidden while the call runs.
 	return {
 		data: isValidating ? undefined : data,
 		error,

@@ -5,11 +5,10 @@ import {
 	queryDismissalQueue,
 	queryPickupHistory,
 } from "@najma/domain"
-import { useEffect } from "react"
+import { useAllPages } from "../useAllPages"
 import { useFamilyUser, useStaffUser } from "../useCurrentUser"
 import { type LiveResult, mapResult, useLiveQuery } from "../useLiveQuery"
 import { useNow } from "../useNow"
-import { usePagedQuery } from "../usePagedQuery"
 
 const RECENT_PICKUP_COUNT = 3
 
@@ -27,11 +26,6 @@ export function useRecentPickups(): LiveResult<PickupGroup[]> {
 	return useLiveQuery({ ...queryPickupHistory(useFamilyUser().familyId), limit: RECENT_PICKUP_COUNT })
 }
 
-/** Loads every page, so that a search covers the whole queue. */
 export function useDismissalQueue(): LiveResult<PickupGroup[]> {
-	const { hasNextPage, loadNextPage, ...result } = usePagedQuery(queryDismissalQueue(useStaffUser().schoolId))
-	useEffect(() => {
-		if (hasNextPage) loadNextPage()
-	}, [hasNextPage, loadNextPage])
-	return useUnexpiredGroups(result)
+	return useUnexpiredGroups(useAllPages(queryDismissalQueue(useStaffUser().schoolId)))
 }

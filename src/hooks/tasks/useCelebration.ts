@@ -27,7 +27,7 @@ export function useCelebration(child: Child): { tasks: Task[]; dismissCelebratio
 		queryUncelebratedTasks(child.familyId, child.id, sinceDate),
 	)
 	const { enqueueItem } = useOutbox()
-	// Saved rows can predate a dismissal, so the phone also remembers which of them it has shown.
+	// Cached rows can predate a dismissal, so the phone also remembers which of them it has shown.
 	const [dismissedKeys, saveDismissedKeys] = useStoredValue(DISMISSED_KEYS)
 	const tasks =
 		dismissedKeys === undefined

@@ -14,11 +14,11 @@ type SubmissionItem = OutboxItem<"submitTask">
 type PhotoItem = OutboxItem<"attachTaskProof">
 
 type Submissions = {
-	/** The submissions and photos that the server refused. */
+	/** The submissions and photos that the server rejected. */
 	failedItems: (SubmissionItem | PhotoItem)[]
 	findQueuedSubmission: (task: Task) => SubmissionItem | undefined
 	findQueuedPhoto: (task: Task) => PhotoItem | undefined
-	/** True for an open task, unless its submission is on its way. */
+	/** True for an open task, unless its submission is in the outbox. */
 	needsWork: (task: Task) => boolean
 	submitTask: (task: Task) => Promise<void>
 	attachPhoto: (task: Task, photo: LocalFile) => Promise<void>

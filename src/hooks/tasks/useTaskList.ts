@@ -51,7 +51,7 @@ export function useTaskList(child: Child, selectedDate: string | null): TaskList
 	const dayRows = useDayRows(child, selectedDate)
 	const counts = selectedDate === null ? child.taskCounts : dayRows.data && countRowsByStatus(dayRows.data)
 
-	// Each date opens on its most urgent tab, which then stays put while its rows are decided.
+	// Each date opens on its most urgent tab, which then stays selected while its rows are decided.
 	const [selection, setSelection] = useState<{ date: string | null; status: TaskStatus } | null>(null)
 	if (counts && selection?.date !== selectedDate) {
 		setSelection({

@@ -13,9 +13,9 @@ type TaskText = {
 
 export function useTaskText(): TaskText {
 	const { t, language } = useLocale()
-	const formatMoney = useMoneyFormat()
+	const formatDisplayMoney = useMoneyFormat()
 	return {
-		formatRewards: (rewards) => formatRewardTotal(rewards, t, formatMoney),
+		formatRewards: (rewards) => formatRewardTotal(rewards, t, formatDisplayMoney),
 		formatOrigin({ source, schedule }) {
 			if (source === "school") return t("tasks.homework")
 			return schedule ? formatTaskSchedule(schedule, language) : ""

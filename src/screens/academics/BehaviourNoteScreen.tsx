@@ -12,11 +12,10 @@ import { PresetGrid } from "../../components/academics/PresetGrid"
 import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
+import { GradeStudentsGate } from "../../components/school/GradeStudentsGate"
 import { StudentChecklist } from "../../components/school/StudentChecklist"
-import { QueryScreen } from "../../components/ui/QueryScreen"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
 import { showSuccessToast } from "../../helpers/toasts"
-import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
@@ -81,8 +80,8 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 export function BehaviourNoteScreen({ route }: StaticScreenProps<Params>): ReactElement {
 	const { t } = useLocale()
 	return (
-		<QueryScreen title={t("academics.behaviour.formTitle")} result={useGradeStudents(route.params.grade)}>
+		<GradeStudentsGate title={t("academics.behaviour.formTitle")} grade={route.params.grade}>
 			{(students) => <BehaviourNoteForm {...route.params} students={students} />}
-		</QueryScreen>
+		</GradeStudentsGate>
 	)
 }

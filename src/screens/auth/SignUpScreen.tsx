@@ -3,7 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { FormHeading } from "../../components/auth/FormHeading"
 import { LanguageButton } from "../../components/auth/LanguageButton"
-import { TermsField } from "../../components/auth/TermsField"
+import { TermsAcceptanceField } from "../../components/auth/TermsAcceptanceField"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
 import { useSignUp } from "../../hooks/auth/useSignUp"
@@ -53,7 +53,7 @@ export function SignUpScreen({ route }: StaticScreenProps<{ role: SignUpRole }>)
 				kind="password"
 				autoComplete="new-password"
 			/>
-			<TermsField control={control} name="hasAcceptedTerms" />
+			<TermsAcceptanceField control={control} name="hasAcceptedTerms" />
 		</FormScreen>
 	)
 }

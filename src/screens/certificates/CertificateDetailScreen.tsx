@@ -14,14 +14,14 @@ import { Screen } from "../../components/ui/Screen"
 import { SkeletonBlock, SkeletonRows } from "../../components/ui/Skeleton"
 import { useCertificate, useOpenedReceipt } from "../../hooks/certificates/useCertificates"
 import { getRemoteFile } from "../../hooks/certificates/useDownload"
-import { useChildren } from "../../hooks/family/useChildren"
+import { useChild } from "../../hooks/family/useChild"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 
 type Props = StaticScreenProps<{ certificateId: string; listedCertificate?: Certificate }>
 
 function ChildMilestones({ childId }: { childId: string }): ReactElement | null {
-	const child = useChildren().data?.find(({ id }) => id === childId)
+	const { data: child } = useChild(childId)
 	return child ? <NextMilestones child={child} /> : null
 }
 

@@ -9,7 +9,7 @@ import { StartPickupView } from "../../components/dismissal/StartPickupView"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { Button } from "../../components/ui/Button"
 import { QueryScreen } from "../../components/ui/QueryScreen"
-import { SkeletonBlock, SkeletonRows } from "../../components/ui/Skeleton"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useOpenPickups, useRecentPickups } from "../../hooks/dismissal/usePickups"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
@@ -87,20 +87,14 @@ export function PickupScreen(): ReactElement {
 		({ enrollmentStatus }) => enrollmentStatus === "confirmed",
 	)
 
-	const skeleton = (
-		<>
-			<SkeletonBlock height={140} />
-			<SkeletonRows rowCount={3} />
-		</>
-	)
 	return (
 		<SelectedChildGate
 			title={t("dismissal.title")}
 			requiresEnrollment={!hasConfirmedChild}
-			skeleton={skeleton}
+			skeleton={<SummarySkeleton />}
 		>
 			{() => (
-				<QueryScreen title={t("dismissal.title")} result={result} skeleton={skeleton}>
+				<QueryScreen title={t("dismissal.title")} result={result} skeleton={<SummarySkeleton />}>
 					{(data) => <PickupContent {...data} />}
 				</QueryScreen>
 			)}

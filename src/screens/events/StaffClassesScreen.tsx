@@ -1,26 +1,24 @@
-import { queryUpcomingClasses, type School, type VirtualClass } from "@najma/domain"
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { queryUpcomingClasses, type VirtualClass } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
 import { StaffClassCard } from "../../components/events/StaffClassCard"
-import { GradePicker } from "../../components/school/GradePicker"
+import {
+	type GradeScreenProps,
+	type GradeSelection,
+	ManagedGradeGate,
+} from "../../components/school/ManagedGradeGate"
 import { Button } from "../../components/ui/Button"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
-import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { showSuccessToast } from "../../helpers/toasts"
-import { useManagedGrades } from "../../hooks/school/useManagedGrades"
-import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
-import { combineResults } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 
-type GradeClassesProps = { school: School; grades: string[]; grade: string }
-
-function GradeClasses({ school, grades, grade }: GradeClassesProps): ReactElement {
+function GradeClasses({ school, grade, gradePicker }: GradeSelection): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
@@ -47,13 +45,7 @@ function GradeClasses({ school, grades, grade }: GradeClassesProps): ReactElemen
 			<PagedList
 				result={result}
 				layout="cards"
-				header={
-					<GradePicker
-						grades={grades}
-						selectedGrade={grade}
-						onSelect={(nextGrade) => navigation.navigate("StaffClasses", { grade: nextGrade })}
-					/>
-				}
+				header={gradePicker}
 				skeleton={<CardSkeletons height={170} />}
 				renderRow={(virtualClass) => (
 					<StaffClassCard
@@ -88,28 +80,12 @@ function GradeClasses({ school, grades, grade }: GradeClassesProps): ReactElemen
 	)
 }
 
-export function StaffClassesScreen({
-	route,
-}: StaticScreenProps<{ grade: string } | undefined>): ReactElement {
+export function StaffClassesScreen({ route }: GradeScreenProps): ReactElement {
 	const { t } = useLocale()
-	const result = combineResults({ school: useStaffSchool(), grades: useManagedGrades() })
-	const title = t("events.classes.title")
 
 	return (
-		<QueryScreen title={title} result={result}>
-			{({ school, grades }) => {
-				const grade = grades.find((candidate) => candidate === route.params?.grade) ?? grades[0]
-				if (grade !== undefined) return <GradeClasses school={school} grades={grades} grade={grade} />
-				return (
-					<Screen title={title}>
-						<EmptyState
-							illustration="school"
-							title={t("events.classes.noGradesTitle")}
-							message={t("events.classes.noGradesMessage")}
-						/>
-					</Screen>
-				)
-			}}
-		</QueryScreen>
+		<ManagedGradeGate route={route} title={t("events.classes.title")}>
+			{(selection) => <GradeClasses {...selection} />}
+		</ManagedGradeGate>
 	)
 }

@@ -31,7 +31,10 @@ export function AddChildScreen(): ReactElement {
 			const photoUrl = await uploadPhoto(photoUri)
 			const { childId } = await callFunction("addChild", { ...details, photoUrl, requestId })
 			selectChild(childId)
-			showSuccessToast(t("family.addChild.added", { name: getFirstName(details.name) }))
+			showSuccessToast(t("family.addChild.added", { name: getFirstName(details.name) }), {
+				label: t("family.addChild.openLoginCode"),
+				onPress: () => navigation.navigate("ChildDetail", { childId }),
+			})
 			navigation.goBack()
 		},
 	})

@@ -3,15 +3,13 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
-import { GiftGrid } from "../../components/rewards/GiftGrid"
+import { GiftsSection } from "../../components/rewards/GiftsSection"
 import { GoalCard } from "../../components/rewards/GoalCard"
 import { RewardHistoryLinks } from "../../components/rewards/RewardHistoryLinks"
 import { RewardsSkeleton } from "../../components/rewards/RewardsSkeleton"
-import { EmptyState } from "../../components/ui/EmptyState"
 import { StarPill } from "../../components/ui/Pill"
 import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
-import { SectionHeader } from "../../components/ui/SectionHeader"
 import { Touchable } from "../../components/ui/Touchable"
 import { theme } from "../../helpers/theme"
 import { useOpenRewards } from "../../hooks/rewards/useOpenRewards"
@@ -40,17 +38,7 @@ function ChildRewardsContent({ child }: { child: Child }): ReactElement {
 						{goals.map((goal) => (
 							<GoalCard key={goal.id} goal={goal} starBalance={child.starBalance} />
 						))}
-						<SectionHeader title={t("rewards.gifts.title")} />
-						{gifts.length > 0 ? (
-							<GiftGrid gifts={gifts} child={child} />
-						) : (
-							<EmptyState
-								isCompact
-								illustration="wrappedGift"
-								title={t("rewards.gifts.emptyTitle")}
-								message={t("rewards.gifts.emptyChild")}
-							/>
-						)}
+						<GiftsSection gifts={gifts} child={child} emptyMessage={t("rewards.gifts.emptyChild")} />
 						<RewardHistoryLinks />
 					</>
 				)}

@@ -1,13 +1,15 @@
-import { formatGoalReward, queryCompletedGoals } from "@najma/domain"
+import { queryCompletedGoals } from "@najma/domain"
 import type { ReactElement } from "react"
 import { RewardHistory } from "../../components/rewards/RewardHistory"
 import { ListRow } from "../../components/ui/ListRow"
 import { StarPill } from "../../components/ui/Pill"
 import { IllustrationTile } from "../../components/ui/Tile"
+import { useGoalRewardFormat } from "../../hooks/rewards/useGoalRewardFormat"
 import { useLocale } from "../../hooks/useLocale"
 
 export function GoalHistoryScreen(): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
+	const formatReward = useGoalRewardFormat()
 	return (
 		<RewardHistory
 			subject="goals"
@@ -17,9 +19,7 @@ export function GoalHistoryScreen(): ReactElement {
 			renderRow={({ title, reward, illustration, targetStars }) => (
 				<ListRow
 					title={title}
-					subtitle={
-						reward && t("rewards.goals.rewardLine", { reward: formatGoalReward(reward, t, language) })
-					}
+					subtitle={reward && t("rewards.goals.rewardLine", { reward: formatReward(reward) })}
 					leading={<IllustrationTile name={illustration} />}
 					trailing={<StarPill count={targetStars} />}
 				/>

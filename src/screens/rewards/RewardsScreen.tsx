@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
-import { GiftGrid } from "../../components/rewards/GiftGrid"
+import { GiftsSection } from "../../components/rewards/GiftsSection"
 import { GoalCard } from "../../components/rewards/GoalCard"
 import { RewardHistoryLinks } from "../../components/rewards/RewardHistoryLinks"
 import { RewardRequests } from "../../components/rewards/RewardRequests"
@@ -66,17 +66,11 @@ function RewardsContent({ child }: { child: Child }): ReactElement {
 								message={t(isOwner ? "rewards.goals.emptyOwner" : "rewards.goals.emptyGuardian")}
 							/>
 						)}
-						<SectionHeader title={t("rewards.gifts.title")} />
-						{gifts.length > 0 ? (
-							<GiftGrid gifts={gifts} child={child} />
-						) : (
-							<EmptyState
-								isCompact
-								illustration="wrappedGift"
-								title={t("rewards.gifts.emptyTitle")}
-								message={t(isOwner ? "rewards.gifts.emptyOwner" : "rewards.gifts.emptyGuardian")}
-							/>
-						)}
+						<GiftsSection
+							gifts={gifts}
+							child={child}
+							emptyMessage={t(isOwner ? "rewards.gifts.emptyOwner" : "rewards.gifts.emptyGuardian")}
+						/>
 						<RewardHistoryLinks />
 					</>
 				)}

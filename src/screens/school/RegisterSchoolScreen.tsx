@@ -1,4 +1,5 @@
 import {
+	buildDeepLink,
 	buildDefaultSubjects,
 	buildDefaultTerms,
 	DEFAULT_DISMISSAL_TIME,
@@ -30,6 +31,7 @@ import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
+import { openDeepLink } from "../../stores/deepLink"
 
 const STEPS = [
 	{ name: "details", fields: ["name", "country", "currency", "timeZone", "weekendDays", "dismissalTime"] },
@@ -64,7 +66,11 @@ export function RegisterSchoolScreen(): ReactElement {
 		defaultValues: buildDefaultValues(today),
 		async onSubmit(values) {
 			await callFunction("registerSchool", { ...values, requestId })
-			showSuccessToast(t("school.register.done"))
+			// Registering replaces the navigator, so only a link can reach the administrator's screens.
+			showSuccessToast(t("school.register.done"), {
+				label: t("school.joinCode.title"),
+				onPress: () => openDeepLink(buildDeepLink("school/settings", {})),
+			})
 		},
 	})
 

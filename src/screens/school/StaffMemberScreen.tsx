@@ -28,7 +28,7 @@ function StaffAccessForm({ school, member }: { school: School; member: User }): 
 	const isPending = isPendingStaff(member)
 	const removeLabel = t(isPending ? "school.enrollments.declineConfirm" : "school.staff.remove")
 
-	function leaveWithToast(message: string): void {
+	function closeScreenWithToast(message: string): void {
 		showSuccessToast(message)
 		// An administrator who gave up that permission has already lost this screen.
 		if (navigation.isFocused()) navigation.goBack()
@@ -39,14 +39,18 @@ function StaffAccessForm({ school, member }: { school: School; member: User }): 
 		defaultValues: { permissions: member.permissions, grades: member.grades },
 		async onSubmit(values) {
 			await callFunction("setStaffAccess", { ...values, userId })
-			leaveWithToast(isPending ? t("school.staff.approvedToast", { name }) : t("school.staff.savedToast"))
+			closeScreenWithToast(
+				isPending ? t("school.staff.approvedToast", { name }) : t("school.staff.savedToast"),
+			)
 		},
 	})
 	const { field, fieldState } = useController({ control: form.control, name: "permissions" })
 
 	async function removeMember(): Promise<void> {
 		await callFunction("removeStaff", { userId })
-		leaveWithToast(isPending ? t("school.staff.declinedToast") : t("school.staff.removedToast", { name }))
+		closeScreenWithToast(
+			isPending ? t("school.staff.declinedToast") : t("school.staff.removedToast", { name }),
+		)
 	}
 
 	const gradesField = (
@@ -93,7 +97,7 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ userId: string 
 	return (
 		<QueryScreen title={t("school.staff.member")} result={result}>
 			{({ school, member }) => (
-				// The key restarts the form when live data replaces a saved copy, so stale permissions are never saved back.
+				// The key restarts the form when live data replaces a cached copy, so stale permissions are never saved back.
 				<StaffAccessForm
 					key={[...member.permissions, ...member.grades].join()}
 					school={school}

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { LanguageButton } from "../../components/auth/LanguageButton"
 import { SignOutButton } from "../../components/auth/SignOutButton"
 import { VerifyEmailNotice } from "../../components/auth/VerifyEmailNotice"
 import { Button } from "../../components/ui/Button"
-import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
+import { ConfirmButton } from "../../components/ui/ConfirmButton"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { Column } from "../../components/ui/Layout"
 import { QueryView } from "../../components/ui/QueryView"
@@ -38,7 +38,6 @@ function NoSchoolState(): ReactElement {
 function PendingRequestState({ schoolId }: { schoolId: string }): ReactElement {
 	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
-	const [isCancelling, setIsCancelling] = useState(false)
 
 	return (
 		<QueryView result={useSchool(schoolId)} skeleton={<SkeletonBlock height={360} />}>
@@ -49,16 +48,16 @@ function PendingRequestState({ schoolId }: { schoolId: string }): ReactElement {
 					title={t("school.waiting.title")}
 					message={t("school.waiting.message", { school: school.name[language] })}
 				>
-					<Button label={t("school.waiting.cancel")} variant="link" onPress={() => setIsCancelling(true)} />
-					<ConfirmSheet
-						isVisible={isCancelling}
-						title={t("school.waiting.cancelTitle")}
-						message={t("school.waiting.cancelMessage")}
-						confirmLabel={t("school.waiting.cancel")}
-						cancelLabel={t("school.waiting.keep")}
-						isDestructive
+					<ConfirmButton
+						label={t("school.waiting.cancel")}
+						variant="link"
+						confirmation={{
+							title: t("school.waiting.cancelTitle"),
+							message: t("school.waiting.cancelMessage"),
+							cancelLabel: t("school.waiting.keep"),
+							isDestructive: true,
+						}}
 						onConfirm={() => callFunction("cancelStaffRequest", {})}
-						onClose={() => setIsCancelling(false)}
 					/>
 				</EmptyState>
 			)}
@@ -79,7 +78,7 @@ export function StaffStartScreen(): ReactElement {
 			<Column>
 				<SignOutButton />
 				<Button
-					label={t("school.start.deleteAccount")}
+					label={t("auth.deleteAccount.title")}
 					variant="dangerLink"
 					size="small"
 					onPress={() => navigation.navigate("DeleteAccount")}

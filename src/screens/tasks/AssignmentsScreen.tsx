@@ -1,37 +1,23 @@
-import { queryAssignments, type School } from "@najma/domain"
+import { queryAssignments } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
-import { GradePicker } from "../../components/school/GradePicker"
+import type { ReactElement } from "react"
+import {
+	type GradeScreenProps,
+	type GradeSelection,
+	ManagedGradeGate,
+} from "../../components/school/ManagedGradeGate"
 import { AssignmentCard } from "../../components/tasks/AssignmentCard"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
-import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
-import { useManagedGrades } from "../../hooks/school/useManagedGrades"
-import { useStaffSchool } from "../../hooks/school/useSchool"
-import { combineResults } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 
-function GradeAssignments({ school, grades }: { school: School; grades: string[] }): ReactElement {
+function GradeAssignments({ school, grade, gradePicker }: GradeSelection): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const [chosenGrade, setChosenGrade] = useState<string>()
-	const grade = grades.find((candidate) => candidate === chosenGrade) ?? grades[0]
-	const result = usePagedQuery(grade === undefined ? null : queryAssignments(school.id, grade))
-
-	if (grade === undefined) {
-		return (
-			<Screen title={t("tasks.assignments.title")}>
-				<EmptyState
-					illustration="school"
-					title={t("tasks.assignments.noGradesTitle")}
-					message={t("tasks.assignments.noGradesMessage")}
-				/>
-			</Screen>
-		)
-	}
+	const result = usePagedQuery(queryAssignments(school.id, grade))
 	return (
 		<Screen
 			title={t("tasks.assignments.title")}
@@ -47,7 +33,7 @@ function GradeAssignments({ school, grades }: { school: School; grades: string[]
 			<PagedList
 				result={result}
 				layout="cards"
-				header={<GradePicker grades={grades} selectedGrade={grade} onSelect={setChosenGrade} />}
+				header={gradePicker}
 				renderRow={(assignment) => (
 					<AssignmentCard
 						assignment={assignment}
@@ -68,14 +54,12 @@ function GradeAssignments({ school, grades }: { school: School; grades: string[]
 	)
 }
 
-export function AssignmentsScreen(): ReactElement {
+export function AssignmentsScreen({ route }: GradeScreenProps): ReactElement {
 	const { t } = useLocale()
+
 	return (
-		<QueryScreen
-			title={t("tasks.assignments.title")}
-			result={combineResults({ school: useStaffSchool(), grades: useManagedGrades() })}
-		>
-			{(data) => <GradeAssignments {...data} />}
-		</QueryScreen>
+		<ManagedGradeGate route={route} title={t("tasks.assignments.title")}>
+			{(selection) => <GradeAssignments {...selection} />}
+		</ManagedGradeGate>
 	)
 }

@@ -1,6 +1,7 @@
 import { type Child, type Task, tasksCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
+import { DiscardGuard } from "../../components/form/DiscardGuard"
 import { FailedSubmissions } from "../../components/tasks/FailedSubmissions"
 import { ProofPicker } from "../../components/tasks/ProofPicker"
 import { SubmissionPill } from "../../components/tasks/SubmissionPill"
@@ -12,6 +13,7 @@ import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useSubmissions } from "../../hooks/tasks/useSubmissions"
 import { useChildRecord } from "../../hooks/tasks/useTasks"
+import { useAction } from "../../hooks/useAction"
 import { useIsOffline } from "../../hooks/useIsOffline"
 import { useLocale } from "../../hooks/useLocale"
 import type { LocalFile } from "../../services/mediaStore"
@@ -26,11 +28,11 @@ function OpenTaskView({ task, child }: Props): ReactElement {
 	const [photo, setPhoto] = useState<LocalFile | null>(null)
 	const isRejected = task.status === "rejected"
 
-	async function submitWithPhoto(): Promise<void> {
+	const { runAction: submitWithPhoto, isPending } = useAction(async () => {
 		await submitTask(task)
 		if (photo) await attachPhoto(task, photo)
 		navigation.goBack()
-	}
+	})
 
 	return (
 		<Screen
@@ -53,6 +55,7 @@ function OpenTaskView({ task, child }: Props): ReactElement {
 				onPick={setPhoto}
 				onRemove={photo ? () => setPhoto(null) : undefined}
 			/>
+			<DiscardGuard hasUnsavedChanges={photo !== null && !isPending} />
 		</Screen>
 	)
 }

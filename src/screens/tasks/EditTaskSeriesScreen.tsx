@@ -1,7 +1,6 @@
 import { taskRepeatSchema, taskSeriesCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { DeleteButton } from "../../components/tasks/DeleteButton"
 import { TaskForm } from "../../components/tasks/TaskForm"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
@@ -26,20 +25,18 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 		<QueryScreen title={title} result={useChildRecord(taskSeriesCollection, seriesId)}>
 			{({ record: { content, reward, schedule }, child }) => (
 				<TaskForm
-					// A saved copy of the series shows first, so the form starts again if the live one differs.
+					// A cached copy of the series shows first, so the form starts again if the live one differs.
 					key={JSON.stringify([content, reward, schedule])}
 					mode="editSeries"
 					title={title}
 					child={child}
 					draft={{ content, reward, dueDate: schedule.startDate, repeat: schedule.repeat }}
-					headerActions={
-						<DeleteButton
-							label={t("tasks.series.end")}
-							title={t("tasks.series.endTitle")}
-							message={t("tasks.series.endMessage")}
-							onDelete={endSeries}
-						/>
-					}
+					deletion={{
+						label: t("tasks.series.end"),
+						title: t("tasks.series.endTitle"),
+						message: t("tasks.series.endMessage"),
+						onDelete: endSeries,
+					}}
 					onSave={(values) =>
 						callFunction("updateTaskSeries", {
 							...values,

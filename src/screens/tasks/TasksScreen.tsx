@@ -1,25 +1,22 @@
 import type { Child } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
-import { useWindowDimensions } from "react-native"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { TaskList } from "../../components/tasks/TaskList"
 import { Button } from "../../components/ui/Button"
 import { IconButton } from "../../components/ui/IconButton"
 import { Screen } from "../../components/ui/Screen"
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
 type ActionsProps = { child: Child; selectedDate: string | null; onSelectDate: (date: string | null) => void }
 
-/** Below this width the title leaves no room for a labelled button. */
-const LABELLED_BUTTON_MIN_WIDTH = 375
-
 function HeaderActions({ child, selectedDate, onSelectDate }: ActionsProps): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const today = useToday(child.timeZone)
-	const { width, fontScale } = useWindowDimensions()
+	const hasButtonLabel = !useIsNarrowWindow()
 	const isCalendarOpen = selectedDate !== null
 
 	function openNewTask(): void {
@@ -39,7 +36,7 @@ function HeaderActions({ child, selectedDate, onSelectDate }: ActionsProps): Rea
 				accessibilityLabel={t(isCalendarOpen ? "tasks.list.hideCalendar" : "tasks.list.showCalendar")}
 				onPress={() => onSelectDate(isCalendarOpen ? null : today)}
 			/>
-			{width / fontScale >= LABELLED_BUTTON_MIN_WIDTH ? (
+			{hasButtonLabel ? (
 				<Button label={t("tasks.newTask")} icon="add" size="small" onPress={openNewTask} />
 			) : (
 				<IconButton

@@ -1,7 +1,6 @@
 import { type Child, formatDate, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useWindowDimensions } from "react-native"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { NotificationBell } from "../../components/notifications/NotificationBell"
 import { ChildDayTasks } from "../../components/tasks/ChildDayTasks"
@@ -14,8 +13,9 @@ import { ListRow } from "../../components/ui/ListRow"
 import { Pill } from "../../components/ui/Pill"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
-import { SkeletonBlock, SkeletonRows } from "../../components/ui/Skeleton"
+import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { IllustrationTile } from "../../components/ui/Tile"
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
@@ -37,14 +37,10 @@ function ChildGreeting({ child }: { child: Child }): ReactElement {
 	)
 }
 
-/** Below this width the streak moves under the header, to leave the greeting its room. */
-const HEADER_STREAK_MIN_WIDTH = 375
-
 function ChildToday({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { width, fontScale } = useWindowDimensions()
-	const isStreakInHeader = width / fontScale >= HEADER_STREAK_MIN_WIDTH
+	const isStreakInHeader = !useIsNarrowWindow()
 	const days = t("common.days", { count: child.streakDayCount })
 	const streakLabel = t("tasks.child.streak", { days })
 	const streakPill = child.streakDayCount > 0 && (
@@ -87,15 +83,7 @@ function ChildToday({ child }: { child: Child }): ReactElement {
 export function TodayScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<SelectedChildGate
-			title={t("common.today")}
-			skeleton={
-				<>
-					<SkeletonBlock height={160} />
-					<SkeletonRows />
-				</>
-			}
-		>
+		<SelectedChildGate title={t("common.today")} skeleton={<SummarySkeleton />}>
 			{(child) => <ChildToday child={child} />}
 		</SelectedChildGate>
 	)

@@ -1,15 +1,13 @@
-import { formatWeekday, SCHOOL_TIME_ZONES } from "@najma/domain"
+import { SCHOOL_TIME_ZONES } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useLocale } from "../../../hooks/useLocale"
-import { ChipField } from "../../form/ChipField"
 import { DateField } from "../../form/DateField"
 import { SelectField } from "../../form/SelectField"
+import { WeekdayField } from "../../form/WeekdayField"
 import type { SchoolFieldsProps } from "./schoolForm"
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
-
 export function HoursFields({ form: { control } }: SchoolFieldsProps): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
 	return (
 		<>
 			<SelectField
@@ -24,12 +22,7 @@ export function HoursFields({ form: { control } }: SchoolFieldsProps): ReactElem
 				mode="time"
 				label={t("school.fields.dismissalTime")}
 			/>
-			<ChipField
-				control={control}
-				name="weekendDays"
-				label={t("school.fields.weekend")}
-				options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language, "shortWeekday") }))}
-			/>
+			<WeekdayField control={control} name="weekendDays" label={t("school.fields.weekend")} />
 		</>
 	)
 }

@@ -6,27 +6,16 @@ import { useLocale } from "../../../hooks/useLocale"
 import { useZodForm } from "../../../hooks/useZodForm"
 import { getSubjectIllustration } from "../../academics/subjectIllustrations"
 import { Field } from "../../form/Field"
-import { FormSheet } from "../../form/FormSheet"
 import { IllustrationTile } from "../../ui/Tile"
 import { type ItemEditorProps, NamedItemList } from "./NamedItemList"
-import { NameFields } from "./NameFields"
+import { NamedItemSheet } from "./NamedItemSheet"
 import type { SchoolFieldsProps } from "./schoolForm"
 
 function SubjectSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Subject>): ReactElement {
 	const { t } = useLocale()
 	const form = useZodForm({ schema: subjectInputSchema, defaultValues: item, onSubmit: onSave })
 	const title = t(isNew ? "school.fields.addSubject" : "school.fields.editSubject")
-	return (
-		<FormSheet
-			form={form}
-			requiresNetwork={false}
-			title={title}
-			submitLabel={t("common.done")}
-			onClose={onClose}
-		>
-			<NameFields control={form.control} />
-		</FormSheet>
-	)
+	return <NamedItemSheet form={form} title={title} onClose={onClose} />
 }
 
 export function SubjectsField({ form }: SchoolFieldsProps): ReactElement {

@@ -6,10 +6,9 @@ import { useLocale } from "../../../hooks/useLocale"
 import { useZodForm } from "../../../hooks/useZodForm"
 import { DateField } from "../../form/DateField"
 import { Field } from "../../form/Field"
-import { FormSheet } from "../../form/FormSheet"
 import { IllustrationTile } from "../../ui/Tile"
 import { type ItemEditorProps, NamedItemList } from "./NamedItemList"
-import { NameFields } from "./NameFields"
+import { NamedItemSheet } from "./NamedItemSheet"
 import type { SchoolFieldsProps } from "./schoolForm"
 
 function TermSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Term>): ReactElement {
@@ -17,17 +16,10 @@ function TermSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Term>): Rea
 	const form = useZodForm({ schema: termInputSchema, defaultValues: item, onSubmit: onSave })
 	const title = t(isNew ? "school.fields.addTerm" : "school.fields.editTerm")
 	return (
-		<FormSheet
-			form={form}
-			requiresNetwork={false}
-			title={title}
-			submitLabel={t("common.done")}
-			onClose={onClose}
-		>
-			<NameFields control={form.control} />
+		<NamedItemSheet form={form} title={title} onClose={onClose}>
 			<DateField control={form.control} name="startDate" label={t("school.fields.startDate")} />
 			<DateField control={form.control} name="endDate" label={t("school.fields.endDate")} />
-		</FormSheet>
+		</NamedItemSheet>
 	)
 }
 

@@ -11,7 +11,7 @@ import { Icon } from "../ui/Icon"
 import { Row } from "../ui/Layout"
 import { Touchable } from "../ui/Touchable"
 
-export function TermsField<Input extends FieldValues, Output>(
+export function TermsAcceptanceField<Input extends FieldValues, Output>(
 	binding: FieldBinding<Input, Output>,
 ): ReactElement {
 	const { t } = useLocale()

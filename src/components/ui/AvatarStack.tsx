@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
-import { Avatar } from "../ui/Avatar"
+import { Avatar } from "./Avatar"
 
 type Props = { people: { id: string; name: string; photoUrl: string | null }[]; size?: number }
 

@@ -3,9 +3,9 @@ import type { ReactElement } from "react"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { combineResults } from "../../hooks/useLiveQuery"
-import { NoStudentsState } from "../school/NoStudentsState"
 import { QueryScreen } from "../ui/QueryScreen"
 import { Screen } from "../ui/Screen"
+import { NoStudentsState } from "./NoStudentsState"
 
 type Props = {
 	grade: string

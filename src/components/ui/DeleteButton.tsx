@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react"
-import { ConfirmSheet } from "../ui/ConfirmSheet"
-import { IconButton } from "../ui/IconButton"
+import { ConfirmSheet } from "./ConfirmSheet"
+import { IconButton } from "./IconButton"
 
-type Props = { label: string; title: string; message: string; onDelete: () => Promise<void> }
+export type Deletion = { label: string; title: string; message: string; onDelete: () => Promise<void> }
 
 /** A header button that asks before it deletes. */
-export function DeleteButton({ label, title, message, onDelete }: Props): ReactElement {
+export function DeleteButton({ label, title, message, onDelete }: Deletion): ReactElement {
 	const [isConfirming, setIsConfirming] = useState(false)
 	return (
 		<>
