@@ -30,10 +30,10 @@ async function createRecipient(recipient: Access) {
 	return { user: await server.database.get(usersCollection, id), childId: fixture.child.id }
 }
 
-/** Every id but the child's names a record that does not exist. */
+/** Every parameter but the child and grade names a record that does not exist. */
 function buildStaleLink(path: string, childId: string) {
 	const params = Object.fromEntries([...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, "deleted"]))
-	return buildDeepLink(path, { ...params, childId }, childId)
+	return buildDeepLink(path, { ...params, childId, grade: "4B" }, childId)
 }
 
 describe("the deep link of every notification kind", () => {

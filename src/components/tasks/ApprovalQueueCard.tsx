@@ -6,7 +6,7 @@ import { type QueueItem, useApprovalCount, useApprovalQueue } from "../../hooks/
 import { useQueueActions } from "../../hooks/tasks/useQueueActions"
 import { useQueueItemDetails } from "../../hooks/tasks/useQueueItemDetails"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -26,13 +26,13 @@ function FirstItem({ item }: { item: QueueItem }): ReactElement {
 	const { formatActionLabel } = useTaskText()
 	const { approveItem, openItem } = useQueueActions()
 	const { details, kindLabel, isExpired } = useQueueItemDetails(item)
-	const isNarrowWindow = useIsNarrowWindow()
+	const isNarrow = useIsNarrow()
 	const title = item.title[language]
 
 	return (
 		<Row gap="sm">
 			<Touchable onPress={() => openItem(item)} style={styles.item}>
-				{!isNarrowWindow && <IllustrationTile name={item.illustration} size={44} />}
+				{!isNarrow && <IllustrationTile name={item.illustration} size={44} />}
 				<Column fill>
 					<AppText bold color="textInverse" numberOfLines={2}>
 						{title}

@@ -6,7 +6,7 @@ import { TaskList } from "../../components/tasks/TaskList"
 import { Button } from "../../components/ui/Button"
 import { IconButton } from "../../components/ui/IconButton"
 import { Screen } from "../../components/ui/Screen"
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
@@ -16,7 +16,7 @@ function HeaderActions({ child, selectedDate, onSelectDate }: ActionsProps): Rea
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const today = useToday(child.timeZone)
-	const hasButtonLabel = !useIsNarrowWindow()
+	const hasButtonLabel = !useIsNarrow()
 	const isCalendarOpen = selectedDate !== null
 
 	function openNewTask(): void {

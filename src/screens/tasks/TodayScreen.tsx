@@ -15,7 +15,7 @@ import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { IllustrationTile } from "../../components/ui/Tile"
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
@@ -40,7 +40,7 @@ function ChildGreeting({ child }: { child: Child }): ReactElement {
 function ChildToday({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const isStreakInHeader = !useIsNarrowWindow()
+	const isStreakInHeader = !useIsNarrow()
 	const days = t("common.days", { count: child.streakDayCount })
 	const streakLabel = t("tasks.child.streak", { days })
 	const streakPill = child.streakDayCount > 0 && (
