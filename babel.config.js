@@ -1,1 +1,5 @@
-module.exports = { presets: ["babel-preset-expo"] }
+module.exports = {
+	presets: ["babel-preset-expo"],
+	// Paper's own plugin leaves its unused components out of a release bundle.
+	env: { production: { plugins: ["react-native-paper/babel"] } },
+}
