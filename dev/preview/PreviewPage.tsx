@@ -41,6 +41,8 @@ const styles = StyleSheet.create({
 	},
 	phoneFrame: {
 		width: 390,
+		paddingTop: theme.spacing.md,
+		backgroundColor: theme.colors.background,
 		height: 844,
 		maxHeight: "96%",
 		overflow: "hidden",

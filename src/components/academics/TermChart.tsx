@@ -26,7 +26,11 @@ export function TermChart({ bars }: { bars: TermBar[] }): ReactElement {
 
 	return (
 		<Column gap="xs">
-			<View aria-hidden style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+			<View
+				aria-hidden
+				style={[styles.plot, { direction: "ltr" }]}
+				onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+			>
 				{width > 0 && (
 					<BarChart
 						data={[spacerBar, ...(direction === "rtl" ? data.reverse() : data)]}
@@ -73,6 +77,6 @@ export function TermChart({ bars }: { bars: TermBar[] }): ReactElement {
 
 const styles = StyleSheet.create({
 	// The library does not mirror, so the plot stays left to right and takes reversed data.
-	plot: { direction: "ltr", height: PLOT_HEIGHT + theme.spacing.lg, overflow: "hidden" },
+	plot: { height: PLOT_HEIGHT + theme.spacing.lg, overflow: "hidden" },
 	labels: { gap: 0 },
 })

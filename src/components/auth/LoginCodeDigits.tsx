@@ -10,7 +10,7 @@ type Props = { code: string; hasError?: boolean }
 /** One box a digit, left to right in both languages. The first empty box is highlighted. */
 export function LoginCodeDigits({ code, hasError = false }: Props): ReactElement {
 	return (
-		<Row aria-hidden gap="sm" style={styles.digits}>
+		<Row aria-hidden gap="sm" style={{ direction: "ltr" }}>
 			{Array.from({ length: LOGIN_CODE_LENGTH }, (_, index) => (
 				<Column
 					key={index}
@@ -28,7 +28,6 @@ export function LoginCodeDigits({ code, hasError = false }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-	digits: { direction: "ltr" },
 	box: {
 		minHeight: 60,
 		borderRadius: theme.radius.tile,

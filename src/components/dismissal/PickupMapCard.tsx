@@ -28,7 +28,12 @@ export function PickupMapCard({ schoolLocation, pickerLocation }: Props): ReactE
 	)
 
 	return (
-		<View accessible role="img" aria-label={t("dismissal.map.label")} style={styles.card}>
+		<View
+			accessible
+			role="img"
+			aria-label={t("dismissal.map.label")}
+			style={[styles.card, { direction: "ltr" }]}
+		>
 			{schoolLocation && (
 				<PickupMap schoolLocation={schoolLocation} pickerLocation={pickerLocation} fallback={fallback} />
 			)}
@@ -42,7 +47,6 @@ const styles = StyleSheet.create({
 		minHeight: 140,
 		overflow: "hidden",
 		pointerEvents: "none",
-		direction: "ltr",
 		borderRadius: theme.radius.card,
 		backgroundColor: theme.colors.divider,
 	},
