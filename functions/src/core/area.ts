@@ -20,7 +20,7 @@ type Handler<Contract> = Contract extends OperationContract
 
 type AreaContracts<Area extends AreaName> = (typeof operationsByArea)[Area]
 
-export type ScheduledJob = {
+type ScheduledJob = {
 	/** In Cloud Scheduler syntax, such as "every 5 minutes". */
 	schedule: string
 	/** Must be safe to run at any time and more than once. */

@@ -49,12 +49,6 @@ export async function getSchoolDocument<T extends StoredDocument & { schoolId: s
 	return document
 }
 
-export function requireFamilyOwner(caller: FamilyUser): void {
-	if (caller.role !== "parent") {
-		throw new AppError("owner-only", `userId=${caller.id}: expected role "parent", got "${caller.role}"`)
-	}
-}
-
 export function requireGradeAccess(caller: StaffUser, grade: string): void {
 	if (!canManageGrade(caller, grade)) {
 		throw new AppError("permission-denied", `userId=${caller.id} does not manage grade=${grade}`)
