@@ -35,6 +35,18 @@ describe("the preview in a browser", () => {
 		expect(errors).toEqual([])
 	})
 
+	// Only a bundle can show this: Jest loads one copy of a library where Metro can load two.
+	it("saves the live profile in the account's query cache", async () => {
+		const { page } = await browser.openPage(VIEWPORT)
+
+		await signUpParent(page)
+
+		const storageKey = await page.waitForFunction(() =>
+			Object.keys(localStorage).find((key) => localStorage.getItem(key)?.includes("Sara Nasser")),
+		)
+		expect(await storageKey.jsonValue()).toMatch(/^najma:account:\w+:queryCache$/)
+	})
+
 	it(
 		"takes a new school and family to the child's first 10 stars",
 		async () => {
