@@ -1,6 +1,6 @@
 import type { Clock } from "@najma/domain"
 
-export type FakeClock = Clock & {
+type FakeClock = Clock & {
 	setTime: (instant: string | Date) => void
 	advanceTime: (durationMs: number) => void
 }

@@ -38,7 +38,7 @@ export const usersCollection = defineCollection("users", userSchema)
 
 export type FamilyUser = User & { familyId: string }
 export type StaffUser = User & { schoolId: string }
-export type Claims = Pick<User, "role" | "familyId" | "schoolId">
+type Claims = Pick<User, "role" | "familyId" | "schoolId">
 
 export function buildUser(
 	fields: Pick<User, "id" | "role" | "name" | "locale" | "createdAt"> & Partial<User>,

@@ -14,7 +14,7 @@ const DATE_PATTERNS = {
 	day: { en: "D", ar: "D" },
 } satisfies Record<string, LocalizedText>
 
-export type DateStyle = keyof typeof DATE_PATTERNS
+type DateStyle = keyof typeof DATE_PATTERNS
 
 const DAYJS_LOCALES = { en: "en", ar: arabicLocale }
 

@@ -7,7 +7,7 @@ export const MAX_NAME_LENGTH = 60
 export const MAX_TITLE_LENGTH = 120
 export const MAX_NOTE_LENGTH = 500
 export const MAX_CHILDREN_PER_CALL = 60
-export const MAX_STAR_COUNT = 100_000
+const MAX_STAR_COUNT = 100_000
 
 /** A document id. The pattern excludes "/" and reserved names, so an id cannot address another path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/)

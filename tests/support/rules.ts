@@ -71,7 +71,7 @@ const ACTORS = {
 	}),
 } satisfies Record<string, Actor>
 
-export type ActorName = keyof typeof ACTORS | "anonymous"
+type ActorName = keyof typeof ACTORS | "anonymous"
 
 /** The enrolled families and approved staff of "school". */
 export const SCHOOL_MEMBERS: ActorName[] = [

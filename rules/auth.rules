@@ -1,5 +1,0 @@
-		// Auth
-
-		match /loginCodes/{childId} {
-			allow read: if isFamilyOwner(resource.data.familyId);
-		}
