@@ -1,7 +1,13 @@
 import { FUNCTIONS_REGION } from "@najma/domain"
 import { type FirebaseApp, initializeApp } from "firebase/app"
 import { type Auth, connectAuthEmulator } from "firebase/auth"
-import { connectFirestoreEmulator, type Firestore, getFirestore } from "firebase/firestore"
+import {
+	connectFirestoreEmulator,
+	doc,
+	type Firestore,
+	getDocFromServer,
+	getFirestore,
+} from "firebase/firestore"
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions"
 import type { Backend } from "../../src/services/backend"
 import { createFirebaseBackend } from "../../src/services/firebaseBackend"
@@ -28,4 +34,13 @@ export function connectClient(
 		firestore,
 		backend: createFirebaseBackend(firestore, functions, getFunctionsUrl(address)),
 	}
+}
+
+/**
+ * Resolves once the emulator has seen every unsubscribe so far. It keeps the listeners of a client that just
+ * disconnects, and runs their queries again at every later write.
+ */
+export async function flushUnsubscribes({ firestore }: EmulatorClient): Promise<void> {
+	// The read follows them on the same stream, so any answer, a denial included, comes after them.
+	await Promise.allSettled([getDocFromServer(doc(firestore, "users/none"))])
 }

@@ -1,8 +1,9 @@
 import { registerRootComponent } from "expo"
 import { browserLocalPersistence, initializeAuth } from "firebase/auth"
 import { setLanguage } from "../../src/stores/locale"
+import { resetSession } from "../../src/stores/session"
 import { switchAccount } from "../controls/switchAccount"
-import { connectClient } from "../emulators/connectClient"
+import { connectClient, flushUnsubscribes } from "../emulators/connectClient"
 import { DEFAULT_PORTS, LOOPBACK_HOST } from "../emulators/ports"
 import { createFakeServices } from "../fakes/createFakeServices"
 import { browserFiles } from "./browserFiles"
@@ -21,6 +22,12 @@ globalThis.najmaPreview = {
 	services,
 	setLanguage,
 	switchAccount: (userId) => switchAccount(services, userId),
+	async closeApp() {
+		// Ending the local session unmounts every listener, without the reconnection that a sign-out causes.
+		resetSession(null)
+		await new Promise(requestAnimationFrame)
+		await flushUnsubscribes(client)
+	},
 } satisfies PreviewApi
 
 registerRootComponent(() => <PreviewPage services={services} />)

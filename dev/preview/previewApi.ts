@@ -6,6 +6,7 @@ export type PreviewApi = {
 	services: FakeServices
 	setLanguage: (language: Language) => void
 	switchAccount: (userId: string) => Promise<void>
+	closeApp: () => Promise<void>
 }
 
 declare global {

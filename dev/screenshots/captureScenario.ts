@@ -64,6 +64,7 @@ export async function captureScenario(
 	}
 	await page.evaluate(() => najmaPreview.setLanguage("en"))
 	await scenario.revertSteps?.(page).catch((error: unknown) => errors.push(String(error)))
+	await page.evaluate(() => najmaPreview.closeApp())
 	await page.close()
 	return errors
 }

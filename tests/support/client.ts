@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { deleteApp } from "firebase/app"
 import { initializeAuth, inMemoryPersistence, signInWithCustomToken } from "firebase/auth"
 import { terminate } from "firebase/firestore"
-import { connectClient, type EmulatorClient } from "../../dev/emulators/connectClient"
+import { connectClient, type EmulatorClient, flushUnsubscribes } from "../../dev/emulators/connectClient"
 import { createSignInToken } from "../../dev/emulators/localServer"
 import { getEnvironmentAddress } from "../../dev/emulators/ports"
 import { connectAppServer } from "./server"
@@ -18,7 +18,8 @@ export async function connectTestClient(user?: { id: string }) {
 	return client
 }
 
-export async function closeTestClient({ app, firestore }: EmulatorClient) {
-	await terminate(firestore)
-	await deleteApp(app)
+export async function closeTestClient(client: EmulatorClient) {
+	await flushUnsubscribes(client)
+	await terminate(client.firestore)
+	await deleteApp(client.app)
 }
