@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
 		backgroundColor: theme.colors.surface,
 	},
 	passwordBox: { paddingEnd: theme.spacing.xs },
-	focused: { borderColor: theme.colors.primary },
+	focused: { borderColor: theme.tones.blue.text },
 	invalid: { borderColor: theme.tones.red.text },
 	input: {
 		flex: 1,
