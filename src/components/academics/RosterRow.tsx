@@ -1,5 +1,5 @@
 import { describeAbsence, type RosterEntry } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import { memo, type ReactElement, type ReactNode } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
@@ -7,7 +7,10 @@ import { ListRow } from "../ui/ListRow"
 
 type Props = { entry: RosterEntry; trailing?: ReactNode; action?: ReactNode; onPress?: () => void }
 
-export function RosterRow({ entry: { student, absenceNote }, ...rowProps }: Props): ReactElement {
+export const RosterRow = memo(function RosterRow({
+	entry: { student, absenceNote },
+	...rowProps
+}: Props): ReactElement {
 	const { t } = useLocale()
 	return (
 		<ListRow
@@ -23,4 +26,4 @@ export function RosterRow({ entry: { student, absenceNote }, ...rowProps }: Prop
 			}
 		/>
 	)
-}
+})

@@ -1,7 +1,7 @@
 import { type Certificate, formatDate } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { Image } from "expo-image"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { getRemoteFile } from "../../hooks/certificates/useDownload"
@@ -16,7 +16,11 @@ import { A4_ASPECT_RATIO, KIND_TONES } from "./appearance"
 import { DownloadIconButton } from "./DownloadIconButton"
 import { RenderStatusPill } from "./RenderStatusPill"
 
-export function CertificateCard({ certificate }: { certificate: Certificate }): ReactElement {
+export const CertificateCard = memo(function CertificateCard({
+	certificate,
+}: {
+	certificate: Certificate
+}): ReactElement {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const user = useCurrentUser()
@@ -73,7 +77,7 @@ export function CertificateCard({ certificate }: { certificate: Certificate }): 
 			)}
 		</View>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", gap: theme.spacing.md, padding: theme.spacing.md },

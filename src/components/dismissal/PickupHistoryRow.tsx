@@ -1,6 +1,6 @@
 import { formatFirstNames, getPicker, type PickupGroup } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
@@ -11,7 +11,11 @@ import { ListRow } from "../ui/ListRow"
 import { AvatarCluster } from "./AvatarCluster"
 import { PICKUP_STATUS_STYLES } from "./pickupStatus"
 
-export function PickupHistoryRow({ group }: { group: PickupGroup }): ReactElement {
+export const PickupHistoryRow = memo(function PickupHistoryRow({
+	group,
+}: {
+	group: PickupGroup
+}): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { formatInstantDay, formatInstantTime } = useDateFormat(useSchool(group.schoolId).data?.timeZone)
@@ -42,4 +46,4 @@ export function PickupHistoryRow({ group }: { group: PickupGroup }): ReactElemen
 			onPress={() => navigation.navigate("PickupDetail", { groupId: group.id })}
 		/>
 	)
-}
+})

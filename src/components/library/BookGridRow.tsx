@@ -1,6 +1,6 @@
 import type { Book } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
@@ -24,7 +24,7 @@ function useCoverWidth(): number {
 	return Math.floor((contentWidth - (COLUMN_COUNT - 1) * theme.spacing.md) / COLUMN_COUNT)
 }
 
-export function BookGridRow({ books }: { books: Book[] }): ReactElement {
+export const BookGridRow = memo(function BookGridRow({ books }: { books: Book[] }): ReactElement {
 	const navigation = useNavigation()
 	const width = useCoverWidth()
 	return (
@@ -51,7 +51,7 @@ export function BookGridRow({ books }: { books: Book[] }): ReactElement {
 			))}
 		</Row>
 	)
-}
+})
 
 export function BookGridSkeleton(): ReactElement {
 	const width = useCoverWidth()

@@ -1,6 +1,6 @@
 import type { Loan } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
@@ -9,7 +9,7 @@ import { BookCover } from "./BookCover"
 import { DueDatePill } from "./DueDatePill"
 
 /** A loan as its family sees it. */
-export function LoanRow({ loan }: { loan: Loan }): ReactElement {
+export const LoanRow = memo(function LoanRow({ loan }: { loan: Loan }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { formatInstantDay } = useDateFormat(loan.timeZone)
@@ -31,4 +31,4 @@ export function LoanRow({ loan }: { loan: Loan }): ReactElement {
 			onPress={() => navigation.navigate("BookDetail", { bookId: loan.bookId })}
 		/>
 	)
-}
+})

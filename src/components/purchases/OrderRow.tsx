@@ -1,5 +1,5 @@
 import { getOrderIllustration, type MealOrder, type Purchase, summarizeOrderLines } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useOpenOrder } from "../../hooks/purchases/useOpenOrder"
 import { useLanguage } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
@@ -7,7 +7,7 @@ import { IllustrationTile } from "../ui/Tile"
 import { OrderStatusPill } from "./OrderStatusPill"
 import { Price } from "./Price"
 
-export function OrderRow({ order }: { order: Purchase | MealOrder }): ReactElement {
+export const OrderRow = memo(function OrderRow({ order }: { order: Purchase | MealOrder }): ReactElement {
 	const language = useLanguage()
 	const openOrder = useOpenOrder()
 	return (
@@ -19,4 +19,4 @@ export function OrderRow({ order }: { order: Purchase | MealOrder }): ReactEleme
 			onPress={() => openOrder(order)}
 		/>
 	)
-}
+})

@@ -1,6 +1,6 @@
 import { getRewardAmounts, joinDetails, type Task } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { useSubmissions } from "../../hooks/tasks/useSubmissions"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
@@ -16,7 +16,7 @@ import { RewardPills } from "./TaskPills"
 
 type Props = { task: Task; dayLabel?: string }
 
-export function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
+export const ChildTaskRow = memo(function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { formatRewards, formatActionLabel } = useTaskText()
@@ -80,6 +80,6 @@ export function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
 			}
 		/>
 	)
-}
+})
 
 const styles = StyleSheet.create({ details: { alignSelf: "stretch" } })

@@ -5,7 +5,7 @@ import {
 	joinDetails,
 	type TaskSeries,
 } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import { memo, type ReactElement, type ReactNode } from "react"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
@@ -13,7 +13,7 @@ import { IllustrationTile } from "../ui/Tile"
 
 type Props = { series: TaskSeries; action?: ReactNode; onPress?: () => void }
 
-export function SeriesRow({ series, action, onPress }: Props): ReactElement {
+export const SeriesRow = memo(function SeriesRow({ series, action, onPress }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const { formatRewards } = useTaskText()
 	const isPaused = isSeriesPaused(series)
@@ -32,4 +32,4 @@ export function SeriesRow({ series, action, onPress }: Props): ReactElement {
 			onPress={onPress}
 		/>
 	)
-}
+})

@@ -74,7 +74,12 @@ export function TaskList({ child, selectedDate, onSelectDate }: Props): ReactEle
 			}
 			renderRow={(row) =>
 				"status" in row ? (
-					<TaskRow task={row} child={child} showsDate={row.dueDate !== summaryDate} />
+					<TaskRow
+						task={row}
+						childName={child.name}
+						timeZone={child.timeZone}
+						showsDate={row.dueDate !== summaryDate}
+					/>
 				) : (
 					<ManagedSeriesRow key={row.id} series={row} />
 				)

@@ -1,6 +1,5 @@
 import {
 	canManageReward,
-	type Child,
 	getRewardAmounts,
 	getTaskReference,
 	isTaskOpen,
@@ -9,7 +8,7 @@ import {
 	type Task,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useTaskApproval } from "../../hooks/tasks/useTaskApproval"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
@@ -22,14 +21,20 @@ import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
 import { OverduePill } from "./TaskPills"
 
-type Props = { task: Task; child: Child; showsDate?: boolean }
+// Not the whole child, whose counters change with every task and would render each row again.
+type Props = { task: Task; childName: string; timeZone: string; showsDate?: boolean }
 
 /** A task in an adult's list. Its button approves a submitted task, or marks an open one done. */
-export function TaskRow({ task, child, showsDate = false }: Props): ReactElement {
+export const TaskRow = memo(function TaskRow({
+	task,
+	childName,
+	timeZone,
+	showsDate = false,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { role } = useFamilyUser()
-	const { today, formatDay } = useDateFormat(child.timeZone)
+	const { today, formatDay } = useDateFormat(timeZone)
 	const { formatRewards, formatOrigin, formatActionLabel } = useTaskText()
 	const { approveTask } = useTaskApproval()
 	const { title } = task
@@ -70,7 +75,7 @@ export function TaskRow({ task, child, showsDate = false }: Props): ReactElement
 								operation: isSubmitted ? "approveTask" : "markTaskDone",
 								input: getTaskReference(task),
 								title,
-								child,
+								child: { name: childName },
 							})
 						}
 					/>
@@ -79,4 +84,4 @@ export function TaskRow({ task, child, showsDate = false }: Props): ReactElement
 			onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
 		/>
 	)
-}
+})

@@ -42,7 +42,7 @@ export function TodayTasksSection({ child }: { child: Child }): ReactElement {
 						{[...tasks.filter(isTaskOpen), ...tasks.filter((task) => !isTaskOpen(task))]
 							.slice(0, MAX_ROW_COUNT)
 							.map((task) => (
-								<TaskRow key={task.id} task={task} child={child} />
+								<TaskRow key={task.id} task={task} childName={child.name} timeZone={child.timeZone} />
 							))}
 					</RowGroup>
 				)}

@@ -9,7 +9,7 @@ type ApprovalRequest = {
 	operation: "approveTask" | "markTaskDone"
 	input: OperationInput<"approveTask">
 	title: string
-	child: Child
+	child: Pick<Child, "name">
 	/** Runs after the approval, which follows a top-up when the wallet was short. */
 	onApproved?: () => void
 }

@@ -7,7 +7,7 @@ import {
 	type School,
 } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import { memo, type ReactElement, useState } from "react"
 import { getSubjectIllustration } from "../../components/academics/subjectIllustrations"
 import { TermPicker } from "../../components/academics/TermPicker"
 import { Button } from "../../components/ui/Button"
@@ -24,7 +24,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
-function AssessmentRow({ assessment }: { assessment: Assessment }): ReactElement {
+const AssessmentRow = memo(function AssessmentRow({ assessment }: { assessment: Assessment }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { id, title, subjectId, maxScore, markCount, meanPercent } = assessment
@@ -42,7 +42,7 @@ function AssessmentRow({ assessment }: { assessment: Assessment }): ReactElement
 			onPress={() => navigation.navigate("Assessment", { assessmentId: id })}
 		/>
 	)
-}
+})
 
 function AssessmentList({ school, grade }: { school: School; grade: string }): ReactElement {
 	const { t, language } = useLocale()

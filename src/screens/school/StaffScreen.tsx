@@ -1,6 +1,6 @@
 import { isPendingStaff, joinDetails, querySchoolStaff, type User } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { Avatar } from "../../components/ui/Avatar"
 import { ListRow } from "../../components/ui/ListRow"
 import { PagedList } from "../../components/ui/PagedList"
@@ -10,7 +10,7 @@ import { useStaffUser } from "../../hooks/useCurrentUser"
 import { mapResult, useLiveQuery } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 
-function StaffRow({ member }: { member: User }): ReactElement {
+const StaffRow = memo(function StaffRow({ member }: { member: User }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const permissionNames = member.permissions.map((permission) => t(`school.permissions.${permission}`))
@@ -26,7 +26,7 @@ function StaffRow({ member }: { member: User }): ReactElement {
 			onPress={() => navigation.navigate("StaffMember", { userId: member.id })}
 		/>
 	)
-}
+})
 
 export function StaffScreen(): ReactElement {
 	const { t } = useLocale()
