@@ -9,7 +9,10 @@ const FIREBASE = ["firebase", "firebase/*"]
 /** Forbids `files` to import `layers`, and anything that only development uses. */
 function restrictImports(files, layers) {
 	const patterns = [
-{ group: ["swr/*"], message: "Metro loads a second copy of SWR for a subpath, which bypasses the account's cache." },
+		{
+			group: ["swr/*"],
+			message: "Metro loads a second copy of SWR for a subpath, which bypasses the account's cache.",
+		},
 		{
 			group: ["**/dev/**", "**/tests/**", "**/benchmarks/**"],
 			message: "Production code does not import development code.",
