@@ -65,6 +65,6 @@ describe("client queries", () => {
 		["a school's cash history", querySchoolCashHistory("school"), ["admin"]],
 		["allowances", queryFamilyAllowances("family"), OWNER],
 	])("limits who can list %s", async (_, query, expectedReaders) => {
-		expect(await rules.listQueryReaders(query as Query<StoredDocument>)).toEqual(expectedReaders)
+		expect(await rules.listQueryReaders(query as unknown as Query<StoredDocument>)).toEqual(expectedReaders)
 	})
 })
