@@ -53,6 +53,8 @@ async function earnStars(
 			"markTaskDone",
 			getTaskReference(await context.database.get(tasksCollection, taskId)),
 		)
+		const approvedTask = await context.database.get(tasksCollection, taskId)
+		await context.callFunction(child, "markTasksCelebrated", { tasks: [getTaskReference(approvedTask)] })
 	}
 	// The approval counted the streak as of `dayOffset`, which is before the tasks that are already seeded.
 	context.setTime(0, "23:59")

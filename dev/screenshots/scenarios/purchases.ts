@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => tapButton(page, "Add one: Apple juice"),
 		variants: ["narrow"],
 	},
-	{ name: "child-orders", account: "noor", path: "store/orders", variants: ["empty"] },
+	{ name: "child-orders", account: "layla", path: "store/orders", variants: ["empty"] },
 	{ name: "work-rows", account: "clerk" },
 	{ name: "sale-ready", account: "clerk", path: "sales", variants: ["offline"] },
 	{
