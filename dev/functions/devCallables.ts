@@ -11,7 +11,7 @@ export function createDevCallables(context: LocalContext): Record<string, unknow
 		// The benchmarks' baseline: a membership check and a one-document transaction.
 		runBaseline: onCall<{ childId: string; dailyLimitMinor: number }>(async ({ auth, data }) => {
 			const identity = { uid: auth?.uid ?? "", claims: auth?.token ?? {} }
-			const caller = (await authenticateCaller({ ...context, identity })) as FamilyUser
+			const caller = (await authenticateCaller(context.database, identity)) as FamilyUser
 			await context.database.runTransaction(async (transaction) => {
 				const child = await getFamilyChild(transaction, caller, data.childId)
 				transaction.update(childrenCollection, child.id, { dailyLimitMinor: data.dailyLimitMinor })

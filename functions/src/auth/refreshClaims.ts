@@ -10,6 +10,6 @@ export async function refreshClaims(
 	_input: HandlerInput<"refreshClaims">,
 	context: IdentityContext,
 ): Promise<void> {
-	const user = await getSessionUser(context)
+	const user = await getSessionUser(context.database, context.identity)
 	await context.auth.setCustomUserClaims(user.id, getClaims(user))
 }

@@ -3,7 +3,7 @@ import { markThreadRead } from "./markThreadRead"
 import { openStudentThreads } from "./openStudentThreads"
 import { reportThread } from "./reportThread"
 import { resolveChatReport } from "./resolveChatReport"
-import { sendMessage } from "./sendMessage"
+import { prefetchMessageDocuments, sendMessage } from "./sendMessage"
 import { setContactBlocked } from "./setContactBlocked"
 
 export const chatArea: ServerArea<"chat"> = {
@@ -12,7 +12,7 @@ export const chatArea: ServerArea<"chat"> = {
 		openStudentThreads,
 		reportThread,
 		resolveChatReport,
-		sendMessage,
+		sendMessage: { prefetchDocuments: prefetchMessageDocuments, handleRequest: sendMessage },
 		setContactBlocked,
 	},
 }

@@ -8,7 +8,7 @@ import { declineExpiredPurchases } from "./declineExpiredPurchases"
 import { findCardHolder } from "./findCardHolder"
 import { handOverPurchase } from "./handOverPurchase"
 import { placeMealOrder } from "./placeMealOrder"
-import { recordNfcSale } from "./recordNfcSale"
+import { prefetchSaleDocuments, recordNfcSale } from "./recordNfcSale"
 import { refundMealOrder } from "./refundMealOrder"
 import { refundPurchase } from "./refundPurchase"
 import { removeCatalogueItem } from "./removeCatalogueItem"
@@ -27,7 +27,7 @@ export const purchasesArea: ServerArea<"purchases"> = {
 		findCardHolder,
 		handOverPurchase,
 		placeMealOrder,
-		recordNfcSale,
+		recordNfcSale: { prefetchDocuments: prefetchSaleDocuments, handleRequest: recordNfcSale },
 		refundMealOrder,
 		refundPurchase,
 		removeCatalogueItem,

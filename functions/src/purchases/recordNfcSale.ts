@@ -6,32 +6,46 @@ import {
 	type HandlerInput,
 	type OperationOutput,
 	purchasesCollection,
+	type StaffUser,
 	storeAccountsCollection,
 } from "@najma/domain"
-import type { StaffContext } from "../core/context"
+import type { Identity } from "../core/context"
+import type { DocumentReader } from "../core/documentReader"
 import { getSchoolDocument } from "../core/guards"
+import type { Transaction } from "../core/transaction"
 import { createPurchase, getPurchaseResult } from "./createPurchase"
 import { requireUsableCard } from "./requireUsableCard"
 
-export function recordNfcSale(
-	{ requestId, childId, familyId, cardNumber, items }: HandlerInput<"recordNfcSale">,
-	{ database, caller }: StaffContext,
+type Input = HandlerInput<"recordNfcSale">
+
+/** `familyId` and the token's `schoolId` only select what to prefetch: the sale takes both from the child. */
+export function prefetchSaleDocuments(
+	reader: DocumentReader,
+	{ requestId, childId, familyId }: Input,
+	{ uid, claims }: Identity,
+): Promise<unknown>[] {
+	if (typeof claims.schoolId !== "string") return []
+	return [
+		reader.find(purchasesCollection, getRequestDocumentId(uid, requestId)),
+		reader.find(childrenCollection, childId),
+		reader.find(storeAccountsCollection, childId),
+		reader.find(cataloguesCollection, claims.schoolId),
+		reader.find(familiesCollection, familyId),
+	]
+}
+
+export async function recordNfcSale(
+	transaction: Transaction,
+	{ requestId, childId, cardNumber, items }: Input,
+	caller: StaffUser,
 ): Promise<OperationOutput<"recordNfcSale">> {
 	const purchaseId = getRequestDocumentId(caller.id, requestId)
-	return database.runTransaction(async (transaction) => {
-		const [existingPurchase, child, account] = await Promise.all([
-			transaction.find(purchasesCollection, purchaseId),
-			getSchoolDocument(transaction, caller, childrenCollection, childId),
-			transaction.find(storeAccountsCollection, childId),
-			// Prefetched for createPurchase, which takes the family's id from the child and not from the input.
-			transaction.find(cataloguesCollection, caller.schoolId),
-			transaction.find(familiesCollection, familyId),
-		])
-		if (existingPurchase) return getPurchaseResult(existingPurchase)
+	const child = await getSchoolDocument(transaction, caller, childrenCollection, childId)
+	const existingPurchase = await transaction.find(purchasesCollection, purchaseId)
+	if (existingPurchase) return getPurchaseResult(existingPurchase)
 
-		const wasCardRead = cardNumber !== null
-		if (wasCardRead) requireUsableCard(account, cardNumber)
-		const request = { purchaseId, child, channel: "nfc", wasCardRead, items } as const
-		return getPurchaseResult(await createPurchase(transaction, request))
-	})
+	const wasCardRead = cardNumber !== null
+	if (wasCardRead) requireUsableCard(await transaction.find(storeAccountsCollection, childId), cardNumber)
+	const request = { purchaseId, child, channel: "nfc", wasCardRead, items } as const
+	return getPurchaseResult(await createPurchase(transaction, request))
 }
