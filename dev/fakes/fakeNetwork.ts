@@ -4,6 +4,7 @@ import type { Backend, SnapshotObserver } from "../../src/services/backend"
 import type { NetworkMonitor } from "../../src/services/services"
 import type { EmulatorClient } from "../emulators/connectClient"
 import { createEmitter } from "./createEmitter"
+import { enlargeRows, extendNames } from "./largeFamily"
 
 /** Makes each new read never answer, fail, or (for a query) return no rows. */
 export type ReadFault = "loading" | "error" | "empty"
@@ -12,6 +13,8 @@ export type FakeNetwork = NetworkMonitor & {
 	backend: Backend
 	setConnected: (isConnected: boolean) => Promise<void>
 	setReadFault: (fault: ReadFault | null) => void
+	/** Makes later snapshots show six children and 40-character names. */
+	simulateLargeFamily: () => void
 }
 
 // Read faults skip these, so that the app still reaches the screen under test.
@@ -22,6 +25,7 @@ export function createFakeNetwork({ backend, firestore }: EmulatorClient): FakeN
 	const connectionChanges = createEmitter<boolean>()
 	let isConnected = true
 	let readFault: ReadFault | null = null
+	let isLargeFamily = false
 
 	function simulateFault(observer: SnapshotObserver<never[]> | SnapshotObserver<null>): () => void {
 		const fault = readFault
@@ -38,11 +42,19 @@ export function createFakeNetwork({ backend, firestore }: EmulatorClient): FakeN
 			subscribeToQuery: (query, observer) =>
 				readFault && query.collection.name !== "children"
 					? simulateFault(observer)
-					: backend.subscribeToQuery(query, observer),
+					: backend.subscribeToQuery(query, {
+							...observer,
+							onData: (rows, isFromCache) =>
+								observer.onData(isLargeFamily ? enlargeRows(query.collection.name, rows) : rows, isFromCache),
+						}),
 			subscribeToDocument: (collection, id, observer) =>
 				readFault && readFault !== "empty" && !ACCOUNT_COLLECTIONS.includes(collection.name)
 					? simulateFault(observer)
-					: backend.subscribeToDocument(collection, id, observer),
+					: backend.subscribeToDocument(collection, id, {
+							...observer,
+							onData: (row, isFromCache) =>
+								observer.onData(isLargeFamily && row ? extendNames(collection.name, row) : row, isFromCache),
+						}),
 			async invokeCallable(callableName, data) {
 				if (!isConnected)
 					throw new AppError("network", `callable=${callableName}: the simulated network is down`)
@@ -60,6 +72,9 @@ export function createFakeNetwork({ backend, firestore }: EmulatorClient): FakeN
 		},
 		setReadFault(fault) {
 			readFault = fault
+		},
+		simulateLargeFamily() {
+			isLargeFamily = true
 		},
 	}
 }

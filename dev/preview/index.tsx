@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo"
 import { browserLocalPersistence, initializeAuth } from "firebase/auth"
+import { Dimensions } from "react-native"
 import { setLanguage } from "../../src/stores/locale"
 import { resetSession } from "../../src/stores/session"
 import { switchAccount } from "../controls/switchAccount"
@@ -21,6 +22,9 @@ const services = { ...createFakeServices(client), ...browserFiles, photoPicker: 
 globalThis.najmaPreview = {
 	services,
 	setLanguage,
+	setFontScale(fontScale) {
+		Dimensions.get("window").fontScale = fontScale
+	},
 	switchAccount: (userId) => switchAccount(services, userId),
 	async closeApp() {
 		// Ending the local session unmounts every listener, without the reconnection that a sign-out causes.

@@ -5,6 +5,8 @@ import type { FakeServices } from "../fakes/createFakeServices"
 export type PreviewApi = {
 	services: FakeServices
 	setLanguage: (language: Language) => void
+	/** Sets the text scale that layouts read, which a browser always reports as 1. */
+	setFontScale: (fontScale: number) => void
 	switchAccount: (userId: string) => Promise<void>
 	closeApp: () => Promise<void>
 }

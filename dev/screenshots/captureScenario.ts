@@ -5,9 +5,12 @@ import type { PreviewBrowser } from "./previewBrowser"
 import type { Scenario, Variant } from "./scenario"
 
 const ANIMATION_MS = 400
+// The preview draws each Text as a `div` with a `dir` attribute and no `div` inside, or as a heading.
+const LARGE_TEXT_CSS = ":is(div[dir], h1):not(:has(div)), input, textarea { zoom: 1.3 }"
 
 function getViewport(variant?: Variant): { width: number; height: number } {
 	if (variant === "narrow") return { width: 320, height: 640 }
+	if (variant === "wide") return { width: 430, height: 932 }
 	return { width: 390, height: variant === "tall" ? 1500 : 844 }
 }
 
@@ -29,6 +32,11 @@ async function openScreen(
 ): Promise<void> {
 	if (variant === "loading" || variant === "error" || variant === "empty") {
 		await page.evaluate((fault) => najmaPreview.services.networkMonitor.setReadFault(fault), variant)
+	}
+	if (variant === "stress") {
+		await page.addStyleTag({ content: LARGE_TEXT_CSS })
+		await page.evaluate(() => najmaPreview.setFontScale(1.3))
+		await page.evaluate(() => najmaPreview.services.networkMonitor.simulateLargeFamily())
 	}
 	await page.getByRole("heading").first().waitFor()
 	if (account) {

@@ -2,8 +2,11 @@ import type { Page } from "playwright-core"
 import type { ReadFault } from "../fakes/fakeNetwork"
 import type { SeedAccountName } from "../seed/accounts"
 
-/** "narrow" is 320 wide, and "tall" is high enough to show a long screen whole. */
-export type Variant = ReadFault | "offline" | "narrow" | "tall"
+/**
+ * "narrow" is 320 wide, "wide" is 430, and "tall" is high enough to show a long screen whole. "stress" has text at 130%,
+ * six children and 40-character names.
+ */
+export type Variant = ReadFault | "offline" | "narrow" | "wide" | "tall" | "stress"
 
 /** One screen to capture. Each file in scenarios/ exports a list of them as `scenarios`. */
 export type Scenario = {

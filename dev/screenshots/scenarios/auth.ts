@@ -22,8 +22,8 @@ async function requestPasswordReset(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-	{ name: "welcome", variants: ["narrow"] },
-	{ name: "sign-up-errors", runSteps: submitInvalidSignUp, variants: ["narrow"] },
+	{ name: "welcome", variants: ["narrow", "stress"] },
+	{ name: "sign-up-errors", runSteps: submitInvalidSignUp, variants: ["narrow", "stress"] },
 	{ name: "staff-sign-up", runSteps: (page) => tapButton(page, "I work at a school") },
 	{ name: "sign-in", path: "sign-in", variants: ["offline"] },
 	{ name: "reset-password", path: "sign-in", runSteps: (page) => tapButton(page, "Forgot your password?") },
@@ -32,11 +32,16 @@ export const scenarios: Scenario[] = [
 		name: "child-sign-in",
 		path: "child-sign-in",
 		runSteps: (page) => fillField(page, "Six-digit code", "0482"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{ name: "profile", account: "parent", path: "settings/profile" },
 	{ name: "change-password", account: "parent", path: "settings/password" },
 	{ name: "licences", account: "parent", path: "settings/licences" },
-	{ name: "delete-account", account: "parent", path: "settings/delete-account", variants: ["narrow"] },
+	{
+		name: "delete-account",
+		account: "parent",
+		path: "settings/delete-account",
+		variants: ["narrow", "stress"],
+	},
 	{ name: "sign-out", account: "layla", path: "me", runSteps: (page) => tapButton(page, "Sign out") },
 ]

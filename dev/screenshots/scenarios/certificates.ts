@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
 		name: "list",
 		account: "parent",
 		path: "certificates",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{
 		name: "achievements",
@@ -55,7 +55,12 @@ export const scenarios: Scenario[] = [
 		path: "certificates",
 		runSteps: (page) => page.getByRole("tab", { name: "Achievements" }).click(),
 	},
-	{ name: "detail", account: "parent", path: CERTIFICATE_PATH, variants: ["loading", "offline", "narrow"] },
+	{
+		name: "detail",
+		account: "parent",
+		path: CERTIFICATE_PATH,
+		variants: ["loading", "offline", "narrow", "stress"],
+	},
 	{
 		name: "downloaded",
 		account: "parent",
@@ -72,8 +77,13 @@ export const scenarios: Scenario[] = [
 	{ name: "unfinished", account: "parent", runSteps: (page) => openUnfinishedCertificate(page, "failed") },
 	{ name: "report", account: "parent", path: REPORT_PATH, variants: ["tall"] },
 	{ name: "milestone", account: "parent", path: "certificates/sara_layla_tasks1" },
-	{ name: "issued", account: "teacher", path: "certificates", variants: ["empty", "narrow"] },
-	{ name: "batch", account: "teacher", path: "certificates/batches/huda_reports", variants: ["narrow"] },
+	{ name: "issued", account: "teacher", path: "certificates", variants: ["empty", "narrow", "stress"] },
+	{
+		name: "batch",
+		account: "teacher",
+		path: "certificates/batches/huda_reports",
+		variants: ["narrow", "stress"],
+	},
 	{ name: "award", account: "teacher", path: "certificates/new/4B", variants: ["empty"] },
 	{
 		name: "wording",
@@ -86,14 +96,14 @@ export const scenarios: Scenario[] = [
 		account: "teacher",
 		path: "certificates/new/4B",
 		runSteps: previewCertificate,
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "grade-reports",
 		account: "teacher",
 		path: "certificates/reports/4B",
 		runSteps: (page) => tapButton(page, "Add a comment for Layla Haddad"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "grade-preview",

@@ -30,9 +30,9 @@ const PICKUP_SCREEN = { account: "parent", path: "pickup" } as const
 const SCANNER_SCREEN = { account: "officer", path: "dismissal/scan" } as const
 
 export const scenarios: Scenario[] = [
-	{ name: "start", ...PICKUP_SCREEN, variants: ["loading", "error", "offline", "narrow"] },
+	{ name: "start", ...PICKUP_SCREEN, variants: ["loading", "error", "offline", "narrow", "stress"] },
 	{ name: "start-unconfirmed", account: "pendingParent", path: "pickup" },
-	addPickup({ name: "active", ...PICKUP_SCREEN, runSteps: waitForCode, variants: ["narrow"] }),
+	addPickup({ name: "active", ...PICKUP_SCREEN, runSteps: waitForCode, variants: ["narrow", "stress"] }),
 	addPickup({
 		name: "active-offline",
 		...PICKUP_SCREEN,
@@ -56,14 +56,14 @@ export const scenarios: Scenario[] = [
 	addPickup({ name: "cancel", ...PICKUP_SCREEN, runSteps: (page) => tapButton(page, /^Cancel$/) }),
 	addPickup({ name: "following-owner", ...PICKUP_SCREEN, runSteps: waitForCode }, guardianPickup),
 	addPickup({ name: "following-guardian", account: "guardian", path: "pickup" }),
-	{ name: "history", account: "parent", path: "pickups", variants: ["empty", "narrow"] },
-	{ name: "receipt", account: "parent", path: "pickups/sara_pickup0", variants: ["narrow"] },
+	{ name: "history", account: "parent", path: "pickups", variants: ["empty", "narrow", "stress"] },
+	{ name: "receipt", account: "parent", path: "pickups/sara_pickup0", variants: ["narrow", "stress"] },
 	{ name: "receipt-cancelled", account: "parent", path: "pickups/sara_pickup3" },
 	addPickup({
 		name: "queue",
 		account: "officer",
 		path: "dismissal",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	}),
 	{
 		name: "handover-log",
@@ -71,14 +71,14 @@ export const scenarios: Scenario[] = [
 		path: "dismissal",
 		runSteps: (page) => page.getByRole("tab", { name: "Handed over" }).click(),
 	},
-	{ name: "scanner", ...SCANNER_SCREEN, variants: ["narrow"] },
+	{ name: "scanner", ...SCANNER_SCREEN, variants: ["narrow", "stress"] },
 	{
 		name: "scanner-denied",
 		...SCANNER_SCREEN,
 		runSteps: (page) =>
 			page.evaluate(() => najmaPreview.services.dismissalSimulator.setFaults({ isCameraDenied: true })),
 	},
-	addPickup({ name: "handover", ...SCANNER_SCREEN, runSteps: scanCode, variants: ["narrow"] }),
+	addPickup({ name: "handover", ...SCANNER_SCREEN, runSteps: scanCode, variants: ["narrow", "stress"] }),
 	addPickup({
 		name: "handover-wrong-code",
 		...SCANNER_SCREEN,

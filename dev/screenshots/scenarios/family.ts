@@ -11,12 +11,17 @@ async function enterJoinCode(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-	{ name: "settings", account: "parent", path: "settings", variants: ["tall", "narrow", "offline"] },
+	{
+		name: "settings",
+		account: "parent",
+		path: "settings",
+		variants: ["tall", "narrow", "stress", "offline"],
+	},
 	{ name: "settings-guardian", account: "guardian", path: "settings" },
 	{ name: "settings-admin", account: "admin", path: "settings" },
 	{ name: "settings-not-enrolled", account: "pendingParent", path: "settings" },
-	{ name: "me", account: "layla", path: "me", variants: ["narrow"] },
-	{ name: "add-child", account: "newParent", path: "add-child", variants: ["narrow"] },
+	{ name: "me", account: "layla", path: "me", variants: ["narrow", "stress"] },
+	{ name: "add-child", account: "newParent", path: "add-child", variants: ["narrow", "stress"] },
 	{ name: "add-child-school", account: "newParent", path: "add-child", runSteps: enterJoinCode },
 	{ name: "child", account: "parent", path: LAYLA_PATH, variants: ["loading", "error"] },
 	{
@@ -24,7 +29,7 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "children/sara_noor",
 		runSteps: (page) => tapButton(page, /sign-in code|New code/),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{ name: "child-pending", account: "pendingParent", path: "children/lina_hana" },
 	{ name: "child-declined", account: "pendingParent", path: "children/lina_sami" },
@@ -55,7 +60,7 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "guardians",
 		runSteps: (page) => tapButton(page, "dina@najma.test"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{ name: "join-family", account: "newParent", path: "join-family" },
 ]

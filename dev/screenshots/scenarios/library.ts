@@ -7,14 +7,19 @@ async function searchBooks(page: Page, searchText: string, hiddenAuthor: string)
 }
 
 export const scenarios: Scenario[] = [
-	{ name: "family", account: "parent", path: "library", variants: ["tall", "narrow", "loading", "error"] },
+	{
+		name: "family",
+		account: "parent",
+		path: "library",
+		variants: ["tall", "narrow", "stress", "loading", "error"],
+	},
 	{ name: "child", account: "omar", path: "library", variants: ["empty", "offline"] },
 	{
 		name: "search",
 		account: "parent",
 		path: "library",
 		runSteps: (page) => searchBooks(page, "ابن", "Lewis Carroll"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "search-no-match",
@@ -27,7 +32,7 @@ export const scenarios: Scenario[] = [
 	{ name: "book-available", account: "layla", path: "books/mona_sindbad" },
 	{ name: "work-rows", account: "librarian" },
 	{ name: "desk", account: "librarian", path: "library", variants: ["empty"] },
-	{ name: "desk-loans", account: "librarian", path: "library?tab=open", variants: ["narrow"] },
+	{ name: "desk-loans", account: "librarian", path: "library?tab=open", variants: ["narrow", "stress"] },
 	{ name: "desk-overdue", account: "librarian", path: "library?tab=overdue", variants: ["empty"] },
 	{
 		name: "desk-renew",

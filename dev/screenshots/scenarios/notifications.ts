@@ -5,7 +5,7 @@ export const scenarios: Scenario[] = [
 		name: "feed",
 		account: "parent",
 		path: "notifications",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{ name: "announcements", account: "parent", path: "announcements", variants: ["empty"] },
 	{ name: "announcement", account: "teacher", path: "announcements/huda_trip" },

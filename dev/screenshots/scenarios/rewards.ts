@@ -5,7 +5,7 @@ export const scenarios: Scenario[] = [
 		name: "child",
 		account: "layla",
 		path: "rewards",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{
 		name: "child-redeem",
@@ -19,7 +19,12 @@ export const scenarios: Scenario[] = [
 		path: "rewards",
 		runSteps: (page) => tapButton(page, "Requested: Film night"),
 	},
-	{ name: "parent", account: "parent", path: "rewards", variants: ["tall", "empty", "offline", "narrow"] },
+	{
+		name: "parent",
+		account: "parent",
+		path: "rewards",
+		variants: ["tall", "empty", "offline", "narrow", "stress"],
+	},
 	{ name: "parent-goal-reward", account: "parent", path: "rewards?child=sara_noor" },
 	{
 		name: "parent-decline",
@@ -33,7 +38,7 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "rewards/new-gift",
 		runSteps: (page) => tapButton(page, "Ice cream"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "form-delete-gift",

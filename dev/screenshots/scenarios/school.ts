@@ -24,7 +24,7 @@ const SETTINGS = { account: "admin", path: "school/settings" } as const
 const REGISTRATION = { account: "newStaff", path: "school/register" } as const
 
 export const scenarios: Scenario[] = [
-	{ name: "entry-start", account: "newStaff", variants: ["narrow"] },
+	{ name: "entry-start", account: "newStaff", variants: ["narrow", "stress"] },
 	{ name: "entry-join", account: "newStaff", path: "school/join" },
 	{ name: "entry-waiting", account: "pendingStaff" },
 	{ name: "entry-register", ...REGISTRATION, variants: ["tall"] },
@@ -35,19 +35,19 @@ export const scenarios: Scenario[] = [
 		name: "class",
 		account: "teacher",
 		path: "class",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
-	{ name: "student", account: "teacher", path: "students/sara_layla", variants: ["narrow"] },
+	{ name: "student", account: "teacher", path: "students/sara_layla", variants: ["narrow", "stress"] },
 	{
 		name: "student-withdraw",
 		account: "admin",
 		path: "students/sara_layla",
 		runSteps: tapButtons(/Move or withdraw/, /Withdraw from/),
 	},
-	{ name: "enrollments", account: "teacher", path: "enrollments", variants: ["empty", "narrow"] },
+	{ name: "enrollments", account: "teacher", path: "enrollments", variants: ["empty", "narrow", "stress"] },
 	{ name: "enrollments-decline", account: "teacher", path: "enrollments", runSteps: tapButtons(/^Decline/) },
 
-	{ name: "settings", ...SETTINGS, variants: ["tall", "narrow"] },
+	{ name: "settings", ...SETTINGS, variants: ["tall", "narrow", "stress"] },
 	{ name: "settings-code", ...SETTINGS, runSteps: tapButtons(/^Replace/) },
 	{ name: "settings-details", ...SETTINGS, runSteps: tapButtons(/^Name and hours/) },
 	{ name: "settings-grades", ...SETTINGS, runSteps: tapButtons(/^Grades/, /^Add grades/) },

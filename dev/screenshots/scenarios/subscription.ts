@@ -19,7 +19,7 @@ async function openWithoutBilling(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-	{ name: "plans", account: "newParent", path: "subscription", variants: ["offline", "narrow"] },
+	{ name: "plans", account: "newParent", path: "subscription", variants: ["offline", "narrow", "stress"] },
 	{
 		name: "cancelled",
 		account: "newParent",
@@ -28,8 +28,13 @@ export const scenarios: Scenario[] = [
 	},
 	{ name: "verifying", account: "newParent", path: "subscription", runSteps: startVerification },
 	{ name: "unavailable", account: "newParent", runSteps: openWithoutBilling },
-	{ name: "active", account: "parent", path: "subscription", variants: ["loading", "error", "narrow"] },
-	{ name: "allowance", account: "parent", path: "allowance", variants: ["narrow"] },
+	{
+		name: "active",
+		account: "parent",
+		path: "subscription",
+		variants: ["loading", "error", "narrow", "stress"],
+	},
+	{ name: "allowance", account: "parent", path: "allowance", variants: ["narrow", "stress"] },
 	{
 		name: "allowance-stop",
 		account: "parent",

@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
 		name: "parent",
 		account: "parent",
 		path: "wallet",
-		variants: ["loading", "empty", "error", "offline", "narrow"],
+		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{ name: "no-children", account: "newParent", path: "wallet" },
 	{
@@ -44,7 +44,7 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "wallet",
 		runSteps: (page) => tapButton(page, "Top up"),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "top-up-checkout",
@@ -83,7 +83,7 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "wallet",
 		runSteps: openLowBalanceSheet,
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "low-balance-unavailable",
@@ -106,11 +106,16 @@ export const scenarios: Scenario[] = [
 		path: "wallet",
 		runSteps: (page) => setGuardianCurrency(page, "KWD"),
 		revertSteps: (page) => setGuardianCurrency(page, null),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
-	{ name: "child-for-owner", account: "parent", path: "wallet/child", variants: ["narrow"] },
+	{ name: "child-for-owner", account: "parent", path: "wallet/child", variants: ["narrow", "stress"] },
 	{ name: "child-for-guardian", account: "guardian", path: "wallet" },
-	{ name: "child", account: "layla", path: "wallet", variants: ["loading", "empty", "error", "narrow"] },
+	{
+		name: "child",
+		account: "layla",
+		path: "wallet",
+		variants: ["loading", "empty", "error", "narrow", "stress"],
+	},
 	{ name: "savings-move", account: "layla", path: "wallet", runSteps: (page) => tapButton(page, /^Save$/) },
 	{
 		name: "savings-menu",
@@ -132,7 +137,7 @@ export const scenarios: Scenario[] = [
 		account: "admin",
 		path: "office",
 		runSteps: (page) => page.getByRole("tab", { name: "History" }).click(),
-		variants: ["narrow"],
+		variants: ["narrow", "stress"],
 	},
 	{
 		name: "office-payout",
