@@ -5,8 +5,9 @@ import {
 	connectFirestoreEmulator,
 	doc,
 	type Firestore,
+	type FirestoreSettings,
 	getDocFromServer,
-	getFirestore,
+	initializeFirestore,
 } from "firebase/firestore"
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions"
 import type { Backend } from "../../src/services/backend"
@@ -19,11 +20,11 @@ export type EmulatorClient = { app: FirebaseApp; auth: Auth; firestore: Firestor
 export function connectClient(
 	address: EmulatorAddress,
 	createAuth: (app: FirebaseApp) => Auth,
-	appName?: string,
+	{ appName, firestoreSettings = {} }: { appName?: string; firestoreSettings?: FirestoreSettings } = {},
 ): EmulatorClient {
 	const app = initializeApp({ projectId: PROJECT_ID, apiKey: "demo-api-key" }, appName)
 	const auth = createAuth(app)
-	const firestore = getFirestore(app)
+	const firestore = initializeFirestore(app, firestoreSettings)
 	const functions = getFunctions(app, FUNCTIONS_REGION)
 	connectAuthEmulator(auth, `http://${getHostAndPort(address, "auth")}`, { disableWarnings: true })
 	connectFirestoreEmulator(firestore, address.host, getPort(address, "firestore"))

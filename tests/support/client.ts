@@ -12,7 +12,8 @@ export async function connectTestClient(user?: { id: string }) {
 	const client = connectClient(
 		getEnvironmentAddress(),
 		(app) => initializeAuth(app, { persistence: inMemoryPersistence }),
-		randomUUID(),
+		// xhr2 cannot stream a response. The SDK would detect that only after a timeout, on each connection.
+		{ appName: randomUUID(), firestoreSettings: { experimentalForceLongPolling: true } },
 	)
 	if (user) await signInWithCustomToken(client.auth, await createSignInToken(connectAppServer(), user.id))
 	return client
