@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type {
 	Collection,
 	OperationInput,
@@ -15,8 +16,11 @@ import type { FakeDependencies } from "../../dev/fakes/server/createFakeDependen
 export const TEST_NOW = "2027-03-09T07:00:00.000Z"
 export const TEST_TODAY = "2027-03-09"
 
-/** No function is served for this project, so its writes fire no trigger. */
-const HANDLER_PROJECT_ID = "demo-najma-handlers"
+/**
+ * Jest loads this module once per test file, so each file has a database of its own and a scheduled job sees no
+ * other file's documents. No function is served for the project, so its writes fire no trigger.
+ */
+const HANDLER_PROJECT_ID = `demo-${randomUUID()}`
 
 export type TestServer = ReturnType<typeof createServer>
 
