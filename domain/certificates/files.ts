@@ -1,7 +1,6 @@
 import * as z from "zod"
-import { AppError } from "../common/appError"
 import { titleSchema } from "../common/fields"
-import { type ContentType, MAX_FILE_BYTES } from "../common/media"
+import type { ContentType } from "../common/media"
 import { localizeText } from "../locales/translator"
 import { certificateKindSchema, type CertificateWording } from "./content"
 
@@ -25,12 +24,6 @@ export const uploadedFileSchema = z.object(
 	"certificates.upload.fileRequired",
 )
 export type UploadedFile = z.infer<typeof uploadedFileSchema>
-
-export function requireUploadableSize(byteCount: number): void {
-	if (byteCount > MAX_FILE_BYTES)
-		throw new AppError("file-too-large", `byteCount=${byteCount} exceeds ${MAX_FILE_BYTES}`)
-	if (byteCount === 0) throw new AppError("file-empty", "byteCount=0")
-}
 
 export function buildUploadWording({ kind, title }: UploadDetails): CertificateWording {
 	return {

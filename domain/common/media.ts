@@ -1,5 +1,7 @@
 import * as z from "zod"
+import { AppError } from "./appError"
 import { defineCollection } from "./collections"
+import { mediaUrlSchema } from "./fields"
 import type { OperationContracts } from "./operation"
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024
@@ -24,6 +26,18 @@ const mediaRecordSchema = z.object({
 export type MediaRecord = z.infer<typeof mediaRecordSchema>
 export const mediaRecordsCollection = defineCollection("mediaRecords", mediaRecordSchema)
 
+/** The bytes that one account has uploaded in its current 24-hour window. It has the account's id. Server only. */
+export const uploadCountersCollection = defineCollection(
+	"uploadCounters",
+	z.object({ id: z.string(), byteCount: z.int(), expiresAt: z.string() }),
+)
+
+export function requireUploadableSize(byteCount: number): void {
+	if (byteCount > MAX_FILE_BYTES)
+		throw new AppError("file-too-large", `byteCount=${byteCount} exceeds ${MAX_FILE_BYTES}`)
+	if (byteCount === 0) throw new AppError("file-empty", "byteCount=0")
+}
+
 export const mediaOperations = {
 	uploadMedia: {
 		access: ["parent", "guardian", "child", "staff"],
@@ -32,6 +46,6 @@ export const mediaOperations = {
 	},
 	removeMedia: {
 		access: ["parent", "guardian", "child", "staff"],
-		input: z.object({ url: z.string().min(1).max(500) }),
+		input: z.object({ url: mediaUrlSchema }),
 	},
 } as const satisfies OperationContracts

@@ -1,5 +1,4 @@
 import { academicsLifecycle } from "./academics/lifecycle"
-import { authLifecycle } from "./auth/lifecycle"
 import { certificatesLifecycle } from "./certificates/lifecycle"
 import { chatLifecycle } from "./chat/lifecycle"
 import type { LifecycleHooks } from "./core/lifecycleHooks"
@@ -7,6 +6,7 @@ import { dismissalLifecycle } from "./dismissal/lifecycle"
 import { eventsLifecycle } from "./events/lifecycle"
 import { familyLifecycle } from "./family/lifecycle"
 import { libraryLifecycle } from "./library/lifecycle"
+import { mediaLifecycle } from "./media/lifecycle"
 import { notificationsLifecycle } from "./notifications/lifecycle"
 import { purchasesLifecycle } from "./purchases/lifecycle"
 import { rewardsLifecycle } from "./rewards/lifecycle"
@@ -18,13 +18,13 @@ import { walletLifecycle } from "./wallet/lifecycle"
 // The wallet runs last, so that it returns the money that other areas have just refunded.
 const AREA_HOOKS: LifecycleHooks[] = [
 	academicsLifecycle,
-	authLifecycle,
 	certificatesLifecycle,
 	chatLifecycle,
 	dismissalLifecycle,
 	eventsLifecycle,
 	familyLifecycle,
 	libraryLifecycle,
+	mediaLifecycle,
 	notificationsLifecycle,
 	purchasesLifecycle,
 	rewardsLifecycle,

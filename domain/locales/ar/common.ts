@@ -138,6 +138,8 @@ export const commonErrors = {
 	"insufficient-child-balance": "رصيد المحفظة لا يكفي: ينقص {{shortfallMinor}}",
 	"insufficient-stars": "النجوم لا تكفي: ينقص {{shortfall}}",
 	"file-too-large": "حجم الملف أكبر من 5 ميغابايت. يرجى اختيار ملف أصغر.",
+	"upload-quota-exceeded":
+		"تم بلوغ الحد اليومي لرفع الملفات ({{limitMegabytes}} ميغابايت). يمكن المحاولة غدًا.",
 	"file-type-unsupported": "هذا الملف ليس بصيغة JPEG أو PNG أو PDF.",
 	"not-an-image": "هذا الملف ليس صورة بصيغة JPEG أو PNG.",
 	"camera-denied": "لا يمكن لنجمة استخدام الكاميرا. يمكن السماح بذلك من الإعدادات أو اختيار صورة محفوظة.",

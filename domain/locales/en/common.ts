@@ -126,6 +126,8 @@ export const commonErrors = {
 	"insufficient-child-balance": "Not enough in the wallet: need {{shortfallMinor}} more",
 	"insufficient-stars": "Not enough stars: {{shortfall}} more to go",
 	"file-too-large": "This file is larger than 5 MB. Choose a smaller one.",
+	"upload-quota-exceeded":
+		"You’ve reached the daily upload limit of {{limitMegabytes}} MB. Try again tomorrow.",
 	"file-type-unsupported": "This file isn’t a JPEG, PNG or PDF.",
 	"not-an-image": "This file isn’t a JPEG or PNG photo.",
 	"camera-denied": "Najma can’t use the camera. Allow it in Settings, or choose a photo from your library.",

@@ -18,7 +18,7 @@ export async function correctUploadedCertificate(
 	)
 
 	await runFileSession(context, certificate, async (saveFile) => {
-		const newFiles = input.file && (await saveUploadedFile(input.file, saveFile))
+		const newFiles = input.file && (await saveUploadedFile(context, input.file, saveFile))
 		await database.runTransaction(async (transaction) => {
 			const correctedCertificate = await supersedeCertificate(transaction, caller, input, wording)
 			if (newFiles) enqueueFileDeletion(transaction, [correctedCertificate])

@@ -1,5 +1,7 @@
 import path from "node:path"
 import { AppError, type Certificate, requireUploadableSize, type UploadedFile } from "@najma/domain"
+import type { UserContext } from "../core/context"
+import { chargeUploadQuota } from "../media/chargeUploadQuota"
 import { getContentType } from "../media/contentType"
 import type { SaveFile } from "./fileSession"
 
@@ -13,6 +15,7 @@ const CONTENT_TYPE_PREFIXES_BY_EXTENSION: Record<string, string> = {
 
 /** Checks a school's own file and stores it with a preview. Both languages get the same file. */
 export async function saveUploadedFile(
+	context: UserContext,
 	file: UploadedFile,
 	saveFile: SaveFile,
 ): Promise<Certificate["files"]> {
@@ -32,6 +35,7 @@ export async function saveUploadedFile(
 
 	const { renderUploadPreview } = await import("./drawing/renderUploadPreview")
 	const preview = await renderUploadPreview(bytes, contentType)
+	await chargeUploadQuota(context, bytes.length + preview.length)
 	const storedFile = { contentType, fileUrl: await saveFile(bytes), previewUrl: await saveFile(preview) }
 	return { en: storedFile, ar: storedFile }
 }

@@ -15,7 +15,7 @@ export async function uploadCertificate(
 	const documents = [{ childId, wording: buildUploadWording(input) }]
 
 	await runFileSession(context, getChildScope(student), async (saveFile) => {
-		const files = await saveUploadedFile(file, saveFile)
+		const files = await saveUploadedFile(context, file, saveFile)
 		return database.runTransaction(async (transaction) => {
 			const [certificate] = (await addBatch(transaction, caller, { requestId, grade, documents })) ?? []
 			if (!certificate) return false

@@ -1,11 +1,5 @@
 import { createHash } from "node:crypto"
-import {
-	AppError,
-	MAX_FILE_BYTES,
-	type MediaKind,
-	type MediaRecord,
-	mediaRecordsCollection,
-} from "@najma/domain"
+import { AppError, type MediaKind, type MediaRecord, mediaRecordsCollection } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { DocumentReader } from "../core/documentReader"
 import { getContentType } from "./contentType"
@@ -14,19 +8,13 @@ function getMediaRecordId(url: string): string {
 	return createHash("sha256").update(url).digest("hex")
 }
 
-/** Checks a file's size and type, stores it, records its owner and returns its URL. */
+/** Stores a JPEG, PNG or PDF file, records its owner and returns its URL. */
 export async function saveMedia(
 	{ database, mediaStore }: ServerContext,
 	bytes: Buffer,
 	owner: Pick<MediaRecord, "kind" | "ownerId" | "familyId">,
 ): Promise<string> {
-	if (bytes.length > MAX_FILE_BYTES) {
-		throw new AppError("file-too-large", `byteCount=${bytes.length} exceeds ${MAX_FILE_BYTES}`)
-	}
 	const contentType = getContentType(bytes)
-	if (owner.kind !== "certificate" && !contentType?.startsWith("image/")) {
-		throw new AppError("not-an-image", `kind=${owner.kind}: expected JPEG or PNG content, got ${contentType}`)
-	}
 	if (!contentType) throw new AppError("file-type-unsupported", "expected JPEG, PNG or PDF content")
 
 	const url = await mediaStore.upload(bytes, owner.kind)

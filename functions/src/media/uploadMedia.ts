@@ -1,5 +1,7 @@
-import type { HandlerInput, OperationOutput } from "@najma/domain"
+import { AppError, type HandlerInput, type OperationOutput, requireUploadableSize } from "@najma/domain"
 import type { UserContext } from "../core/context"
+import { chargeUploadQuota } from "./chargeUploadQuota"
+import { getContentType } from "./contentType"
 import { saveMedia } from "./mediaFiles"
 
 export async function uploadMedia(
@@ -7,11 +9,13 @@ export async function uploadMedia(
 	context: UserContext,
 ): Promise<OperationOutput<"uploadMedia">> {
 	const { caller } = context
+	const bytes = Buffer.from(base64, "base64")
+	requireUploadableSize(bytes.length)
+	const contentType = getContentType(bytes)
+	if (!contentType?.startsWith("image/")) {
+		throw new AppError("not-an-image", `kind=${kind}: expected JPEG or PNG content, got ${contentType}`)
+	}
 
-	const url = await saveMedia(context, Buffer.from(base64, "base64"), {
-		kind,
-		ownerId: caller.id,
-		familyId: caller.familyId,
-	})
-	return { url }
+	await chargeUploadQuota(context, bytes.length)
+	return { url: await saveMedia(context, bytes, { kind, ownerId: caller.id, familyId: caller.familyId }) }
 }

@@ -53,7 +53,7 @@ async function detachChildFromSchool(transaction: Transaction, child: Child): Pr
 	}
 }
 
-/** The auth area's hook deletes the child's files, task photos included. */
+/** The media area's hook deletes the child's files, task photos included. */
 async function deleteChildTasks({ database }: ServerContext, child: Child): Promise<void> {
 	// The series are deleted first, so that the generator creates no task after the others are deleted.
 	await database.deleteWhere(taskSeriesCollection, "childId", child.id)

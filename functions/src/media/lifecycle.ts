@@ -1,7 +1,7 @@
-import { type MediaKind, mediaRecordsCollection } from "@najma/domain"
+import { type MediaKind, mediaRecordsCollection, uploadCountersCollection } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { LifecycleHooks } from "../core/lifecycleHooks"
-import { deleteMedia } from "../media/mediaFiles"
+import { deleteMedia } from "./mediaFiles"
 
 async function deleteMediaWhere(
 	context: ServerContext,
@@ -16,12 +16,17 @@ async function deleteMediaWhere(
 	}
 }
 
-export const authLifecycle: LifecycleHooks = {
+async function deleteAccountMedia(context: ServerContext, { id }: { id: string }): Promise<void> {
+	await deleteMediaWhere(context, "ownerId", id)
+	await context.database.deleteWhere(uploadCountersCollection, "id", id)
+}
+
+export const mediaLifecycle: LifecycleHooks = {
 	async onChildDelete(context, child) {
-		await deleteMediaWhere(context, "ownerId", child.id)
+		await deleteAccountMedia(context, child)
 		if (child.photoUrl) await deleteMedia(context, child.photoUrl)
 	},
-	onUserDelete: (context, user) => deleteMediaWhere(context, "ownerId", user.id),
+	onUserDelete: deleteAccountMedia,
 	// A guardian's photo stays with the guardian's account.
 	onFamilyDelete: (context, familyId) =>
 		deleteMediaWhere(context, "familyId", familyId, { exceptKind: "profilePhoto" }),
