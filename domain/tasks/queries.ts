@@ -212,3 +212,8 @@ export function queryDayAssignments(schoolId: string, grade: string, dueDate: st
 		limit: MAX_ASSIGNMENTS_PER_DAY,
 	}
 }
+
+export function queryUpcomingAssignments(schoolId: string, grade: string, today: string): Query<Assignment> {
+	const query = queryAssignments(schoolId, grade)
+	return { ...query, where: [...query.where, ["dueDate", ">=", today]] }
+}

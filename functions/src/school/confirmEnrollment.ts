@@ -7,6 +7,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { runLifecycleHooks } from "../lifecycle"
+import { syncGradeAssignments } from "../tasks/assignmentRoster"
 import { syncEnrolledSchoolIds } from "./enrolledSchools"
 import {
 	getManagedEnrollment,
@@ -36,5 +37,8 @@ export async function confirmEnrollment(
 			notifyEnrollmentChange(transaction, childId, "confirmed"),
 		])
 	})
-	await runLifecycleHooks("onChildUpdate", context, await database.get(childrenCollection, childId))
+
+	const child = await database.get(childrenCollection, childId)
+	await runLifecycleHooks("onChildUpdate", context, child)
+	await syncGradeAssignments(context, child.schoolId, child.grade)
 }

@@ -2,6 +2,7 @@ import { childrenCollection, type HandlerInput, schoolsCollection, studentsColle
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
 import { runLifecycleHooks } from "../lifecycle"
+import { syncGradeAssignments } from "../tasks/assignmentRoster"
 import { requireGradeCapacity, requireSchoolGrade } from "./guards"
 import { notifyEnrollmentChange } from "./notifyEnrollmentChange"
 
@@ -10,7 +11,7 @@ export async function moveStudents(
 	context: StaffContext,
 ): Promise<void> {
 	const { caller, database } = context
-	const children = await database.runTransaction(async (transaction) => {
+	const { children, previousGrades } = await database.runTransaction(async (transaction) => {
 		const [school, students] = await Promise.all([
 			transaction.get(schoolsCollection, caller.schoolId),
 			Promise.all(childIds.map((id) => getSchoolDocument(transaction, caller, studentsCollection, id))),
@@ -24,8 +25,14 @@ export async function moveStudents(
 			transaction.update(studentsCollection, id, { grade })
 		}
 		await Promise.all(movingIds.map((id) => notifyEnrollmentChange(transaction, id, "moved")))
-		return Promise.all(childIds.map((id) => transaction.get(childrenCollection, id)))
+		return {
+			children: await Promise.all(childIds.map((id) => transaction.get(childrenCollection, id))),
+			previousGrades: students.map((student) => student.grade),
+		}
 	})
 	// Students already in the grade are included, so that a retry finishes hooks that failed.
 	await Promise.all(children.map((child) => runLifecycleHooks("onChildUpdate", context, child)))
+	for (const changedGrade of new Set([grade, ...previousGrades])) {
+		await syncGradeAssignments(context, caller.schoolId, changedGrade)
+	}
 }

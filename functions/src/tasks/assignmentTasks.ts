@@ -18,7 +18,19 @@ export function getAssignmentTaskId(assignmentId: string, childId: string): stri
 	return `${assignmentId}_${childId}`
 }
 
-/** Returns an assignment of a grade that the caller manages, with the tasks that are still linked to it. */
+/** Returns the tasks of `childIds` that are still linked to the assignment. */
+export async function listAssignmentTasks(
+	transaction: Transaction,
+	assignmentId: string,
+	childIds: string[],
+): Promise<Task[]> {
+	const tasks = await Promise.all(
+		childIds.map((childId) => transaction.find(tasksCollection, getAssignmentTaskId(assignmentId, childId))),
+	)
+	return tasks.filter((task): task is Task => task?.assignmentId === assignmentId)
+}
+
+/** Returns an assignment of a grade that the caller manages, with its tasks. */
 export async function getManagedAssignment(
 	transaction: Transaction,
 	caller: StaffUser,
@@ -26,12 +38,7 @@ export async function getManagedAssignment(
 ): Promise<{ assignment: Assignment; tasks: Task[] }> {
 	const assignment = await getSchoolDocument(transaction, caller, assignmentsCollection, assignmentId)
 	requireGradeAccess(caller, assignment.grade)
-	const tasks = await Promise.all(
-		assignment.childIds.map((childId) =>
-			transaction.find(tasksCollection, getAssignmentTaskId(assignmentId, childId)),
-		),
-	)
-	return { assignment, tasks: tasks.filter((task): task is Task => task?.assignmentId === assignmentId) }
+	return { assignment, tasks: await listAssignmentTasks(transaction, assignmentId, assignment.childIds) }
 }
 
 /** Checks that a grade may get one more assignment on `dueDate`. */

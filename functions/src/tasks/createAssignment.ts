@@ -2,49 +2,15 @@ import {
 	AppError,
 	type Assignment,
 	assignmentsCollection,
-	buildTask,
-	childrenCollection,
 	getRequestDocumentId,
 	type HandlerInput,
-	NO_REWARD,
 	type OperationOutput,
 	queryGradeStudents,
-	type Student,
-	taskContentSchema,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
-import type { Transaction } from "../core/transaction"
-import { getAssignmentTaskId, requireAvailableAssignmentDate } from "./assignmentTasks"
-import { getFamilyAdultIds, notifyAboutTask } from "./taskNotifications"
-import { saveTask } from "./taskStore"
-
-async function createStudentTask(
-	transaction: Transaction,
-	assignment: Assignment,
-	student: Student,
-): Promise<void> {
-	const [child, adultIds] = await Promise.all([
-		transaction.get(childrenCollection, student.id),
-		getFamilyAdultIds(transaction, student.familyId),
-	])
-	const { dueDate, schoolId, createdAt } = assignment
-	const task = buildTask({
-		id: getAssignmentTaskId(assignment.id, child.id),
-		familyId: child.familyId,
-		childId: child.id,
-		...taskContentSchema.parse(assignment),
-		dueDate,
-		...NO_REWARD,
-		currency: child.currency,
-		schoolId,
-		source: "school",
-		assignmentId: assignment.id,
-		createdAt,
-	})
-	await saveTask(transaction, task)
-	notifyAboutTask(transaction, [child.id, ...adultIds], { kind: "assignmentPosted", task, namedUser: child })
-}
+import { setAssignmentStudents } from "./assignmentRoster"
+import { requireAvailableAssignmentDate } from "./assignmentTasks"
 
 export function createAssignment(
 	{ requestId, ...fields }: HandlerInput<"createAssignment">,
@@ -62,13 +28,13 @@ export function createAssignment(
 			...fields,
 			id: assignmentId,
 			schoolId: caller.schoolId,
-			childIds: students.map(({ id }) => id),
+			childIds: [],
 			doneChildIds: [],
 			createdAt: transaction.now.toISOString(),
 		}
 		await requireAvailableAssignmentDate(transaction, assignment)
 		transaction.set(assignmentsCollection, assignment)
-		await Promise.all(students.map((student) => createStudentTask(transaction, assignment, student)))
+		await setAssignmentStudents(transaction, assignment, students)
 		return { assignmentId }
 	})
 }

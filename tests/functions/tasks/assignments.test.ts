@@ -1,14 +1,23 @@
 import { randomUUID } from "node:crypto"
-import { approvalsCollection, assignmentsCollection } from "@najma/domain"
-import { leaveSchool } from "../../../functions/src/school/enrollment"
+import {
+	approvalsCollection,
+	assignmentsCollection,
+	type Child,
+	childrenCollection,
+	DAY_MS,
+	type StaffUser,
+	tasksCollection,
+} from "@najma/domain"
+import { leaveSchool, requestEnrollment } from "../../../functions/src/school/enrollment"
 import { createTestChild, createTestStaff } from "../../support/builders"
-import { createTestServer, TEST_TODAY } from "../../support/server"
+import { createTestServer, TEST_NOW, TEST_TODAY } from "../../support/server"
 import { createTaskFixture, type TaskFixture } from "../../support/tasks"
 
 const server = createTestServer()
 let fixture: TaskFixture
 
 beforeEach(async () => {
+	server.clock.setTime(TEST_NOW)
 	fixture = await createTaskFixture(server)
 })
 
@@ -80,6 +89,95 @@ describe("assignments", () => {
 		await server.callFunction(teacher, "deleteAssignment", { assignmentId })
 
 		expect(await fixture.listTasks()).toMatchObject([{ id: task.id, status: "submitted" }])
+	})
+})
+
+describe("a change of the grade's roster", () => {
+	let admin: StaffUser
+
+	beforeEach(async () => {
+		admin = await createTestStaff(server, fixture.school, ["admin"])
+	})
+
+	function moveStudent({ id }: Child, grade: string) {
+		return server.callFunction(admin, "moveStudents", { childIds: [id], grade })
+	}
+
+	async function enrollChild({ id }: Child) {
+		await server.database.runTransaction((transaction) =>
+			requestEnrollment(transaction, id, fixture.school, "4B"),
+		)
+		await server.callFunction(admin, "confirmEnrollment", { childId: id })
+	}
+
+	function listChildTasks({ id }: Child) {
+		return server.listWhere(tasksCollection, "childId", id)
+	}
+
+	it("gives a newly enrolled student the assignment that is due today", async () => {
+		const { assignmentId } = await postAssignment()
+		const sibling = await createTestChild(server, fixture, { enrollmentStatus: "pending" })
+
+		await enrollChild(sibling)
+
+		expect(await listChildTasks(sibling)).toMatchObject([
+			{ assignmentId, title: "Fractions", status: "pending" },
+		])
+	})
+
+	it("gives a newly enrolled student no overdue assignment", async () => {
+		await postAssignment()
+		const sibling = await createTestChild(server, fixture, { enrollmentStatus: "pending" })
+		server.clock.advanceTime(DAY_MS)
+
+		await enrollChild(sibling)
+
+		expect(await listChildTasks(sibling)).toEqual([])
+	})
+
+	it("gives a moved student one task when the move is retried", async () => {
+		await postAssignment()
+		const sibling = await createTestChild(server, fixture, { grade: "5A" })
+
+		await moveStudent(sibling, "4B")
+		await moveStudent(sibling, "4B")
+
+		expect((await server.database.get(childrenCollection, sibling.id)).taskCounts.pending).toBe(1)
+	})
+
+	it("lists the current students on the assignment", async () => {
+		const { assignmentId } = await postAssignment()
+		const sibling = await createTestChild(server, fixture, { grade: "5A" })
+
+		await moveStudent(sibling, "4B")
+		await moveStudent(fixture.child, "5A")
+
+		expect((await server.database.get(assignmentsCollection, assignmentId)).childIds).toEqual([sibling.id])
+	})
+
+	it("deletes a moved student's pending homework from the previous grade", async () => {
+		await postAssignment()
+
+		await moveStudent(fixture.child, "5A")
+
+		expect(await listChildTasks(fixture.child)).toEqual([])
+	})
+
+	it("keeps a moved student's submitted homework", async () => {
+		const submittedTask = await fixture.submitTask((await postAssignment()).task)
+
+		await moveStudent(fixture.child, "5A")
+
+		expect(await listChildTasks(fixture.child)).toEqual([submittedTask])
+	})
+
+	it("keeps the submission of a student who is enrolled again", async () => {
+		await fixture.submitTask((await postAssignment()).task)
+		await server.callFunction(admin, "withdrawStudent", { childId: fixture.child.id })
+
+		await enrollChild(fixture.child)
+
+		expect(await listChildTasks(fixture.child)).toMatchObject([{ status: "submitted" }])
 	})
 })
 
