@@ -16,6 +16,15 @@ import type { Transaction } from "../core/transaction"
 /** `id` is random unless given. A request that creates no other document passes its own id to detect a retry. */
 export type MoneyEntry = Pick<WalletTransaction, LedgerEntryField | "amountMinor"> & { id?: string }
 
+/** Returns 0 for a wallet that has no entry yet. */
+export async function getParentBalanceMinor(
+	transaction: Transaction,
+	{ familyId, schoolId }: ParentWalletScope,
+): Promise<number> {
+	const wallet = await transaction.find(parentWalletsCollection, getParentWalletId(familyId, schoolId))
+	return wallet?.balanceMinor ?? 0
+}
+
 /** Credits or debits a parent wallet; pass a child as `wallet` for an entry about that child. Throws "insufficient-balance". */
 export async function postParentWalletEntry(
 	transaction: Transaction,
@@ -24,7 +33,7 @@ export async function postParentWalletEntry(
 ): Promise<void> {
 	const { familyId, schoolId, currency } = wallet
 	const walletId = getParentWalletId(familyId, schoolId)
-	const balanceMinor = (await transaction.find(parentWalletsCollection, walletId))?.balanceMinor ?? 0
+	const balanceMinor = await getParentBalanceMinor(transaction, wallet)
 	const nextBalanceMinor = balanceMinor + entry.amountMinor
 	if (nextBalanceMinor < 0) {
 		throw new AppError(

@@ -1,13 +1,7 @@
-import {
-	AppError,
-	cashTransactionsCollection,
-	getParentWalletId,
-	type HandlerInput,
-	isReversibleDeposit,
-	parentWalletsCollection,
-} from "@najma/domain"
+import { AppError, cashTransactionsCollection, type HandlerInput, isReversibleDeposit } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
+import { getParentBalanceMinor } from "./ledger"
 import { notifyAboutMoney } from "./notifyAboutMoney"
 import { postOfficeEntry } from "./officeEntries"
 
@@ -25,11 +19,7 @@ export function reverseCashDeposit(
 			)
 		}
 		// Checked here because the ledger's own error would disclose the balance to staff.
-		const wallet = await transaction.get(
-			parentWalletsCollection,
-			getParentWalletId(deposit.familyId, deposit.schoolId),
-		)
-		if (wallet.balanceMinor < deposit.amountMinor) {
+		if ((await getParentBalanceMinor(transaction, deposit)) < deposit.amountMinor) {
 			throw new AppError(
 				"deposit-already-spent",
 				`depositId=${depositId}: the wallet no longer covers amountMinor`,
