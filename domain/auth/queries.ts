@@ -1,6 +1,7 @@
 import type { Query } from "../common/collections"
 import { type AttemptCounter, attemptCountersCollection } from "./attemptCounter"
 import { type LoginCode, loginCodesCollection } from "./loginCode"
+import { type MemberRemoval, memberRemovalsCollection } from "./memberRemoval"
 
 const CLEANUP_PAGE_SIZE = 200
 
@@ -35,4 +36,8 @@ export function queryExpiredAttemptCounters(now: string): Query<AttemptCounter> 
 		orderBy: [["expiresAt", "asc"]],
 		limit: CLEANUP_PAGE_SIZE,
 	}
+}
+
+export function queryMemberRemovals(): Query<MemberRemoval> {
+	return { collection: memberRemovalsCollection, where: [], limit: CLEANUP_PAGE_SIZE }
 }

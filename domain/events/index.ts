@@ -1,3 +1,4 @@
+export * from "./notificationJob"
 export * from "./operations"
 export * from "./queries"
 export * from "./schoolEvent"

@@ -1,6 +1,7 @@
 import { type User, usersCollection } from "../auth/user"
 import { type Collection, type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
+import { type EventNotificationJob, eventNotificationJobsCollection } from "./notificationJob"
 import {
 	type EventRegistration,
 	eventRegistrationsCollection,
@@ -148,5 +149,14 @@ export function queryEnrolledAdults(schoolId: string): Query<User> {
 			["role", "in", ["parent", "guardian"]],
 		],
 		limit: WRITE_PAGE_SIZE,
+	}
+}
+
+export function queryEventNotificationJobs(): Query<EventNotificationJob> {
+	return {
+		collection: eventNotificationJobsCollection,
+		where: [],
+		orderBy: [["createdAt", "asc"]],
+		limit: JOB_PAGE_SIZE,
 	}
 }

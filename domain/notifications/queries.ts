@@ -24,6 +24,11 @@ export function queryUnreadNotifications(userId: string): Query<Notification> {
 	}
 }
 
+export function queryNotificationsBefore(userId: string, instant: string): Query<Notification> {
+	const query = queryNotifications(userId)
+	return { ...query, where: [...query.where, ["createdAt", "<", instant]], limit: WRITE_PAGE_SIZE }
+}
+
 export function querySubjectNotifications(subjectId: string): Query<Notification> {
 	return {
 		collection: notificationsCollection,

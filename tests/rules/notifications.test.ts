@@ -46,7 +46,14 @@ describe("announcements", () => {
 	})
 })
 
-describe.each(["devices/first", "mediaRecords/first", "mediaFiles/first/chunks/first"])("%s", (path) => {
+describe.each([
+	"devices/first",
+	"eventNotificationJobs/first",
+	"memberRemovals/first",
+	"uploadCounters/parent",
+	"mediaRecords/first",
+	"mediaFiles/first/chunks/first",
+])("%s", (path) => {
 	it("is read by no client", async () => {
 		expect(await rules.listReaders(path, { userId: "parent", ownerId: "parent" })).toEqual([])
 	})

@@ -9,8 +9,8 @@ import {
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
-import { runLifecycleHooks } from "../lifecycle"
 import { requireAnotherAdmin } from "../school/staff"
+import { finishMemberRemoval, recordMemberRemoval } from "./memberRemovals"
 
 async function canCloseSchool(transaction: Transaction, { schoolId }: StaffUser): Promise<boolean> {
 	const [staff, ...dependentRecords] = await Promise.all([
@@ -24,11 +24,12 @@ async function canCloseSchool(transaction: Transaction, { schoolId }: StaffUser)
 
 /** The last administrator can leave only a school with no other member or open request. Its join code is then deleted. */
 export async function endStaffMembership(context: ServerContext, member: StaffUser): Promise<void> {
-	await context.database.runTransaction(async (transaction) => {
+	const removal = await context.database.runTransaction(async (transaction) => {
 		if (await canCloseSchool(transaction, member)) transaction.delete(joinCodesCollection, member.schoolId)
 		else await requireAnotherAdmin(transaction, member)
-		// The profile keeps its schoolId, so that an interrupted deletion runs the hooks for that school again.
+		// The profile keeps its schoolId, so that the caller's token stays valid for the retry of an interrupted deletion.
 		transaction.update(usersCollection, member.id, { permissions: [] })
+		return recordMemberRemoval(transaction, member)
 	})
-	await runLifecycleHooks("onMemberRemove", context, member)
+	await finishMemberRemoval(context, removal)
 }

@@ -7,6 +7,7 @@ import { deleteAccount } from "./deleteAccount"
 import { deleteExpiredCodes } from "./deleteExpiredCodes"
 import { issueLoginCode } from "./issueLoginCode"
 import { createLegalEndpoint } from "./legal/serveLegalDocument"
+import { retryMemberRemovals } from "./memberRemovals"
 import { refreshClaims } from "./refreshClaims"
 import { revokeChildSessions } from "./revokeChildSessions"
 import { updateProfile } from "./updateProfile"
@@ -21,7 +22,10 @@ export const authArea: ServerArea<"auth"> = {
 		revokeChildSessions,
 		updateProfile,
 	},
-	jobs: { deleteExpiredCodes: { schedule: "every 60 minutes", run: deleteExpiredCodes } },
+	jobs: {
+		retryMemberRemovals: { schedule: "every 5 minutes", run: retryMemberRemovals },
+		deleteExpiredCodes: { schedule: "every 60 minutes", run: deleteExpiredCodes },
+	},
 	createExtraFunctions: (context) => ({
 		[CHILD_LOGIN_CALLABLE]: createChildLoginCallable(context),
 		[LEGAL_ENDPOINT]: createLegalEndpoint(),

@@ -47,9 +47,9 @@ export const chatLifecycle: LifecycleHooks = {
 		await refreshInboxEntries(database, "contactId", user.id)
 	},
 
-	async onMemberRemove({ database }, user) {
-		await updateTeacherDirectory(database, { ...user, permissions: [] })
-		await database.updateWhere(inboxEntriesCollection, "contactId", user.id, { isClosed: true })
+	async onMemberRemove({ database }, { member }) {
+		await updateTeacherDirectory(database, member)
+		await refreshInboxEntries(database, "contactId", member.id)
 	},
 
 	async onChildDelete({ database }, child) {
@@ -62,7 +62,6 @@ export const chatLifecycle: LifecycleHooks = {
 
 	async onUserDelete({ database }, user) {
 		await Promise.all([
-			updateTeacherDirectory(database, { ...user, permissions: [] }),
 			database.deleteWhere(inboxEntriesCollection, "ownerId", user.id),
 			database.deleteWhere(inboxEntriesCollection, "contactId", user.id),
 			database.deleteWhere(messagesCollection, "senderId", user.id),

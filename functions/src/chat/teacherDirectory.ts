@@ -1,15 +1,21 @@
-import { teacherDirectoriesCollection, type User } from "@najma/domain"
+import { teacherDirectoriesCollection, type User, usersCollection } from "@najma/domain"
 import type { Database } from "../core/database"
 
-/** Lists `user` in their school's directory when they hold the teacher permission, and removes them otherwise. */
-export async function updateTeacherDirectory(database: Database, user: User): Promise<void> {
-	const { id, name, photoUrl, grades, schoolId } = user
+/** Lists the user in the directory of `schoolId` while their stored profile is a teacher's there, and removes them otherwise. */
+export async function updateTeacherDirectory(
+	database: Database,
+	{ id, schoolId }: Pick<User, "id" | "schoolId">,
+): Promise<void> {
 	if (schoolId === null) return
-
 	await database.runTransaction(async (transaction) => {
-		const directory = await transaction.find(teacherDirectoriesCollection, schoolId)
+		const [directory, user] = await Promise.all([
+			transaction.find(teacherDirectoriesCollection, schoolId),
+			transaction.find(usersCollection, id),
+		])
 		const teachers = directory?.teachers.filter((teacher) => teacher.id !== id) ?? []
-		if (user.permissions.includes("teacher")) teachers.push({ id, name, photoUrl, grades })
+		if (user?.schoolId === schoolId && user.permissions.includes("teacher")) {
+			teachers.push({ id, name: user.name, photoUrl: user.photoUrl, grades: user.grades })
+		}
 		transaction.set(teacherDirectoriesCollection, { id: schoolId, teachers })
 	})
 }

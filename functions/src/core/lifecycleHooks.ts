@@ -1,4 +1,4 @@
-import type { Child, User } from "@najma/domain"
+import type { Child, MemberRemoval, User } from "@najma/domain"
 import type { ServerContext } from "./context"
 import type { Transaction } from "./transaction"
 
@@ -10,8 +10,8 @@ export type LifecycleHooks = {
 	onChildUpdate?: (context: ServerContext, child: Child) => Promise<void>
 	/** Refreshes copies of an adult's name, photo, permissions or grades. */
 	onUserUpdate?: (context: ServerContext, user: User) => Promise<void>
-	/** Ends what a guardian or staff member has open. `user` still holds the family or school that they left. */
-	onMemberRemove?: (context: ServerContext, user: User) => Promise<void>
+	/** Ends what a guardian or staff member has open in the family or school that they left. A retry can run minutes later. */
+	onMemberRemove?: (context: ServerContext, removal: MemberRemoval) => Promise<void>
 	/** Deletes or anonymises the records and files about a child. */
 	onChildDelete?: (context: ServerContext, child: Child) => Promise<void>
 	/** Deletes or anonymises the records that name an adult. */

@@ -46,7 +46,10 @@ async function replaceChild(
 	}
 }
 
-async function cancelPickerGroups({ database }: ServerContext, { id, familyId }: User): Promise<void> {
+async function cancelPickerGroups(
+	{ database }: ServerContext,
+	{ id, familyId }: Pick<User, "id" | "familyId">,
+): Promise<void> {
 	if (familyId === null) return
 	await database.runTransaction(async (transaction) => {
 		for (const group of await transaction.list(queryActivePickups(familyId))) {
@@ -64,7 +67,7 @@ export const dismissalLifecycle: LifecycleHooks = {
 	},
 	onUserUpdate: ({ database }, user) =>
 		database.updateWhere(pickupGroupsCollection, "pickerId", user.id, { picker: buildPicker(user) }),
-	onMemberRemove: cancelPickerGroups,
+	onMemberRemove: (context, { member }) => cancelPickerGroups(context, member),
 	async onUserDelete(context, user) {
 		await cancelPickerGroups(context, user)
 		await context.database.updateWhere(pickupGroupsCollection, "pickerId", user.id, { picker: null })

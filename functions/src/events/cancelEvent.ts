@@ -1,19 +1,20 @@
 import { eventsCollection, type HandlerInput } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
-import { notifyRegistrants } from "./eventNotifications"
+import { enqueueNotificationJob, runNotificationJob } from "./notificationJobs"
 import { requireOpenSlot } from "./timeSlots"
 
 export async function cancelEvent(
 	{ eventId }: HandlerInput<"cancelEvent">,
-	{ caller, database }: StaffContext,
+	context: StaffContext,
 ): Promise<void> {
-	const cancelledEvent = await database.runTransaction(async (transaction) => {
+	const { caller, database } = context
+	const job = await database.runTransaction(async (transaction) => {
 		const event = await getSchoolDocument(transaction, caller, eventsCollection, eventId)
-		if (event.isCancelled) return event
+		if (event.isCancelled) return null
 		requireOpenSlot(event, transaction.now)
 		transaction.update(eventsCollection, eventId, { isCancelled: true, remindAt: null })
-		return event
+		return enqueueNotificationJob(transaction, "eventCancelled", eventId)
 	})
-	await notifyRegistrants(database, "eventCancelled", cancelledEvent)
+	if (job) await runNotificationJob(context, job)
 }

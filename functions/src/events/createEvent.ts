@@ -4,39 +4,26 @@ import {
 	getRequestDocumentId,
 	type HandlerInput,
 	type OperationOutput,
-	queryEnrolledAdults,
-	type SchoolEvent,
 	schoolsCollection,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
-import type { Database } from "../core/database"
-import { notifyUsers } from "../notifications/notifyUsers"
-import { buildNotificationContent } from "./eventNotifications"
+import { enqueueNotificationJob, runNotificationJob } from "./notificationJobs"
 import { buildTimeSlot } from "./timeSlots"
-
-/** A school has too many adults for one transaction, so each page commits on its own. */
-async function notifyEnrolledAdults(database: Database, event: SchoolEvent): Promise<void> {
-	const { timeZone } = await database.get(schoolsCollection, event.schoolId)
-	const content = buildNotificationContent("eventCreated", event, timeZone)
-	for await (const adults of database.listPages(queryEnrolledAdults(event.schoolId))) {
-		const adultIds = adults.map(({ id }) => id)
-		await database.runTransaction((transaction) => notifyUsers(transaction, adultIds, content))
-	}
-}
 
 export async function createEvent(
 	{ requestId, date, startTime, endTime, ...details }: HandlerInput<"createEvent">,
-	{ caller, database }: StaffContext,
+	context: StaffContext,
 ): Promise<OperationOutput<"createEvent">> {
+	const { caller, database } = context
 	const id = getRequestDocumentId(caller.id, requestId)
 	const times = { date, startTime, endTime }
 
-	const createdEvent = await database.runTransaction(async (transaction) => {
+	const job = await database.runTransaction(async (transaction) => {
 		const [existingEvent, school] = await Promise.all([
 			transaction.find(eventsCollection, id),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		if (existingEvent) return existingEvent
+		if (existingEvent) return null
 
 		const slot = buildTimeSlot({
 			times,
@@ -44,10 +31,9 @@ export async function createEvent(
 			now: transaction.now,
 			reminderLeadTimeMs: EVENT_REMINDER_LEAD_TIME_MS,
 		})
-		const event = { ...details, ...slot, id, registeredCount: 0 }
-		transaction.set(eventsCollection, event)
-		return event
+		transaction.set(eventsCollection, { ...details, ...slot, id, registeredCount: 0 })
+		return enqueueNotificationJob(transaction, "eventCreated", id)
 	})
-	await notifyEnrolledAdults(database, createdEvent)
+	if (job) await runNotificationJob(context, job)
 	return { eventId: id }
 }

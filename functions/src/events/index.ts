@@ -5,6 +5,7 @@ import { cancelEventRegistration } from "./cancelEventRegistration"
 import { cancelVirtualClass } from "./cancelVirtualClass"
 import { createEvent } from "./createEvent"
 import { joinVirtualClass } from "./joinVirtualClass"
+import { retryEventNotifications } from "./notificationJobs"
 import { registerForEvent } from "./registerForEvent"
 import { scheduleVirtualClass } from "./scheduleVirtualClass"
 import { sendSlotReminders } from "./sendSlotReminders"
@@ -25,6 +26,7 @@ export const eventsArea: ServerArea<"events"> = {
 	},
 	jobs: {
 		sendSlotReminders: { schedule: "every 5 minutes", run: sendSlotReminders },
+		retryEventNotifications: { schedule: "every 5 minutes", run: retryEventNotifications },
 		archiveEndedSlots: { schedule: "every 15 minutes", run: archiveEndedSlots },
 	},
 }

@@ -2,9 +2,9 @@ import {
 	type Child,
 	eventRegistrationsCollection,
 	isSlotClosed,
+	type MemberRemoval,
 	queryChildRegistrations,
 	queryScheduledClasses,
-	type User,
 	virtualClassesCollection,
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
@@ -19,9 +19,9 @@ async function releaseSeats(transaction: Transaction, child: Child): Promise<voi
 }
 
 /** A teacher who has left still hosts their meeting links, so no child may be sent to one. */
-async function cancelTeacherClasses({ database }: ServerContext, { id, schoolId }: User): Promise<void> {
-	if (schoolId === null) return
-	for await (const page of database.listPages(queryScheduledClasses(schoolId, id))) {
+async function cancelTeacherClasses({ database }: ServerContext, { member }: MemberRemoval): Promise<void> {
+	if (member.schoolId === null) return
+	for await (const page of database.listPages(queryScheduledClasses(member.schoolId, member.id))) {
 		for (const { id: classId } of page) {
 			await database.runTransaction(async (transaction) => {
 				const virtualClass = await transaction.get(virtualClassesCollection, classId)

@@ -7,16 +7,17 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument } from "../core/guards"
-import { notifyRegistrants } from "./eventNotifications"
+import { enqueueNotificationJob, runNotificationJob } from "./notificationJobs"
 import { buildTimeSlot, requireOpenSlot } from "./timeSlots"
 
 export async function updateEvent(
 	{ eventId, date, startTime, endTime, ...details }: HandlerInput<"updateEvent">,
-	{ caller, database }: StaffContext,
+	context: StaffContext,
 ): Promise<void> {
+	const { caller, database } = context
 	const times = { date, startTime, endTime }
 
-	const movedEvent = await database.runTransaction(async (transaction) => {
+	const job = await database.runTransaction(async (transaction) => {
 		const { now } = transaction
 		const [event, school] = await Promise.all([
 			getSchoolDocument(transaction, caller, eventsCollection, eventId),
@@ -37,11 +38,10 @@ export async function updateEvent(
 			reminderLeadTimeMs: EVENT_REMINDER_LEAD_TIME_MS,
 			currentSlot: event,
 		})
-		const updatedEvent = { ...event, ...details, ...slot }
-		transaction.set(eventsCollection, updatedEvent)
+		transaction.set(eventsCollection, { ...event, ...details, ...slot })
 		const affectsRegistrants =
 			slot.startsAt !== event.startsAt || slot.endsAt !== event.endsAt || details.location !== event.location
-		return affectsRegistrants ? updatedEvent : null
+		return affectsRegistrants ? enqueueNotificationJob(transaction, "eventChanged", eventId) : null
 	})
-	if (movedEvent) await notifyRegistrants(database, "eventChanged", movedEvent)
+	if (job) await runNotificationJob(context, job)
 }

@@ -1,7 +1,7 @@
 import { AppError, familiesCollection, getFirstName, type User, usersCollection } from "@najma/domain"
+import { finishMemberRemoval, recordMemberRemoval } from "../auth/memberRemovals"
 import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
-import { runLifecycleHooks } from "../lifecycle"
 import { notifyUsers } from "../notifications/notifyUsers"
 import { ensureOwnFamily } from "./ownFamily"
 
@@ -40,7 +40,7 @@ export async function detachGuardian(
 	guardianId: string,
 	initiator: "owner" | "guardian",
 ): Promise<void> {
-	const formerGuardian = await context.database.runTransaction(async (transaction) => {
+	const removal = await context.database.runTransaction(async (transaction) => {
 		const { ownerId, guardianIds } = await transaction.get(familiesCollection, familyId)
 		if (!guardianIds.includes(guardianId)) {
 			throw new AppError("not-found", `userId=${guardianId} is not a guardian in familyId=${familyId}`)
@@ -64,7 +64,7 @@ export async function detachGuardian(
 		} else {
 			notifyMembershipChange(transaction, "guardianLeft", { actor: guardian, recipient: owner })
 		}
-		return guardian
+		return recordMemberRemoval(transaction, guardian)
 	})
-	await runLifecycleHooks("onMemberRemove", context, formerGuardian)
+	await finishMemberRemoval(context, removal)
 }

@@ -2,6 +2,7 @@ import {
 	announcementsCollection,
 	devicesCollection,
 	notificationsCollection,
+	queryNotificationsBefore,
 	querySubjectNotifications,
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
@@ -16,14 +17,8 @@ async function deleteNotificationData({ database }: ServerContext, { id }: { id:
 
 export const notificationsLifecycle: LifecycleHooks = {
 	// The feed quotes messages, marks and purchases, which a former member may no longer read.
-	async onMemberRemove({ database }, user) {
-		for await (const page of database.listPagesWhere(notificationsCollection, "userId", user.id)) {
-			const staleNotifications = page.filter(({ kind }) => kind !== "guardianRemoved")
-			await database.runTransaction((transaction) =>
-				staleNotifications.forEach(({ id }) => transaction.delete(notificationsCollection, id)),
-			)
-		}
-	},
+	onMemberRemove: ({ database }, { member, removedAt }) =>
+		database.deleteMatches(queryNotificationsBefore(member.id, removedAt)),
 	onChildDelete: deleteNotificationData,
 	async onUserDelete(context, user) {
 		await deleteNotificationData(context, user)

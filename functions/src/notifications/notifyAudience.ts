@@ -1,45 +1,37 @@
 import {
 	type Announcement,
 	announcementsCollection,
-	familiesCollection,
-	getAdultIds,
+	getChildScope,
+	getMessagePreview,
 	queryAudienceStudents,
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
-import { notifyUsers } from "./notifyUsers"
+import { listFamilyRecipients } from "../school/recipients"
+import { type NotificationContent, notifyUsersOnce } from "./notifyUsers"
 
-const MAX_PREVIEW_LENGTH = 160
-
-/** Notifies each adult in an announcement's audience once, however many of their children are in it. */
+/** Notifies each adult in an announcement's audience once, however many of their children are in it. Safe to run again. */
 export async function notifyAudience({ database }: ServerContext, announcement: Announcement): Promise<void> {
-	const text = {
-		title: announcement.title,
-		body: [...announcement.body].slice(0, MAX_PREVIEW_LENGTH).join(""),
+	const { id, schoolId, audience, title, body } = announcement
+	const content: NotificationContent = {
+		kind: "announcementPosted",
+		quotedRecord: { collection: announcementsCollection, id },
+		linkParams: { announcementId: id },
+		renderText: () => ({ title, body: getMessagePreview(body) }),
 	}
-	const notifiedFamilyIds = new Set<string>()
 
-	for await (const students of database.listPages(
-		queryAudienceStudents(announcement.schoolId, announcement.audience),
-	)) {
-		const newStudents = students.filter(({ familyId }) => !notifiedFamilyIds.has(familyId))
-		const childIdsByFamily = new Map(newStudents.map(({ familyId, id }) => [familyId, id]))
-
+	for await (const students of database.listPages(queryAudienceStudents(schoolId, audience))) {
 		await database.runTransaction(async (transaction) => {
-			const families = await Promise.all(
-				[...childIdsByFamily.keys()].map((familyId) => transaction.find(familiesCollection, familyId)),
+			const [storedAnnouncement, families] = await Promise.all([
+				transaction.find(announcementsCollection, id),
+				listFamilyRecipients(transaction, students.map(getChildScope)),
+			])
+			// The trigger can run after the announcement is deleted.
+			if (!storedAnnouncement) return
+			await Promise.all(
+				families.map(({ adultIds, childIds }) =>
+					notifyUsersOnce(transaction, adultIds, { ...content, childId: childIds[0] }, id),
+				),
 			)
-			for (const family of families.filter((candidate) => candidate !== null)) {
-				notifyUsers(transaction, getAdultIds(family), {
-					kind: "announcementPosted",
-					childId: childIdsByFamily.get(family.id),
-					quotedRecord: { collection: announcementsCollection, id: announcement.id },
-					linkParams: { announcementId: announcement.id },
-					// A trigger can be delivered more than once.
-					idempotencyKey: announcement.id,
-					renderText: () => text,
-				})
-			}
 		})
-		for (const familyId of childIdsByFamily.keys()) notifiedFamilyIds.add(familyId)
 	}
 }

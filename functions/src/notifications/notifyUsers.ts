@@ -3,6 +3,7 @@ import {
 	buildDeepLink,
 	getTranslate,
 	type Language,
+	type Notification,
 	type NotificationKind,
 	notificationKinds,
 	notificationsCollection,
@@ -21,33 +22,51 @@ export type NotificationContent = {
 	quotedRecord?: QuotedRecord
 	/** The values of the ":name" segments in the kind's path. */
 	linkParams?: Record<string, string>
-	/** Derives the ids, so that a repeated call adds no notification and no push. */
-	idempotencyKey?: string
 	renderText: (t: Translate, language: Language) => { title: string; body: string }
+}
+
+function buildNotificationFields(
+	content: NotificationContent,
+	now: Date,
+): Omit<Notification, "id" | "userId"> {
+	const { kind, childId, namedIds = [], quotedRecord, linkParams = {}, renderText } = content
+	const { illustration, path } = notificationKinds[kind]
+	const en = renderText(getTranslate("en"), "en")
+	const ar = renderText(getTranslate("ar"), "ar")
+	const subjectIds = [childId, ...namedIds, quotedRecord && getRecordSubjectId(quotedRecord)]
+	return {
+		kind,
+		title: { en: en.title, ar: ar.title },
+		body: { en: en.body, ar: ar.body },
+		illustration,
+		deepLink: buildDeepLink(path, linkParams, childId),
+		subjectIds: subjectIds.filter((id) => id !== undefined),
+		createdAt: now.toISOString(),
+		readAt: null,
+	}
 }
 
 /** Writes one Notification per recipient, in both languages. A trigger sends the push after the commit. */
 export function notifyUsers(transaction: Transaction, userIds: string[], content: NotificationContent): void {
-	const { kind, childId, namedIds = [], quotedRecord, linkParams = {}, idempotencyKey, renderText } = content
-	const { illustration, path } = notificationKinds[kind]
-	const en = renderText(getTranslate("en"), "en")
-	const ar = renderText(getTranslate("ar"), "ar")
-	const subjectIds = [childId, ...namedIds, quotedRecord && getRecordSubjectId(quotedRecord)].filter(
-		(id) => id !== undefined,
-	)
-
+	const fields = buildNotificationFields(content, transaction.now)
 	for (const userId of new Set(userIds)) {
-		transaction.set(notificationsCollection, {
-			id: idempotencyKey ? `${kind}_${idempotencyKey}_${userId}` : randomUUID(),
-			userId,
-			kind,
-			title: { en: en.title, ar: ar.title },
-			body: { en: en.body, ar: ar.body },
-			illustration,
-			deepLink: buildDeepLink(path, linkParams, childId),
-			subjectIds,
-			createdAt: transaction.now.toISOString(),
-			readAt: null,
-		})
+		transaction.set(notificationsCollection, { ...fields, id: randomUUID(), userId })
 	}
+}
+
+/** Like `notifyUsers`, for work that can run again: it skips each user already notified under `idempotencyKey`. */
+export async function notifyUsersOnce(
+	transaction: Transaction,
+	userIds: string[],
+	content: NotificationContent,
+	idempotencyKey: string,
+): Promise<void> {
+	const fields = buildNotificationFields(content, transaction.now)
+	await Promise.all(
+		userIds.map(async (userId) => {
+			const id = `${content.kind}_${idempotencyKey}_${userId}`
+			if (await transaction.find(notificationsCollection, id)) return
+			transaction.set(notificationsCollection, { ...fields, id, userId })
+		}),
+	)
 }

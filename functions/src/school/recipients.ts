@@ -24,6 +24,21 @@ export async function notifyFamilyAdults(
 	notifyUsers(transaction, getAdultIds(family), { ...content, childId: child.id })
 }
 
+/** Groups `children` by family, each group with that family's adults. A deleted family is omitted. */
+export async function listFamilyRecipients(
+	reader: DocumentReader,
+	children: ChildScope[],
+): Promise<{ adultIds: string[]; childIds: string[] }[]> {
+	const familyIds = [...new Set(children.map(({ familyId }) => familyId))]
+	const families = await Promise.all(familyIds.map((id) => reader.find(familiesCollection, id)))
+	return families
+		.filter((family) => family !== null)
+		.map((family) => ({
+			adultIds: getAdultIds(family),
+			childIds: children.filter(({ familyId }) => familyId === family.id).map(({ childId }) => childId),
+		}))
+}
+
 export async function listGradeStaffIds(
 	reader: DocumentReader,
 	{ schoolId, grade }: Pick<ChildScope, "schoolId" | "grade">,

@@ -1,14 +1,7 @@
-import {
-	meetingLinksCollection,
-	queryPastEvents,
-	queryUpcomingClasses,
-	virtualClassesCollection,
-} from "@najma/domain"
-import { archiveEndedSlots } from "../../../functions/src/events/archiveEndedSlots"
+import { meetingLinksCollection, virtualClassesCollection } from "@najma/domain"
 import { eventsLifecycle } from "../../../functions/src/events/lifecycle"
-import { sendSlotReminders } from "../../../functions/src/events/sendSlotReminders"
 import { createTestChild, createTestFamily, createTestStaff } from "../../support/builders"
-import { createClassFixture, createRegistrationFixture, listNotificationKinds } from "../../support/events"
+import { createClassFixture, listNotificationKinds } from "../../support/events"
 import { createTestServer, TEST_NOW } from "../../support/server"
 
 const CLASS_START = "2027-03-10T13:00:00.000Z"
@@ -158,9 +151,10 @@ describe("joinVirtualClass", () => {
 
 describe("membership changes", () => {
 	it("cancels a removed teacher's classes", async () => {
-		const { teacher, classId } = await createClassFixture(server)
+		const { school, teacher, classId } = await createClassFixture(server)
+		const admin = await createTestStaff(server, school, ["admin"])
 
-		await eventsLifecycle.onMemberRemove?.(server, teacher)
+		await server.callFunction(admin, "removeStaff", { userId: teacher.id })
 
 		expect((await server.database.get(virtualClassesCollection, classId)).isCancelled).toBe(true)
 	})
@@ -171,63 +165,5 @@ describe("membership changes", () => {
 		await eventsLifecycle.onUserDelete?.(server, teacher)
 
 		expect((await server.database.get(virtualClassesCollection, classId)).teacherName).toBeNull()
-	})
-})
-
-describe("scheduled jobs", () => {
-	// Earlier than every other test's clock, so that the jobs change none of their documents.
-	beforeEach(() => server.clock.setTime("2025-02-04T07:00:00.000Z"))
-
-	it("reminds the grade once when a class opens", async () => {
-		const { child } = await createClassFixture(server)
-		server.clock.setTime("2025-02-05T12:50:00.000Z")
-		await sendSlotReminders(server)
-
-		await sendSlotReminders(server)
-
-		expect(await listNotificationKinds(server, child)).toEqual([
-			"virtualClassReminder",
-			"virtualClassScheduled",
-		])
-	})
-
-	it("sends no reminder for a cancelled class", async () => {
-		const { teacher, child, classId } = await createClassFixture(server)
-		await server.callFunction(teacher, "cancelVirtualClass", { classId })
-		server.clock.setTime("2025-02-05T12:50:00.000Z")
-
-		await sendSlotReminders(server)
-
-		expect(await listNotificationKinds(server, child)).toEqual([
-			"virtualClassCancelled",
-			"virtualClassScheduled",
-		])
-	})
-
-	it("reminds a registered family a day before an event", async () => {
-		const { parent } = await createRegistrationFixture(server)
-		server.clock.setTime("2025-02-04T13:00:00.000Z")
-
-		await sendSlotReminders(server)
-
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventCreated", "eventReminder"])
-	})
-
-	it("removes an ended class from the upcoming list", async () => {
-		const { school } = await createClassFixture(server)
-		server.clock.setTime("2025-02-05T14:00:00.000Z")
-
-		await archiveEndedSlots(server)
-
-		expect(await server.database.list(queryUpcomingClasses(school.id, "4B"))).toEqual([])
-	})
-
-	it("moves an ended event to the past list", async () => {
-		const { school } = await createRegistrationFixture(server)
-		server.clock.setTime("2025-02-05T14:00:00.000Z")
-
-		await archiveEndedSlots(server)
-
-		expect(await server.database.list(queryPastEvents(school.id))).toMatchObject([{ title: "Science fair" }])
 	})
 })

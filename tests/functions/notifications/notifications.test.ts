@@ -94,6 +94,28 @@ describe("announcements", () => {
 
 		expect(await server.database.find(announcementsCollection, id)).toBeNull()
 	})
+
+	it("keeps a notification read when the trigger is delivered again", async () => {
+		const { school, parent } = await createTestFamily(server)
+		const announcement = await postAnnouncement(await createTestStaff(server, school, ["teacher"]), "4B")
+		await notifyAudience(server, announcement)
+		await server.callFunction(parent, "markAllNotificationsRead", {})
+
+		await notifyAudience(server, announcement)
+
+		expect(await server.listNotifications(parent)).toMatchObject([{ readAt: TEST_NOW }])
+	})
+
+	it("notifies nobody when the trigger runs after the post is deleted", async () => {
+		const { school, parent } = await createTestFamily(server)
+		const teacher = await createTestStaff(server, school, ["teacher"])
+		const announcement = await postAnnouncement(teacher, "4B")
+		await server.callFunction(teacher, "deleteAnnouncement", { announcementId: announcement.id })
+
+		await notifyAudience(server, announcement)
+
+		expect(await server.listNotifications(parent)).toEqual([])
+	})
 })
 
 describe("sendPush", () => {
@@ -128,17 +150,6 @@ describe("markAllNotificationsRead", () => {
 			[{ readAt: TEST_NOW }],
 			[{ readAt: null }],
 		])
-	})
-})
-
-describe("a removed guardian's feed", () => {
-	it("holds only the notice of the removal", async () => {
-		const { parent, guardian } = await createTestFamily(server)
-		await createTestNotification(server, guardian)
-
-		await server.callFunction(parent, "removeGuardian", { guardianId: guardian.id })
-
-		expect(await server.listNotifications(guardian)).toMatchObject([{ kind: "guardianRemoved" }])
 	})
 })
 

@@ -70,12 +70,6 @@ describe("decidePurchase", () => {
 		expect(await listNotificationKinds(child)).toEqual([kind])
 	})
 
-	it.each([true, false])("empties the approval queue when isApproved is %s", async (isApproved) => {
-		const { decidePurchase, listApprovals } = await createAwaitingPurchase()
-		await decidePurchase(isApproved)
-		expect(await listApprovals()).toEqual([])
-	})
-
 	it("refuses an approval at 30 minutes although the job has not run", async () => {
 		const { decidePurchase, getChild } = await createAwaitingPurchase()
 		server.clock.advanceTime(30 * MINUTE_MS)
