@@ -9,6 +9,7 @@ import { showErrorToast } from "../helpers/toasts"
 import { useLocale } from "../hooks/useLocale"
 import { useDeepLinkStore } from "../stores/deepLink"
 import { selectChild } from "../stores/session"
+import { clearBlockedAction } from "../stores/shortfall"
 import { getRecordLink, resolveDeepLink } from "./deepLinks"
 import type { RouteTable, TabRoute } from "./routeTable"
 import { renderScreenLayout } from "./screenLayout"
@@ -62,6 +63,8 @@ export function AppNavigator({ routeTable, children }: Props): ReactElement {
 		useDeepLinkStore.setState({ pendingLink: null })
 		if (!resolvedLink) return showErrorToast(t("errors.not-found"))
 		if (resolvedLink.childId) selectChild(resolvedLink.childId)
+		// The low-balance sheet belongs to no screen, so it would stay above the new one.
+		clearBlockedAction()
 		navigationRef.dispatch(resolvedLink.action)
 	}, [isReady, pendingLink, routeTable, hasTabs, navigationRef, t])
 

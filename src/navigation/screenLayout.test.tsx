@@ -1,4 +1,4 @@
-import { NavigationContainer } from "@react-navigation/native"
+import { NavigationContainer, NavigationIndependentTree } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { fireEvent, screen } from "@testing-library/react-native"
 import { Text } from "react-native"
@@ -16,12 +16,14 @@ function renderFailingScreen() {
 		return <Text>{getTitle()}</Text>
 	}
 	renderComponent(
-		<NavigationContainer initialState={{ index: 1, routes: [{ name: "Home" }, { name: "Task" }] }}>
-			<Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
-				<Stack.Screen name="Home">{() => <Text>Home</Text>}</Stack.Screen>
-				<Stack.Screen name="Task" component={TaskScreen} />
-			</Stack.Navigator>
-		</NavigationContainer>,
+		<NavigationIndependentTree>
+			<NavigationContainer initialState={{ index: 1, routes: [{ name: "Home" }, { name: "Task" }] }}>
+				<Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="Home">{() => <Text>Home</Text>}</Stack.Screen>
+					<Stack.Screen name="Task" component={TaskScreen} />
+				</Stack.Navigator>
+			</NavigationContainer>
+		</NavigationIndependentTree>,
 	)
 	return { getTitle }
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from "react"
 import { Keyboard, StyleSheet } from "react-native"
 import { Modal, Portal } from "react-native-paper"
 import { type ColorName, getColor } from "../../helpers/theme"
@@ -16,7 +17,10 @@ type Props = {
 	children: ReactNode
 }
 
-/** A layer above the whole navigator, whose children can fill it with `flex: 1`. */
+/**
+ * A layer above the whole navigator, whose children can fill it with `flex: 1`. When a link opens another screen, it
+ * hides until its own screen has focus again.
+ */
 export function FullScreenModal({
 	isVisible,
 	onClose,
@@ -26,6 +30,12 @@ export function FullScreenModal({
 	children,
 }: Props): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
+	// Not `useIsFocused`: a covered form must still be able to ask before a link discards it.
+	const [isSuspended, setIsSuspended] = useState(false)
+
+	useEffect(() => navigation.addListener("blur", () => setIsSuspended(isVisible)), [navigation, isVisible])
+	useEffect(() => navigation.addListener("focus", () => setIsSuspended(false)), [navigation])
 
 	// A field under the modal would otherwise keep the keyboard and its input.
 	useLayoutEffect(() => {
@@ -35,7 +45,7 @@ export function FullScreenModal({
 	return (
 		<Portal>
 			<Modal
-				visible={isVisible}
+				visible={isVisible && !isSuspended}
 				onDismiss={onClose}
 				overlayAccessibilityLabel={backdropLabel ?? t("common.close")}
 				theme={{ colors: { backdrop: getColor(backdropColor) } }}
