@@ -8,14 +8,18 @@ export function useOutbox(): Pick<Outbox, "enqueueItem" | "retryItem" | "removeI
 	return useAccount().outbox
 }
 
-/** Returns the unsent items of one operation, oldest first. */
-export function useOutboxItems<Name extends OperationName>(operation: Name): OutboxItem<Name>[] {
-	const { store } = useAccount().outbox
-	const items = useStore(
-		store,
-		useShallow((state) => state.items.filter((item) => item.operation === operation)),
+/** Returns the unsent items of one operation, oldest first. Only a change to a matching item renders again. */
+export function useOutboxItems<Name extends OperationName>(
+	operation: Name,
+	matchesItem: (item: OutboxItem<Name>) => boolean = () => true,
+): OutboxItem<Name>[] {
+	return useStore(
+		useAccount().outbox.store,
+		useShallow((state) => {
+			const items = state.items.filter((item) => item.operation === operation) as OutboxItem<Name>[]
+			return items.filter(matchesItem)
+		}),
 	)
-	return items as OutboxItem<Name>[]
 }
 
 export function useUnsentItemCount(): number {

@@ -1,5 +1,6 @@
 import { chatReportsCollection, getThreadId } from "@najma/domain"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import type { FakeServices } from "../../dev/fakes/createFakeServices"
 import { createTestFamily, createTestStaff } from "../support/builders"
 import { type ChatFixture, createChatFixture } from "../support/chat"
 import { fillField, pressButton, pressRole } from "../support/interactions"
@@ -65,6 +66,24 @@ describe("a thread", () => {
 		await waitFor(async () =>
 			expect(await fixture.findEntry(fixture.teacher)).toMatchObject({ contactReadSequence: 1 }),
 		)
+	})
+
+	it("marks a message as sent on the call's reply, before its snapshot", async () => {
+		function dropMessageSnapshots({ backend }: FakeServices) {
+			const { subscribeToQuery } = backend
+			backend.subscribeToQuery = (query, observer) =>
+				query.collection.name === "messages" ? () => {} : subscribeToQuery(query, observer)
+		}
+		await renderApp({
+			user: fixture.parent,
+			path: `chat/${fixture.threadId}`,
+			prepareServices: dropMessageSnapshots,
+		})
+
+		await fillField("Message", "Hello")
+		await pressButton("Send")
+
+		expect(await screen.findByLabelText(/^Hello, .*Sent$/)).toBeVisible()
 	})
 
 	it("marks a message as read when the teacher reads it", async () => {

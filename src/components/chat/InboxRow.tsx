@@ -5,7 +5,7 @@ import {
 	type InboxEntry,
 	type MessageState,
 } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import type { MessageItem } from "../../hooks/chat/pendingMessages"
@@ -20,6 +20,7 @@ import { Column, Row } from "../ui/Layout"
 import { Touchable } from "../ui/Touchable"
 import { MessageStateIcon } from "./MessageStateIcon"
 
+type Props = { entry: InboxEntry; onOpen: (threadId: string) => void }
 type Preview = { text: string; sentAt: string; state: MessageState | null }
 
 /** A failed message comes first, so that it is noticed, then a queued one, then the last stored one. */
@@ -42,7 +43,7 @@ function getPreview(entry: InboxEntry, unsentItems: MessageItem[]): Preview | nu
 	}
 }
 
-export function InboxRow({ entry, onPress }: { entry: InboxEntry; onPress: () => void }): ReactElement {
+export const InboxRow = memo(function InboxRow({ entry, onOpen }: Props): ReactElement {
 	const { t } = useLocale()
 	const { today, formatDay, formatInstantDay, formatInstantTime } = useDateFormat(
 		useSchool(entry.schoolId).data?.timeZone,
@@ -56,7 +57,7 @@ export function InboxRow({ entry, onPress }: { entry: InboxEntry; onPress: () =>
 	}
 
 	return (
-		<Touchable onPress={onPress} style={styles.row}>
+		<Touchable onPress={() => onOpen(entry.threadId)} style={styles.row}>
 			<Avatar person={{ name: entry.contactName, photoUrl: entry.contactPhotoUrl }} size={52} />
 			<Column fill>
 				<Row gap="sm" justify="space-between">
@@ -111,7 +112,7 @@ export function InboxRow({ entry, onPress }: { entry: InboxEntry; onPress: () =>
 			{!preview && <Icon name="chatbubble-ellipses-outline" color="pink" />}
 		</Touchable>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	row: {

@@ -1,5 +1,5 @@
 import type { MessageState } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { getErrorMessage } from "../../helpers/errorMessages"
 import { type ColorName, theme } from "../../helpers/theme"
@@ -27,9 +27,16 @@ const BUBBLE_COLORS: Record<MessageState | "received", BubbleColors> = {
 	read: DELIVERED_COLORS,
 }
 
-type Props = { message: ThreadMessage; timeText: string }
+// Separate fields, because each render of the list builds new message objects.
+type Props = ThreadMessage & { timeText: string }
 
-export function MessageBubble({ message: { id, text, state, error }, timeText }: Props): ReactElement {
+export const MessageBubble = memo(function MessageBubble({
+	id,
+	text,
+	state,
+	error,
+	timeText,
+}: Props): ReactElement {
 	const { t, language } = useLocale()
 	const { retryItem, removeItem } = useOutbox()
 	const colors = BUBBLE_COLORS[state ?? "received"]
@@ -76,7 +83,7 @@ export function MessageBubble({ message: { id, text, state, error }, timeText }:
 			)}
 		</Column>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	bubble: {

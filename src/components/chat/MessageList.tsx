@@ -49,7 +49,7 @@ export function MessageList({ messages, history, timeZone, ref }: Props): ReactE
 						{dayText}
 					</AppText>
 				)}
-				<MessageBubble message={message} timeText={formatInstantTime(message.sentAt)} />
+				<MessageBubble {...message} timeText={formatInstantTime(message.sentAt)} />
 			</Column>
 		)
 	}

@@ -1,7 +1,6 @@
 import type { InboxEntry } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
-import { Keyboard } from "react-native"
 import { useContactBlock } from "../../hooks/chat/useContactBlock"
 import { useLocale } from "../../hooks/useLocale"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
@@ -17,11 +16,6 @@ export function ThreadMenu({ entry }: { entry: InboxEntry }): ReactElement {
 	const { isBlockedByUser, setBlocked } = useContactBlock(entry)
 	const [openSheetName, setOpenSheetName] = useState<"menu" | "block" | null>(null)
 
-	function openMenu(): void {
-		Keyboard.dismiss()
-		setOpenSheetName("menu")
-	}
-
 	function closeSheet(): void {
 		setOpenSheetName(null)
 	}
@@ -36,7 +30,7 @@ export function ThreadMenu({ entry }: { entry: InboxEntry }): ReactElement {
 			<IconButton
 				icon="ellipsis-horizontal"
 				accessibilityLabel={t("chat.thread.options")}
-				onPress={openMenu}
+				onPress={() => setOpenSheetName("menu")}
 			/>
 			<Sheet isVisible={openSheetName === "menu"} title={entry.contactName} onClose={closeSheet}>
 				<RowGroup variant="muted">

@@ -19,14 +19,15 @@ export type ThreadMessage = Pick<Message, "id" | "text" | "sentAt"> & {
 	error: AppError | null
 }
 
-function convertPendingItem(item: MessageItem): ThreadMessage {
-	const error = getOutboxError(item)
+function convertPendingItem(item: MessageItem, isInOutbox: boolean): ThreadMessage {
+	const unsentState = item.error ? "failed" : "queued"
 	return {
 		id: item.id,
 		text: item.input.text,
 		sentAt: item.createdAt,
-		state: error ? "failed" : "queued",
-		error,
+		// An item leaves the outbox only once the server has stored it.
+		state: isInOutbox ? unsentState : "sent",
+		error: getOutboxError(item),
 	}
 }
 
@@ -63,7 +64,7 @@ export function useThreadMessages(entry: InboxEntry): {
 	return {
 		history,
 		messages: [
-			...pendingItems.map(convertPendingItem).reverse(),
+			...pendingItems.map((item) => convertPendingItem(item, outboxItems.includes(item))).reverse(),
 			...storedMessages.map((message) => convertStoredMessage(message, entry)),
 		],
 	}

@@ -3,5 +3,5 @@ import type { MessageItem } from "./pendingMessages"
 
 /** Returns the thread's queued and failed items, oldest first. */
 export function useUnsentMessages(threadId: string): MessageItem[] {
-	return useOutboxItems("sendMessage").filter(({ input }) => input.threadId === threadId)
+	return useOutboxItems("sendMessage", ({ input }) => input.threadId === threadId)
 }

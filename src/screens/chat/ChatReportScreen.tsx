@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { MessageText } from "../../components/chat/MessageText"
+import { REPORT_STATUS_STYLES } from "../../components/chat/reportStatus"
 import { AppText } from "../../components/ui/AppText"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
@@ -24,7 +25,6 @@ import { useLocale } from "../../hooks/useLocale"
 function ReportDetails({ report }: { report: ChatReport }): ReactElement {
 	const { t } = useLocale()
 	const { formatInstant } = useDateFormat(useStaffSchool().data?.timeZone)
-	const isOpen = report.status === "open"
 
 	return (
 		<>
@@ -39,8 +39,7 @@ function ReportDetails({ report }: { report: ChatReport }): ReactElement {
 						</AppText>
 					</Column>
 					<Pill
-						tone={isOpen ? "orange" : "green"}
-						icon={isOpen ? "flag" : "checkmark"}
+						{...REPORT_STATUS_STYLES[report.status]}
 						label={t(`chat.reports.statuses.${report.status}`)}
 					/>
 				</Row>

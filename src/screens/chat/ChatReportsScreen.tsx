@@ -1,12 +1,10 @@
 import { CHAT_REPORT_STATUSES, type ChatReport, queryChatReports } from "@najma/domain"
-import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
+import { ChatReportRow } from "../../components/chat/ChatReportRow"
 import { EmptyState } from "../../components/ui/EmptyState"
-import { ListRow } from "../../components/ui/ListRow"
 import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
-import { IconTile } from "../../components/ui/Tile"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useStaffUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
@@ -15,7 +13,6 @@ import { usePagedQuery } from "../../hooks/usePagedQuery"
 
 export function ChatReportsScreen(): ReactElement {
 	const { t } = useLocale()
-	const navigation = useNavigation()
 	const { formatInstantDay } = useDateFormat(useStaffSchool().data?.timeZone)
 	const [status, setStatus] = useState<ChatReport["status"]>("open")
 	const result = usePagedQuery(queryChatReports(useStaffUser().schoolId, status))
@@ -35,23 +32,7 @@ export function ChatReportsScreen(): ReactElement {
 					/>
 				}
 				getSectionTitle={({ createdAt }) => formatInstantDay(createdAt)}
-				renderRow={(report) => (
-					<ListRow
-						title={t(`chat.report.reasons.${report.reason}`)}
-						subtitle={t("chat.reports.summary", {
-							reporter: report.reporterName,
-							reported: report.reportedName,
-						})}
-						leading={
-							report.status === "open" ? (
-								<IconTile name="flag" tone="orange" />
-							) : (
-								<IconTile name="checkmark" tone="green" />
-							)
-						}
-						onPress={() => navigation.navigate("ChatReport", { reportId: report.id })}
-					/>
-				)}
+				renderRow={(report) => <ChatReportRow report={report} />}
 				empty={
 					<EmptyState
 						illustration="shield"

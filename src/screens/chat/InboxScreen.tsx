@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 import { InboxEmptyState } from "../../components/chat/InboxEmptyState"
 import { InboxRow } from "../../components/chat/InboxRow"
 import { SearchBox } from "../../components/form/SearchBox"
@@ -17,6 +17,10 @@ export function InboxScreen(): ReactElement {
 	const isTeacher = useCurrentUser().role === "staff"
 	const [searchText, setSearchText] = useState("")
 	const result = useInbox(useDebouncedValue(searchText))
+	const openThread = useCallback(
+		(threadId: string) => navigation.navigate("ChatThread", { threadId }),
+		[navigation],
+	)
 
 	return (
 		<Screen
@@ -44,12 +48,7 @@ export function InboxScreen(): ReactElement {
 				getSectionTitle={({ lastMessage }) =>
 					t(lastMessage ? "chat.inbox.conversations" : "chat.inbox.start")
 				}
-				renderRow={(entry) => (
-					<InboxRow
-						entry={entry}
-						onPress={() => navigation.navigate("ChatThread", { threadId: entry.threadId })}
-					/>
-				)}
+				renderRow={(entry) => <InboxRow entry={entry} onOpen={openThread} />}
 				empty={<InboxEmptyState isSearching={searchText.trim() !== ""} />}
 			/>
 		</Screen>

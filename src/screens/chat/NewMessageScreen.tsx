@@ -1,5 +1,5 @@
-import { matchesSearchText } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import { matchesSearchText, type Student } from "@najma/domain"
+import { memo, type ReactElement, useState } from "react"
 import { SearchBox } from "../../components/form/SearchBox"
 import { GradePicker } from "../../components/school/GradePicker"
 import { Avatar } from "../../components/ui/Avatar"
@@ -13,9 +13,23 @@ import { useStaffUser } from "../../hooks/useCurrentUser"
 import { mapResult } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 
+const RecipientStudentRow = memo(function RecipientStudentRow({
+	student,
+}: {
+	student: Student
+}): ReactElement {
+	const openThread = useOpenThread()
+	return (
+		<ListRow
+			title={student.name}
+			leading={<Avatar person={student} />}
+			onPress={() => openThread({ childId: student.id })}
+		/>
+	)
+})
+
 export function NewMessageScreen(): ReactElement {
 	const { t } = useLocale()
-	const openThread = useOpenThread()
 	const { grades } = useStaffUser()
 	const [selectedGrade, setSelectedGrade] = useState(grades[0] ?? null)
 	const [searchText, setSearchText] = useState("")
@@ -47,13 +61,7 @@ export function NewMessageScreen(): ReactElement {
 						/>
 					</>
 				}
-				renderRow={(student) => (
-					<ListRow
-						title={student.name}
-						leading={<Avatar person={student} />}
-						onPress={() => openThread({ childId: student.id })}
-					/>
-				)}
+				renderRow={(student) => <RecipientStudentRow student={student} />}
 				empty={emptyState}
 			/>
 		</Screen>

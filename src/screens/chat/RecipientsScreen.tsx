@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useEffect } from "react"
+import { type ReactElement, useCallback, useEffect } from "react"
 import { InboxRow } from "../../components/chat/InboxRow"
 import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
@@ -16,9 +16,14 @@ export function RecipientsScreen({ route }: StaticScreenProps<{ childId: string 
 	const result = useStudentEntries(route.params.childId)
 	const onlyThreadId = result.data?.length === 1 ? result.data[0]?.threadId : undefined
 
+	const openThread = useCallback(
+		(threadId: string) => navigation.dispatch(StackActions.replace("ChatThread", { threadId })),
+		[navigation],
+	)
+
 	useEffect(() => {
-		if (onlyThreadId) navigation.dispatch(StackActions.replace("ChatThread", { threadId: onlyThreadId }))
-	}, [onlyThreadId, navigation])
+		if (onlyThreadId) openThread(onlyThreadId)
+	}, [onlyThreadId, openThread])
 
 	return (
 		<Screen title={t("chat.newMessage.title")}>
@@ -28,13 +33,7 @@ export function RecipientsScreen({ route }: StaticScreenProps<{ childId: string 
 						<SectionHeader title={t("chat.newMessage.chooseAdult")} />
 						<RowGroup>
 							{entries.map((entry) => (
-								<InboxRow
-									key={entry.id}
-									entry={entry}
-									onPress={() =>
-										navigation.dispatch(StackActions.replace("ChatThread", { threadId: entry.threadId }))
-									}
-								/>
+								<InboxRow key={entry.id} entry={entry} onOpen={openThread} />
 							))}
 						</RowGroup>
 					</>
