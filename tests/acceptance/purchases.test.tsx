@@ -10,7 +10,7 @@ import { CARD_NUMBER, createTestStore } from "../support/store"
 const server = connectAppServer()
 
 /** Sells one juice in the clerk's app, with two taps after the card, and returns the push that the parent gets. */
-async function sellJuiceAndAwaitPush() {
+async function sellJuiceAndWaitForPush() {
 	const { clerk, parent } = await createTestStore(server)
 	const { services } = await renderApp({ user: clerk, path: "sales" })
 	await tapCard(services, CARD_NUMBER)
@@ -29,13 +29,13 @@ async function sellJuiceAndAwaitPush() {
 
 describe("acceptance check 5: staff record an NFC sale of 3.50", () => {
 	it("sends the parent a push", async () => {
-		const { push } = await sellJuiceAndAwaitPush()
+		const { push } = await sellJuiceAndWaitForPush()
 
 		expect(push).toMatchObject({ title: "Layla made a purchase at school", body: "Apple juice · SAR 3.50" })
 	})
 
 	it("opens an order detail with channel NFC and the items from that push", async () => {
-		const { parent, push } = await sellJuiceAndAwaitPush()
+		const { parent, push } = await sellJuiceAndWaitForPush()
 
 		await renderApp({ user: parent, path: push.deepLink.replace(DEEP_LINK_PREFIX, "") })
 

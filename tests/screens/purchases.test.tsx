@@ -14,14 +14,19 @@ import { fillField, findHeading, pressButton, pressRole } from "../support/inter
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { CARD_NUMBER, createTestStore } from "../support/store"
+import { getMiddayTimeZone } from "../support/timeZones"
 
 const OFFLINE_MESSAGE = "You’re offline. Try this again when you’re connected."
 
 const server = connectAppServer()
 
+function createMiddayStore({ child, school }: Parameters<typeof createTestStore>[1] = {}) {
+	return createTestStore(server, { child, school: { ...school, timeZone: getMiddayTimeZone() } })
+}
+
 describe("a parent", () => {
 	it("approves a purchase that is over the limit", async () => {
-		const store = await createTestStore(server)
+		const store = await createMiddayStore()
 		await store.sellItem("paints")
 		await renderApp({ user: store.parent, path: "store" })
 		await screen.findByText("Over today’s limit")
@@ -32,7 +37,7 @@ describe("a parent", () => {
 	})
 
 	it("cannot approve while offline", async () => {
-		const store = await createTestStore(server)
+		const store = await createMiddayStore()
 		await store.sellItem("paints")
 		const { setConnected } = await renderApp({ user: store.parent, path: "store" })
 		await screen.findByText("Over today’s limit")
@@ -45,7 +50,7 @@ describe("a parent", () => {
 	})
 
 	it("orders lunch after covering the child's shortfall", async () => {
-		const store = await createTestStore(server, { child: { walletMinor: 50 } })
+		const store = await createMiddayStore({ child: { walletMinor: 50 } })
 		const { familyId, schoolId, currency } = store.child
 		await server.setDocuments(parentWalletsCollection, [
 			{ id: getParentWalletId(familyId, schoolId), familyId, schoolId, currency, balanceMinor: 1000 },
@@ -60,7 +65,7 @@ describe("a parent", () => {
 	})
 
 	it("cancels a lunch order", async () => {
-		const store = await createTestStore(server)
+		const store = await createMiddayStore()
 		const { mealOrderId } = await store.orderMeal(getOrderableMealDates(store.school, new Date())[1]!)
 		await renderApp({ user: store.parent, path: `meals/${mealOrderId}` })
 		await pressButton("Cancel order")
@@ -71,7 +76,7 @@ describe("a parent", () => {
 	})
 
 	it("sees a dish flagged after saving an allergy", async () => {
-		const { parent } = await createTestStore(server)
+		const { parent } = await createMiddayStore()
 		await renderApp({ user: parent, path: "store" })
 		await pressButton("Limit & allergies")
 		await pressRole("checkbox", "Sesame")
@@ -82,7 +87,7 @@ describe("a parent", () => {
 	})
 
 	it("freezes a lost card", async () => {
-		const { parent } = await createTestStore(server)
+		const { parent } = await createMiddayStore()
 		await renderApp({ user: parent, path: "store" })
 
 		await pressButton("Freeze")
@@ -93,7 +98,7 @@ describe("a parent", () => {
 
 describe("a child", () => {
 	it("asks a parent for an item that is over the limit", async () => {
-		const { child } = await createTestStore(server)
+		const { child } = await createMiddayStore()
 		await renderApp({ user: child, path: "store" })
 		await pressButton("Add one: Watercolour set")
 
@@ -105,7 +110,7 @@ describe("a child", () => {
 
 describe("a clerk", () => {
 	it("reads the next card after a sale without a tap", async () => {
-		const { clerk } = await createTestStore(server)
+		const { clerk } = await createMiddayStore()
 		const { services } = await renderApp({ user: clerk, path: "sales" })
 		await tapCard(services, CARD_NUMBER)
 		await pressButton(/^Apple juice/)
@@ -117,7 +122,7 @@ describe("a clerk", () => {
 	})
 
 	it("sells through a keyboard-mode reader on a phone without NFC", async () => {
-		const { clerk } = await createTestStore(server)
+		const { clerk } = await createMiddayStore()
 		await renderApp({
 			user: clerk,
 			path: "sales",
@@ -134,7 +139,7 @@ describe("a clerk", () => {
 	})
 
 	it("is told to hold a sale that is over the limit", async () => {
-		const { clerk } = await createTestStore(server)
+		const { clerk } = await createMiddayStore()
 		await renderApp({ user: clerk, path: "sales" })
 		await pressRole("tab", "By name")
 		await pressButton(/Layla Haddad/)
@@ -146,7 +151,7 @@ describe("a clerk", () => {
 	})
 
 	it("cannot charge while offline", async () => {
-		const store = await createTestStore(server)
+		const store = await createMiddayStore()
 		const { services, setConnected } = await renderApp({ user: store.clerk, path: "sales" })
 		await tapCard(services, CARD_NUMBER)
 		await pressButton(/^Apple juice/)
@@ -159,7 +164,7 @@ describe("a clerk", () => {
 	})
 
 	it("hands over a purchase that was paid in the app", async () => {
-		const { clerk, child } = await createTestStore(server)
+		const { clerk, child } = await createMiddayStore()
 		await server.callFunction(child, "buyStoreItems", {
 			requestId: "app",
 			items: [{ itemId: "juice", qty: 1 }],
@@ -172,7 +177,7 @@ describe("a clerk", () => {
 	})
 
 	it("serves today's lunch", async () => {
-		const store = await createTestStore(server, { school: { weekendDays: [] } })
+		const store = await createMiddayStore({ school: { weekendDays: [] } })
 		const today = getLocalDate(new Date(), store.school.timeZone)
 		const { mealOrderId } = await store.orderMeal(addDays(today, 1))
 		await server.updateDocument(mealOrdersCollection, mealOrderId, { date: today })
@@ -184,7 +189,7 @@ describe("a clerk", () => {
 	})
 
 	it("refunds one of today's sales", async () => {
-		const store = await createTestStore(server)
+		const store = await createMiddayStore()
 		await store.sellItem("juice")
 		await renderApp({ user: store.clerk, path: "sales/today" })
 		await pressButton(/Layla Haddad/)
@@ -196,7 +201,7 @@ describe("a clerk", () => {
 	})
 
 	it("adds a school's first store item", async () => {
-		const { clerk, school } = await createTestStore(server)
+		const { clerk, school } = await createMiddayStore()
 		await server.database.deleteWhere(cataloguesCollection, "id", school.id)
 		await renderApp({ user: clerk, path: "sales/items" })
 		await pressButton("Add an item")
@@ -209,7 +214,7 @@ describe("a clerk", () => {
 	})
 
 	it("returns to the list after deleting an edited item", async () => {
-		const { clerk } = await createTestStore(server)
+		const { clerk } = await createMiddayStore()
 		await renderApp({ user: clerk, path: "sales/items" })
 		await pressButton(/Apple juice/)
 		await fillField("Price", "4")
@@ -222,7 +227,7 @@ describe("a clerk", () => {
 	})
 
 	it("assigns the card that is tapped", async () => {
-		const { clerk, child } = await createTestStore(server)
+		const { clerk, child } = await createMiddayStore()
 		const { services } = await renderApp({ user: clerk, path: `sales/cards/${child.id}` })
 
 		await tapCard(services, "BEEF0001")

@@ -243,6 +243,8 @@ export const purchasesErrors = {
 	"nfc-disabled": "NFC is turned off. Turn it on in your phone’s settings, then try again.",
 	"nfc-read-failed": "The card wasn’t read. Hold it still and try again.",
 	"item-unavailable": "One of these items isn’t available any more. Check the order and try again.",
+	"order-already-placed":
+		"This order went through before you changed it. Check it in the order list, then order anything that’s missing.",
 	"catalogue-full": "The store and menu hold at most {{limit}} items. Remove one first.",
 	"too-many-purchase-requests": "{{limit}} requests are already waiting for a parent.",
 	"purchase-expired": "This request expired after 30 minutes. Nothing was charged.",

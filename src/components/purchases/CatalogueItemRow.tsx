@@ -1,6 +1,6 @@
 import { type CatalogueItem, type CurrencyCode, formatAllergens, formatWeekday } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { ListRow } from "../ui/ListRow"
@@ -8,13 +8,9 @@ import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 import { Price } from "./Price"
 
-export function CatalogueItemRow({
-	item,
-	currency,
-}: {
-	item: CatalogueItem
-	currency: CurrencyCode
-}): ReactElement {
+type Props = { item: CatalogueItem; currency: CurrencyCode }
+
+export const CatalogueItemRow = memo(function CatalogueItemRow({ item, currency }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
 	const weekdayNames = [...item.weekdays]
@@ -48,4 +44,4 @@ export function CatalogueItemRow({
 			onPress={() => navigation.navigate("CatalogueItem", { kind: item.kind, itemId: item.id })}
 		/>
 	)
-}
+})

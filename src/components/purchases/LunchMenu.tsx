@@ -1,23 +1,19 @@
-import { type Child, MAX_LINE_QUANTITY, type MealOrder } from "@najma/domain"
+import type { Child, MealOrder } from "@najma/domain"
 import type { ReactElement } from "react"
 import type { LunchOrder } from "../../hooks/purchases/useLunchOrder"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { EmptyState } from "../ui/EmptyState"
-import { ListRow } from "../ui/ListRow"
 import { RowGroup } from "../ui/RowGroup"
-import { Stepper } from "../ui/Stepper"
-import { IllustrationTile } from "../ui/Tile"
-import { AllergenWarning } from "./AllergenWarning"
+import { DishRow } from "./DishRow"
 import { MealDateStrip } from "./MealDateStrip"
 import { OrderRow } from "./OrderRow"
-import { Price } from "./Price"
 
 type Props = { child: Child; lunchOrder: LunchOrder; placedOrders: MealOrder[] }
 
 export function LunchMenu({ child, lunchOrder, placedOrders }: Props): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
 	const isOwner = useCurrentUser().role === "parent"
 	const { dates, date, selectDate, menuItems, cart } = lunchOrder
 	const dateOrders = placedOrders.filter((order) => order.date === date)
@@ -47,32 +43,14 @@ export function LunchMenu({ child, lunchOrder, placedOrders }: Props): ReactElem
 			) : (
 				<RowGroup>
 					{menuItems.map((item) => (
-						<ListRow
+						<DishRow
 							key={item.id}
-							leading={<IllustrationTile name={item.illustration} />}
-							title={item.name[language]}
-							subtitle={
-								<>
-									<Price
-										amountMinor={item.priceMinor}
-										currency={child.currency}
-										bold={false}
-										size="small"
-										color="textSecondary"
-									/>
-									<AllergenWarning items={[item]} childAllergens={child.allergens} />
-								</>
-							}
-							action={
-								isOwner && (
-									<Stepper
-										label={item.name[language]}
-										value={cart.getQuantity(item.id)}
-										max={MAX_LINE_QUANTITY}
-										onChange={(qty) => cart.setQuantity(item.id, qty)}
-									/>
-								)
-							}
+							item={item}
+							currency={child.currency}
+							childAllergens={child.allergens}
+							quantity={cart.getQuantity(item.id)}
+							onChangeQuantity={cart.setQuantity}
+							canOrder={isOwner}
 						/>
 					))}
 				</RowGroup>

@@ -3,6 +3,7 @@ import {
 	getMealDisplayStatus,
 	getPurchaseDisplayStatus,
 	type MealOrder,
+	MINUTE_MS,
 	type Purchase,
 } from "@najma/domain"
 import type { ReactElement } from "react"
@@ -30,7 +31,7 @@ const STATUS_STYLES = {
 /** An awaiting purchase shows its countdown. */
 export function OrderStatusPill({ order }: { order: Purchase | MealOrder }): ReactElement {
 	const { t } = useLocale()
-	const now = useNow(COUNTDOWN_INTERVAL_MS)
+	const now = useNow(order.status === "awaiting" ? COUNTDOWN_INTERVAL_MS : MINUTE_MS)
 	const isPurchase = "channel" in order
 	const status = isPurchase ? getPurchaseDisplayStatus(order, now) : getMealDisplayStatus(order, now)
 	const minutes = isPurchase ? getDecisionMinutesLeft(order, now) : 0

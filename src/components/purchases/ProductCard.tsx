@@ -1,9 +1,8 @@
-import { type CatalogueItem, type Child, MAX_LINE_QUANTITY } from "@najma/domain"
-import type { ReactElement } from "react"
+import { MAX_LINE_QUANTITY } from "@najma/domain"
+import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { illustrations } from "../../helpers/illustrations"
 import { theme } from "../../helpers/theme"
-import type { Cart } from "../../hooks/purchases/useCart"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -12,15 +11,19 @@ import { Illustration } from "../ui/Illustration"
 import { Column } from "../ui/Layout"
 import { Stepper } from "../ui/Stepper"
 import { AllergenWarning } from "./AllergenWarning"
+import type { CartItemProps } from "./cartItemProps"
 import { Price } from "./Price"
 
-type Props = { item: CatalogueItem; child: Child; cart: Cart }
-
-export function ProductCard({ item, child, cart }: Props): ReactElement {
+export const ProductCard = memo(function ProductCard({
+	item,
+	currency,
+	childAllergens,
+	quantity,
+	onChangeQuantity,
+}: CartItemProps): ReactElement {
 	const { t, language } = useLocale()
 	const [, tone] = illustrations[item.illustration]
 	const label = item.name[language]
-	const quantity = cart.getQuantity(item.id)
 
 	return (
 		<Card style={[styles.card, quantity > 0 && styles.selected]}>
@@ -31,8 +34,8 @@ export function ProductCard({ item, child, cart }: Props): ReactElement {
 				<AppText bold numberOfLines={2}>
 					{label}
 				</AppText>
-				<Price amountMinor={item.priceMinor} currency={child.currency} size="small" color="textSecondary" />
-				<AllergenWarning items={[item]} childAllergens={child.allergens} />
+				<Price amountMinor={item.priceMinor} currency={currency} size="small" color="textSecondary" />
+				<AllergenWarning items={[item]} childAllergens={childAllergens} />
 			</Column>
 			{quantity === 0 ? (
 				<Button
@@ -41,7 +44,7 @@ export function ProductCard({ item, child, cart }: Props): ReactElement {
 					icon="add"
 					variant="secondary"
 					size="small"
-					onPress={() => cart.setQuantity(item.id, 1)}
+					onPress={() => onChangeQuantity(item.id, 1)}
 				/>
 			) : (
 				<Column align="center" style={styles.stepper}>
@@ -49,13 +52,13 @@ export function ProductCard({ item, child, cart }: Props): ReactElement {
 						label={label}
 						value={quantity}
 						max={MAX_LINE_QUANTITY}
-						onChange={(qty) => cart.setQuantity(item.id, qty)}
+						onChange={(qty) => onChangeQuantity(item.id, qty)}
 					/>
 				</Column>
 			)}
 		</Card>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	card: {

@@ -37,12 +37,14 @@ export function SaleEntry({
 	const name = getFirstName(student.name)
 
 	async function chargeStudent(): Promise<void> {
-		const { status, totalMinor } = await callFunction("recordNfcSale", {
-			...cart.request,
-			childId: student.id,
-			familyId: student.familyId,
-			cardNumber,
-		})
+		const { status, totalMinor } = await cart.submitCart((request) =>
+			callFunction("recordNfcSale", {
+				...request,
+				childId: student.id,
+				familyId: student.familyId,
+				cardNumber,
+			}),
+		)
 		if (status !== "completed") return setIsAwaiting(true)
 		showSuccessToast(
 			t("purchases.sale.charged", { name, total: formatDisplayMoney(totalMinor, school.currency) }),
@@ -77,7 +79,8 @@ export function SaleEntry({
 						item={item}
 						currency={school.currency}
 						childAllergens={student.allergens}
-						cart={cart}
+						quantity={cart.getQuantity(item.id)}
+						onChangeQuantity={cart.setQuantity}
 					/>
 				))}
 			</Grid>

@@ -1,29 +1,32 @@
-import { type Allergen, type CatalogueItem, type CurrencyCode, MAX_LINE_QUANTITY } from "@najma/domain"
-import type { ReactElement } from "react"
+import { MAX_LINE_QUANTITY } from "@najma/domain"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
-import type { Cart } from "../../hooks/purchases/useCart"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { IconButton } from "../ui/IconButton"
 import { Illustration } from "../ui/Illustration"
 import { AllergenWarning } from "./AllergenWarning"
+import type { CartItemProps } from "./cartItemProps"
 import { Price } from "./Price"
 
-type Props = { item: CatalogueItem; currency: CurrencyCode; childAllergens: Allergen[]; cart: Cart }
-
 /** Each tap adds one of the item to the sale. */
-export function SaleItemTile({ item, currency, childAllergens, cart }: Props): ReactElement {
+export const SaleItemTile = memo(function SaleItemTile({
+	item,
+	currency,
+	childAllergens,
+	quantity,
+	onChangeQuantity,
+}: CartItemProps): ReactElement {
 	const { t, language } = useLocale()
 	const label = item.name[language]
-	const quantity = cart.getQuantity(item.id)
 
 	return (
 		<>
 			<Card
 				style={[styles.tile, quantity > 0 && styles.selected]}
-				onPress={() => cart.setQuantity(item.id, Math.min(quantity + 1, MAX_LINE_QUANTITY))}
+				onPress={() => onChangeQuantity(item.id, Math.min(quantity + 1, MAX_LINE_QUANTITY))}
 			>
 				<Illustration name={item.illustration} size={40} />
 				<AppText bold size="small" align="center" numberOfLines={2}>
@@ -52,13 +55,13 @@ export function SaleItemTile({ item, currency, childAllergens, cart }: Props): R
 						icon="remove-circle"
 						variant="link"
 						accessibilityLabel={t("common.field.decrease", { label })}
-						onPress={() => cart.setQuantity(item.id, quantity - 1)}
+						onPress={() => onChangeQuantity(item.id, quantity - 1)}
 					/>
 				</View>
 			)}
 		</>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	tile: {

@@ -41,8 +41,9 @@ export function useLunchOrder(child: Child, { school, items }: Catalogue): Lunch
 	}
 
 	async function sendOrder(): Promise<void> {
-		await callFunction("placeMealOrder", { ...cart.request, childId: child.id, date })
-		cart.resetCart()
+		await cart.submitCart((request) =>
+			callFunction("placeMealOrder", { ...request, childId: child.id, date }),
+		)
 		showSuccessToast(t("purchases.lunch.ordered", { weekday: formatDate(date, language, "weekday") }))
 	}
 

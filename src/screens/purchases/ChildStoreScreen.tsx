@@ -41,8 +41,7 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 	const shortfallMinor = cart.totalMinor - child.walletMinor
 
 	async function buyItems(): Promise<void> {
-		const { purchaseId, status } = await callFunction("buyStoreItems", cart.request)
-		cart.resetCart()
+		const { purchaseId, status } = await cart.submitCart((request) => callFunction("buyStoreItems", request))
 		showSuccessToast(t(status === "awaiting" ? "purchases.shop.asked" : "purchases.shop.bought"))
 		navigation.navigate("PurchaseDetail", { purchaseId })
 	}
@@ -95,7 +94,14 @@ function ChildStore({ child }: { child: Child }): ReactElement {
 				{(items) => (
 					<Grid columnCount={2}>
 						{items.map((item) => (
-							<ProductCard key={item.id} item={item} child={child} cart={cart} />
+							<ProductCard
+								key={item.id}
+								item={item}
+								currency={child.currency}
+								childAllergens={child.allergens}
+								quantity={cart.getQuantity(item.id)}
+								onChangeQuantity={cart.setQuantity}
+							/>
 						))}
 					</Grid>
 				)}

@@ -1,7 +1,6 @@
 import { type Purchase, queryDaySales, type School } from "@najma/domain"
 import type { ReactElement } from "react"
 import { ClerkOrderRow } from "../../components/purchases/ClerkOrderRow"
-import { OrderStatusPill } from "../../components/purchases/OrderStatusPill"
 import { Price } from "../../components/purchases/Price"
 import { AppText } from "../../components/ui/AppText"
 import { HeroCard } from "../../components/ui/Card"
@@ -14,8 +13,8 @@ import { Screen } from "../../components/ui/Screen"
 import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useAllPages } from "../../hooks/useAllPages"
-import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
+import { useToday } from "../../hooks/useNow"
 
 function SalesTotal({ school, purchases }: { school: School; purchases: Purchase[] }): ReactElement {
 	const { t } = useLocale()
@@ -41,32 +40,16 @@ function SalesTotal({ school, purchases }: { school: School; purchases: Purchase
 
 function DaySales({ school }: { school: School }): ReactElement {
 	const { t } = useLocale()
-	const { today, formatInstantTime } = useDateFormat(school.timeZone)
+	const today = useToday(school.timeZone)
 	const result = useAllPages(queryDaySales(school.id, today))
 	const purchases = result.data ?? []
-
-	function renderRow(purchase: Purchase): ReactElement {
-		const trailing = (
-			<Column align="flex-end">
-				<Price amountMinor={purchase.totalMinor} currency={purchase.currency} />
-				{purchase.status === "refunded" ? (
-					<OrderStatusPill order={purchase} />
-				) : (
-					<AppText size="caption" color="textSecondary">
-						{formatInstantTime(purchase.createdAt)}
-					</AppText>
-				)}
-			</Column>
-		)
-		return <ClerkOrderRow order={purchase} trailing={trailing} />
-	}
 
 	return (
 		<Screen title={t("purchases.daySales.title")} isScrollable={false}>
 			<PagedList
 				result={result}
 				header={purchases.length > 0 && <SalesTotal school={school} purchases={purchases} />}
-				renderRow={renderRow}
+				renderRow={(purchase) => <ClerkOrderRow order={purchase} variant="total" />}
 				skeleton={<SummarySkeleton />}
 				empty={
 					<EmptyState

@@ -2,9 +2,7 @@ import { getMealDates, queryDayMealOrders, type School } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { ClerkOrderRow } from "../../components/purchases/ClerkOrderRow"
 import { DishTotals } from "../../components/purchases/DishTotals"
-import { HandOverButton } from "../../components/purchases/HandOverButton"
 import { MealDateStrip } from "../../components/purchases/MealDateStrip"
-import { OrderStatusPill } from "../../components/purchases/OrderStatusPill"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { QueryScreen } from "../../components/ui/QueryScreen"
@@ -35,13 +33,12 @@ function MealService({ school }: { school: School }): ReactElement {
 					</>
 				}
 				getSectionTitle={({ grade }) => t("common.grade", { grade })}
-				renderRow={(order) =>
-					order.status === "placed" && date === today ? (
-						<ClerkOrderRow order={order} action={<HandOverButton order={order} size="small" />} />
-					) : (
-						<ClerkOrderRow order={order} trailing={<OrderStatusPill order={order} />} />
-					)
-				}
+				renderRow={(order) => (
+					<ClerkOrderRow
+						order={order}
+						variant={order.status === "placed" && date === today ? "handOver" : "status"}
+					/>
+				)}
 				skeleton={<SummarySkeleton />}
 				empty={
 					<EmptyState

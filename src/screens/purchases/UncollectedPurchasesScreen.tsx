@@ -1,7 +1,6 @@
 import { queryUncollectedPurchases } from "@najma/domain"
 import type { ReactElement } from "react"
 import { ClerkOrderRow } from "../../components/purchases/ClerkOrderRow"
-import { HandOverButton } from "../../components/purchases/HandOverButton"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
@@ -16,9 +15,7 @@ export function UncollectedPurchasesScreen(): ReactElement {
 		<Screen title={t("purchases.handOver.title")} isScrollable={false}>
 			<PagedList
 				result={result}
-				renderRow={(purchase) => (
-					<ClerkOrderRow order={purchase} action={<HandOverButton order={purchase} size="small" />} />
-				)}
+				renderRow={(purchase) => <ClerkOrderRow order={purchase} variant="handOver" />}
 				empty={
 					<EmptyState
 						illustration="shoppingBags"
