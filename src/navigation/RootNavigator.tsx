@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { SWRConfig } from "swr"
 import { ErrorBoundary } from "../components/ui/ErrorBoundary"
 import { LaunchView } from "../components/ui/LaunchView"
+import { usePushUnregistration } from "../hooks/notifications/usePushUnregistration"
 import { useLoadedAccount } from "../hooks/session/useLoadedAccount"
 import { useProfile } from "../hooks/session/useProfile"
 import { useServerReachability } from "../hooks/session/useServerReachability"
@@ -39,12 +40,13 @@ function AccountNavigator({ userId }: { userId: string }): ReactElement {
 	)
 }
 
+function SignedOutNavigator(): ReactElement {
+	usePushUnregistration()
+	return <AppNavigator routeTable={SIGNED_OUT_ROUTES} />
+}
+
 export function RootNavigator(): ReactElement {
 	const userId = useSessionStore((state) => state.userId)
 	// The key remounts the whole data layer, so that nothing of one account reaches the next.
-	return userId ? (
-		<AccountNavigator key={userId} userId={userId} />
-	) : (
-		<AppNavigator routeTable={SIGNED_OUT_ROUTES} />
-	)
+	return userId ? <AccountNavigator key={userId} userId={userId} /> : <SignedOutNavigator />
 }

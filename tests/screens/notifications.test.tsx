@@ -1,6 +1,12 @@
 import { devicesCollection } from "@najma/domain"
-import { act, screen, waitFor } from "@testing-library/react-native"
-import { createTestChild, createTestFamily, createTestStaff } from "../support/builders"
+import { act, screen, waitFor, waitForElementToBeRemoved } from "@testing-library/react-native"
+import { signOut } from "firebase/auth"
+import {
+	createEmptyTestFamily,
+	createTestChild,
+	createTestFamily,
+	createTestStaff,
+} from "../support/builders"
 import { fillField, pressButton } from "../support/interactions"
 import { createTestNotification } from "../support/notifications"
 import { renderApp } from "../support/renderApp"
@@ -80,6 +86,36 @@ describe("the banner", () => {
 		)
 
 		expect(await screen.findByText("Card purchase")).toBeOnTheScreen()
+	})
+})
+
+describe("a sheet that a tapped push hides", () => {
+	it("returns with its input when the user goes back", async () => {
+		const { parent } = await createEmptyTestFamily(server)
+		const { services } = await renderApp({ user: parent, path: "guardians" })
+		await pressButton("Invite a guardian")
+		await fillField("Guardian’s email", "nadia@example.com")
+		act(() => services.pushGateway.tapPush("najma://notifications"))
+		await waitForElementToBeRemoved(() => screen.queryByLabelText("Guardian’s email"))
+
+		await pressButton("Back")
+
+		expect(await screen.findByDisplayValue("nadia@example.com")).toBeOnTheScreen()
+	})
+})
+
+describe("signing out offline", () => {
+	it("invalidates the push token again when the network returns", async () => {
+		const { parent } = await createEmptyTestFamily(server)
+		const { services, setConnected } = await renderApp({ user: parent })
+		await setConnected(false)
+		await act(() => signOut(services.auth))
+		await screen.findByRole("button", { name: "Create an account" })
+		const unregisterDevice = jest.spyOn(services.pushGateway, "unregister")
+
+		await setConnected(true)
+
+		expect(unregisterDevice).toHaveBeenCalledTimes(1)
 	})
 })
 

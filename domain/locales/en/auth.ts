@@ -66,6 +66,8 @@ export const auth = {
 		title: "Sign out?",
 		message: "What’s saved on this phone will be cleared. Your account stays as it is.",
 		childMessage: "You’ll need a new code from your parent to get back in.",
+		offlinePush:
+			"You’re offline, so your notifications can keep arriving on this phone until Najma is opened with a connection.",
 		unsent_one: "{{count}} message or task hasn’t been sent yet. Signing out deletes it.",
 		unsent_other: "{{count}} messages or tasks haven’t been sent yet. Signing out deletes them.",
 	},

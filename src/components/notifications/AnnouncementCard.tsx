@@ -1,5 +1,6 @@
 import { type Announcement, WHOLE_SCHOOL } from "@najma/domain"
-import type { ReactElement } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -10,19 +11,20 @@ import { IllustrationTile } from "../ui/Tile"
 
 type Props = {
 	announcement: Announcement
-	/** With it the card is a preview that opens the whole text. */
-	onPress?: () => void
+	/** Shortens the text, and opens the whole announcement on a tap. */
+	isPreview?: boolean
 }
 
-export function AnnouncementCard({
-	announcement: { audience, authorName, title, body, createdAt },
-	onPress,
+export const AnnouncementCard = memo(function AnnouncementCard({
+	announcement: { id, audience, authorName, title, body, createdAt },
+	isPreview = false,
 }: Props): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
 	const { formatInstant } = useDateFormat()
 
 	return (
-		<Card onPress={onPress}>
+		<Card onPress={isPreview ? () => navigation.navigate("Announcement", { announcementId: id }) : undefined}>
 			<Row>
 				<IllustrationTile name="megaphone" size={44} />
 				<Column fill>
@@ -40,17 +42,17 @@ export function AnnouncementCard({
 				)}
 			</Row>
 			<Column gap="xs">
-				<AppText bold size={onPress ? "subtitle" : "title"}>
+				<AppText bold size={isPreview ? "subtitle" : "title"}>
 					{title}
 				</AppText>
 				<AppText
-					color={onPress ? "textSecondary" : "text"}
-					numberOfLines={onPress ? 3 : undefined}
-					selectable={!onPress}
+					color={isPreview ? "textSecondary" : "text"}
+					numberOfLines={isPreview ? 3 : undefined}
+					selectable={!isPreview}
 				>
-					{onPress ? body.replace(/\s+/g, " ") : body}
+					{isPreview ? body.replace(/\s+/g, " ") : body}
 				</AppText>
 			</Column>
 		</Card>
 	)
-}
+})

@@ -1,12 +1,14 @@
 import { type Announcement, joinDetails } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
 
-export function AnnouncementRow({ announcement }: { announcement: Announcement }): ReactElement {
+type Props = { announcement: Announcement }
+
+export const AnnouncementRow = memo(function AnnouncementRow({ announcement }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { formatInstantDay } = useDateFormat()
@@ -20,4 +22,4 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
 			onPress={() => navigation.navigate("Announcement", { announcementId: announcement.id })}
 		/>
 	)
-}
+})

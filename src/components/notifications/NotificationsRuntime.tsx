@@ -1,5 +1,5 @@
 import { useNotificationBanners } from "../../hooks/notifications/useNotificationBanners"
-import { usePushRegistration } from "../../hooks/notifications/usePushPermission"
+import { usePushRegistration } from "../../hooks/notifications/usePushRegistration"
 
 export function NotificationsRuntime(): null {
 	useNotificationBanners()

@@ -17,7 +17,6 @@ async function clearDeviceData(storage: AccountStorage, services: Services): Pro
 		() => Image.clearMemoryCache(),
 		() => services.downloadStore.deleteAllDownloads(),
 		() => services.photoPicker.deletePhotosExcept?.([]),
-		() => services.pushGateway.unregister(),
 	]
 	await Promise.allSettled(steps.map(async (runStep) => runStep()))
 }

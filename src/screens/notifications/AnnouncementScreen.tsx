@@ -1,9 +1,8 @@
 import { canPostToAudience } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { AnnouncementCard } from "../../components/notifications/AnnouncementCard"
-import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
-import { IconButton } from "../../components/ui/IconButton"
+import { DeleteButton } from "../../components/ui/DeleteButton"
 import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
 import { SkeletonBlock } from "../../components/ui/Skeleton"
@@ -20,7 +19,6 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ announcementId
 	const user = useCurrentUser()
 	const callFunction = useCallFunction()
 	const result = useAnnouncement(announcementId)
-	const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
 	const canDelete = result.data !== undefined && canPostToAudience(user, result.data.audience)
 
 	async function deleteAnnouncement(): Promise<void> {
@@ -34,10 +32,11 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ announcementId
 			title={t("notifications.announcements.detailTitle")}
 			headerActions={
 				canDelete && (
-					<IconButton
-						icon="trash-outline"
-						accessibilityLabel={t("common.delete")}
-						onPress={() => setIsConfirmingDelete(true)}
+					<DeleteButton
+						label={t("common.delete")}
+						title={t("notifications.announcements.deleteTitle")}
+						message={t("notifications.announcements.deleteMessage")}
+						onDelete={deleteAnnouncement}
 					/>
 				)
 			}
@@ -45,16 +44,6 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ announcementId
 			<QueryView result={result} skeleton={<SkeletonBlock height={220} />}>
 				{(announcement) => <AnnouncementCard announcement={announcement} />}
 			</QueryView>
-			<ConfirmSheet
-				isVisible={isConfirmingDelete}
-				illustration="wastebasket"
-				title={t("notifications.announcements.deleteTitle")}
-				message={t("notifications.announcements.deleteMessage")}
-				confirmLabel={t("common.delete")}
-				isDestructive
-				onConfirm={deleteAnnouncement}
-				onClose={() => setIsConfirmingDelete(false)}
-			/>
 		</Screen>
 	)
 }

@@ -38,12 +38,7 @@ function AnnouncementList({ schoolId, grade, header }: ListProps): ReactElement 
 				result={announcements}
 				header={header}
 				layout="cards"
-				renderRow={(announcement) => (
-					<AnnouncementCard
-						announcement={announcement}
-						onPress={() => navigation.navigate("Announcement", { announcementId: announcement.id })}
-					/>
-				)}
+				renderRow={(announcement) => <AnnouncementCard announcement={announcement} isPreview />}
 				empty={
 					<EmptyState
 						illustration="megaphone"
