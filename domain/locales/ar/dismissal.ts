@@ -11,6 +11,7 @@ export const dismissal = {
 	},
 	onTheWay: "في الطريق",
 	atTime: "الساعة {{time}}",
+	noSchoolToday: "اليوم عطلة",
 	notAvailable: "ليس بعد",
 	cancelReasons: {
 		family: "ألغت العائلة طلب الاستلام.",
@@ -57,7 +58,7 @@ export const dismissal = {
 		positionAge_other: "آخر تحديث للموقع قبل {{count}} دقيقة",
 		arrive: "لقد وصلت",
 		arrived: "أبلغنا المدرسة بوصولك",
-		locationHint: "{{problem}} ويكفي الضغط على «لقد وصلت» عند المدرسة.",
+		locationHint: "{{errorText}} ويكفي الضغط على «لقد وصلت» عند المدرسة.",
 		offline: "رمزك ما زال يعمل عند البوابة",
 	},
 	map: {
@@ -109,8 +110,7 @@ export const dismissal = {
 		workTitle: "قائمة الانصراف",
 		waitingTab: "في الانتظار",
 		search: "البحث بالطالب أو المستلم أو الصف",
-
-		waiting: "في الانتظار: {{total}}",
+		waiting: "في الانتظار: {{countText}}",
 		locked: "مقفل",
 		emptyTitle: "لا أحد في الانتظار",
 		emptyMessage: "تظهر العائلات هنا فور بدء طلب الاستلام.",

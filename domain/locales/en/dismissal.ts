@@ -11,6 +11,7 @@ export const dismissal = {
 	},
 	onTheWay: "On the way",
 	atTime: "At {{time}}",
+	noSchoolToday: "No school",
 	notAvailable: "Not yet",
 	cancelReasons: {
 		family: "The family cancelled this pickup.",
@@ -54,7 +55,7 @@ export const dismissal = {
 		positionAge_other: "Location updated {{count}} minutes ago",
 		arrive: "I’ve arrived",
 		arrived: "The school knows you’re here",
-		locationHint: "{{problem}} You can still tap “I’ve arrived” at the school.",
+		locationHint: "{{errorText}} You can still tap “I’ve arrived” at the school.",
 		offline: "Your code still works at the gate",
 	},
 	map: {
@@ -106,8 +107,7 @@ export const dismissal = {
 		workTitle: "Dismissal queue",
 		waitingTab: "Waiting",
 		search: "Search by child, adult or grade",
-
-		waiting: "{{total}} waiting",
+		waiting: "{{countText}} waiting",
 		locked: "Locked",
 		emptyTitle: "Nobody is waiting",
 		emptyMessage: "Families appear here as soon as they start a pickup.",

@@ -13,8 +13,8 @@ export function DismissalWorkRows(): ReactElement | null {
 	const navigation = useNavigation()
 	const { schoolId, permissions } = useStaffUser()
 	const isOfficer = permissions.includes("dismissal")
-	const summary = mapResult(useRowCountText(isOfficer ? queryDismissalQueue(schoolId) : null), (total) =>
-		total === null ? t("dismissal.queue.emptyTitle") : t("dismissal.queue.waiting", { total }),
+	const summary = mapResult(useRowCountText(isOfficer ? queryDismissalQueue(schoolId) : null), (countText) =>
+		countText === null ? t("dismissal.queue.emptyTitle") : t("dismissal.queue.waiting", { countText }),
 	)
 	if (!isOfficer) return null
 

@@ -11,14 +11,11 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLiveDocument } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
-import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
-import { HeroCard } from "../ui/Card"
-import { Column, Row } from "../ui/Layout"
+import { HeroMessageCard } from "../ui/HeroMessageCard"
 import { Notice } from "../ui/Notice"
 import { QueryView } from "../ui/QueryView"
 import { SkeletonBlock } from "../ui/Skeleton"
-import { IllustrationTile } from "../ui/Tile"
 import { HandoverCodeCard } from "./HandoverCodeCard"
 
 /** Shows the handover code, or why the user cannot use or see it. */
@@ -39,22 +36,15 @@ export function HandoverCodeSection({ group }: { group: PickupGroup }): ReactEle
 	if (!canReadCode) return <Notice icon="lock-closed" message={t("dismissal.code.hidden", { name })} />
 	if (group.isCodeLocked) {
 		return (
-			<HeroCard>
-				<Row>
-					<IllustrationTile name="locked" />
-					<Column fill>
-						<AppText bold size="subtitle" color="textInverse">
-							{t("dismissal.code.lockedTitle")}
-						</AppText>
-						<AppText size="small" color="textInverseSecondary">
-							{isPicker ? t("dismissal.code.lockedOwn") : t("dismissal.code.lockedOther", { name })}
-						</AppText>
-					</Column>
-				</Row>
+			<HeroMessageCard
+				illustration="locked"
+				title={t("dismissal.code.lockedTitle")}
+				message={isPicker ? t("dismissal.code.lockedOwn") : t("dismissal.code.lockedOther", { name })}
+			>
 				{isPicker && (
 					<Button label={t("dismissal.code.renew")} variant="surface" requiresNetwork onPress={renewCode} />
 				)}
-			</HeroCard>
+			</HeroMessageCard>
 		)
 	}
 	return (

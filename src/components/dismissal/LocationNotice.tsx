@@ -15,7 +15,7 @@ export function LocationNotice(): ReactElement | null {
 		<Notice
 			tone="orange"
 			icon="location"
-			message={t("dismissal.active.locationHint", { problem: t(`errors.${errorCode}`) })}
+			message={t("dismissal.active.locationHint", { errorText: t(`errors.${errorCode}`) })}
 		>
 			<Button
 				label={t("common.openSettings")}

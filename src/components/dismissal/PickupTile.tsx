@@ -1,4 +1,4 @@
-import { type Child, formatTime, getLocalDate } from "@najma/domain"
+import { type Child, formatTime, getLocalDate, isSchoolDay } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useOpenPickups, useRecentPickups } from "../../hooks/dismissal/usePickups"
@@ -24,14 +24,16 @@ export function PickupTile({ child }: { child: Child }): ReactElement {
 	const group = [...openGroups, ...todayHandovers].find(({ childIds }) => childIds.includes(child.id))
 	const tileProps = { label: t("dismissal.title"), onPress: () => navigation.navigate("Pickup") }
 
+	function formatSchedule(): string {
+		if (!school || child.enrollmentStatus !== "confirmed") return t("dismissal.notAvailable")
+		if (!isSchoolDay(school, today)) return t("dismissal.noSchoolToday")
+		return t("dismissal.atTime", { time: formatTime(school.dismissalTime, language) })
+	}
+
 	if (error) return <StatTile {...tileProps} value={t("common.state.errorTitle")} tone="neutral" icon="car" />
 	if (group) {
 		const { labelKey, tone, icon } = PICKUP_STATUS_STYLES[group.status]
 		return <StatTile {...tileProps} value={t(labelKey)} tone={tone} icon={icon} />
 	}
-	const value =
-		school && child.enrollmentStatus === "confirmed"
-			? t("dismissal.atTime", { time: formatTime(school.dismissalTime, language) })
-			: t("dismissal.notAvailable")
-	return <StatTile {...tileProps} value={value} tone="blue" icon="car" />
+	return <StatTile {...tileProps} value={formatSchedule()} tone="blue" icon="car" />
 }

@@ -21,8 +21,8 @@ export function WaitingQueue({ header }: { header: ReactNode }): ReactElement {
 	)
 
 	function getSectionTitle({ status }: PickupGroup): string {
-		const total = result.data?.filter((group) => group.status === status).length
-		return joinDetails(t(PICKUP_STATUS_STYLES[status].labelKey), String(total))
+		const groupCount = result.data?.filter((group) => group.status === status).length
+		return joinDetails(t(PICKUP_STATUS_STYLES[status].labelKey), String(groupCount))
 	}
 
 	return (
