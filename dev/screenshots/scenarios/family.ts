@@ -62,5 +62,17 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => tapButton(page, "dina@najma.test"),
 		variants: ["narrow", "stress"],
 	},
+	{
+		name: "remove-guardian",
+		account: "parent",
+		path: "guardians",
+		runSteps: (page) => tapButton(page, "Remove Karim"),
+	},
+	{
+		name: "leave-family",
+		account: "guardian",
+		path: "settings",
+		runSteps: (page) => tapButton(page, /Leave/),
+	},
 	{ name: "join-family", account: "newParent", path: "join-family" },
 ]

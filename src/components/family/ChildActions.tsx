@@ -14,7 +14,7 @@ export function ChildActions({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [openSheet, setOpenSheet] = useState<"revoke" | "remove" | null>(null)
+	const [openSheetName, setOpenSheetName] = useState<"revoke" | "remove" | null>(null)
 	const childId = child.id
 	const name = getFirstName(child.name)
 
@@ -40,33 +40,33 @@ export function ChildActions({ child }: { child: Child }): ReactElement {
 				<ListRow
 					title={t("auth.loginCode.revoke")}
 					leading={<IconTile name="log-out" tone="orange" />}
-					onPress={() => setOpenSheet("revoke")}
+					onPress={() => setOpenSheetName("revoke")}
 				/>
 				<ListRow
 					title={t("family.child.remove", { name })}
 					titleColor="red"
 					leading={<IconTile name="trash" tone="red" />}
-					onPress={() => setOpenSheet("remove")}
+					onPress={() => setOpenSheetName("remove")}
 				/>
 			</RowGroup>
 			<ConfirmSheet
-				isVisible={openSheet === "revoke"}
+				isVisible={openSheetName === "revoke"}
 				illustration="locked"
 				title={t("auth.loginCode.revokeTitle", { name })}
 				message={t("auth.loginCode.revokeMessage")}
 				confirmLabel={t("auth.loginCode.revoke")}
 				onConfirm={revokeSessions}
-				onClose={() => setOpenSheet(null)}
+				onClose={() => setOpenSheetName(null)}
 			/>
 			<ConfirmSheet
-				isVisible={openSheet === "remove"}
+				isVisible={openSheetName === "remove"}
 				illustration="wastebasket"
 				title={t("family.child.removeTitle", { name })}
 				message={t("family.child.removeMessage")}
 				confirmLabel={t("family.child.remove", { name })}
 				isDestructive
 				onConfirm={removeChild}
-				onClose={() => setOpenSheet(null)}
+				onClose={() => setOpenSheetName(null)}
 			/>
 		</>
 	)

@@ -1,26 +1,12 @@
-import { type Child, enrollmentsCollection, getFirstName } from "@najma/domain"
+import { type Child, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
-import { useLiveDocument } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { VerifyEmailNotice } from "../auth/VerifyEmailNotice"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
-
-/** Says why the school declined a child, in the school's words when it gave a reason. */
-export function DeclineNotice({ child, children }: { child: Child; children?: ReactNode }): ReactElement {
-	const { t } = useLocale()
-	const note = useLiveDocument(enrollmentsCollection, child.id).data?.declineNote
-	const message = note
-		? t("family.enrollment.declineNote", { note })
-		: t("family.enrollment.declinedMessage", { name: getFirstName(child.name) })
-	return (
-		<Notice tone="red" icon="alert-circle" message={message}>
-			{children}
-		</Notice>
-	)
-}
+import { DeclineNotice } from "./DeclineNotice"
 
 /** Explains an enrollment that is not confirmed, and offers the owner the next step. */
 export function EnrollmentNotice({ child }: { child: Child }): ReactElement | null {

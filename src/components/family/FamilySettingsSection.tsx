@@ -1,6 +1,6 @@
 import { type Child, MAX_CHILDREN_PER_FAMILY } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
@@ -14,7 +14,7 @@ import { IconTile } from "../ui/Tile"
 import { EnrollmentPill } from "./EnrollmentPill"
 import { LeaveFamilyRow } from "./LeaveFamilyRow"
 
-function ChildRow({ child }: { child: Child }): ReactElement {
+const ChildRow = memo(function ChildRow({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const isEnrolled = child.enrollmentStatus === "confirmed"
@@ -32,7 +32,7 @@ function ChildRow({ child }: { child: Child }): ReactElement {
 			onPress={() => navigation.navigate("ChildDetail", { childId: child.id })}
 		/>
 	)
-}
+})
 
 export function FamilySettingsSection(): ReactElement {
 	const { t } = useLocale()

@@ -1,5 +1,5 @@
 import { getFirstName, type User } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import { memo, type ReactElement, useState } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -8,7 +8,7 @@ import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
 
-export function GuardianRow({ guardian }: { guardian: User }): ReactElement {
+export const GuardianRow = memo(function GuardianRow({ guardian }: { guardian: User }): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const [isConfirming, setIsConfirming] = useState(false)
@@ -36,6 +36,7 @@ export function GuardianRow({ guardian }: { guardian: User }): ReactElement {
 			/>
 			<ConfirmSheet
 				isVisible={isConfirming}
+				illustration="locked"
 				title={t("family.guardians.removeTitle", { name })}
 				message={t("family.guardians.removeMessage")}
 				confirmLabel={t("common.remove")}
@@ -45,4 +46,4 @@ export function GuardianRow({ guardian }: { guardian: User }): ReactElement {
 			/>
 		</>
 	)
-}
+})

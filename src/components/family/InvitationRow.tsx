@@ -1,5 +1,5 @@
 import { hasCodeExpired, type Invitation } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { useNow } from "../../hooks/useNow"
@@ -7,9 +7,9 @@ import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 
-type Props = { invitation: Invitation; onPress: () => void }
+type Props = { invitation: Invitation; onOpen: (invitation: Invitation) => void }
 
-export function InvitationRow({ invitation, onPress }: Props): ReactElement {
+export const InvitationRow = memo(function InvitationRow({ invitation, onOpen }: Props): ReactElement {
 	const { t } = useLocale()
 	const { formatInstantDay } = useDateFormat()
 	const subtitle = hasCodeExpired(invitation, useNow()) ? (
@@ -22,7 +22,7 @@ export function InvitationRow({ invitation, onPress }: Props): ReactElement {
 			title={invitation.email}
 			subtitle={subtitle}
 			leading={<IllustrationTile name="envelope" />}
-			onPress={onPress}
+			onPress={() => onOpen(invitation)}
 		/>
 	)
-}
+})

@@ -26,6 +26,7 @@ export function LeaveFamilyRow(): ReactElement {
 			/>
 			<ConfirmSheet
 				isVisible={isConfirming}
+				illustration="houseWithGarden"
 				title={t("family.leaveFamily.title")}
 				message={t("family.leaveFamily.message")}
 				confirmLabel={t("family.leaveFamily.action")}

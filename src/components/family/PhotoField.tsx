@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react"
 import { type FieldValues, useController } from "react-hook-form"
-import { Keyboard, StyleSheet } from "react-native"
+import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import type { FieldBinding } from "../form/Field"
@@ -22,14 +22,9 @@ export function PhotoField<Input extends FieldValues, Output>(
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 	const photoUri: string | null = field.value
 
-	function openSheet(): void {
-		Keyboard.dismiss()
-		setIsSheetOpen(true)
-	}
-
 	return (
 		<>
-			<Touchable onPress={openSheet} style={styles.button}>
+			<Touchable onPress={() => setIsSheetOpen(true)} style={styles.button}>
 				{photoUri ? (
 					<Avatar person={{ name: "", photoUrl: photoUri }} size={PHOTO_SIZE} hasRing />
 				) : (

@@ -1,31 +1,14 @@
-import { hasErrorCode, type School } from "@najma/domain"
+import { hasErrorCode } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useFormContext, useWatch } from "react-hook-form"
 import { ActivityIndicator } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useSchoolLookup } from "../../hooks/family/useSchoolLookup"
 import { useLocale } from "../../hooks/useLocale"
-import { ChipField } from "../form/ChipField"
 import { TextField } from "../form/TextField"
 import { Button } from "../ui/Button"
-import { ErrorNotice, Notice } from "../ui/Notice"
-
-/** The school's name over its grades, bound to `grade` in the enclosing FormProvider. */
-export function GradeField({ school }: { school: Pick<School, "name" | "grades"> }): ReactElement {
-	const { t, language } = useLocale()
-	const { control } = useFormContext()
-	return (
-		<>
-			<Notice tone="green" icon="school" message={school.name[language]} />
-			<ChipField
-				control={control}
-				name="grade"
-				label={t("family.childForm.grade")}
-				options={school.grades.map((grade) => ({ value: grade, label: grade }))}
-			/>
-		</>
-	)
-}
+import { ErrorNotice } from "../ui/Notice"
+import { GradeField } from "./GradeField"
 
 /** The fields of `schoolChoiceSchema`, bound to the enclosing FormProvider. A valid code shows the grades. */
 export function SchoolFields(): ReactElement {

@@ -1,10 +1,11 @@
 import { contactDetailsSchema } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { FormProvider } from "react-hook-form"
+import { ContactFields } from "../../components/auth/ContactFields"
 import { PhotoField } from "../../components/family/PhotoField"
 import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
-import { TextField } from "../../components/form/TextField"
 import { AppText } from "../../components/ui/AppText"
 import { showSuccessToast } from "../../helpers/toasts"
 import { photoUriSchema, usePhotoUpload } from "../../hooks/family/usePhotoUpload"
@@ -34,14 +35,9 @@ export function EditProfileScreen(): ReactElement {
 	return (
 		<FormScreen form={form} title={t("auth.profile.title")} submitLabel={t("common.save")}>
 			<PhotoField control={form.control} name="photoUri" />
-			<TextField
-				control={form.control}
-				name="name"
-				label={t("auth.fields.name")}
-				kind="name"
-				autoComplete="name"
-			/>
-			<TextField control={form.control} name="phone" label={t("auth.fields.phone")} kind="phone" />
+			<FormProvider {...form}>
+				<ContactFields />
+			</FormProvider>
 			<Field label={t("auth.fields.email")}>
 				<AppText color="textSecondary">{user.email}</AppText>
 			</Field>

@@ -1,10 +1,11 @@
 import { type AppError, type SignUpDraft, signUpDraftSchema, signUpRoleSchema } from "@najma/domain"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
+import { FormProvider } from "react-hook-form"
+import { ContactFields } from "../../components/auth/ContactFields"
 import { FormHeading } from "../../components/auth/FormHeading"
 import { LanguageButton } from "../../components/auth/LanguageButton"
 import { ChipField } from "../../components/form/ChipField"
 import { FormScreen } from "../../components/form/FormScreen"
-import { TextField } from "../../components/form/TextField"
 import { Button } from "../../components/ui/Button"
 import { LaunchView } from "../../components/ui/LaunchView"
 import { useSignOut } from "../../hooks/session/useSignOut"
@@ -60,14 +61,9 @@ function ProfileForm({ onSubmit }: SubmitProps): ReactElement {
 					label: t(`auth.finishSignUp.${role}`),
 				}))}
 			/>
-			<TextField
-				control={form.control}
-				name="name"
-				label={t("auth.fields.name")}
-				kind="name"
-				autoComplete="name"
-			/>
-			<TextField control={form.control} name="phone" label={t("auth.fields.phone")} kind="phone" />
+			<FormProvider {...form}>
+				<ContactFields />
+			</FormProvider>
 			<Button label={t("common.signOut")} variant="link" size="small" onPress={signOut} />
 		</FormScreen>
 	)

@@ -48,11 +48,7 @@ function GuardianList({ guardians, invitations, onOpenInvitation }: ListProps): 
 					<SectionHeader title={t("family.invitation.sectionTitle")} />
 					<RowGroup>
 						{invitations.map((invitation) => (
-							<InvitationRow
-								key={invitation.id}
-								invitation={invitation}
-								onPress={() => onOpenInvitation(invitation)}
-							/>
+							<InvitationRow key={invitation.id} invitation={invitation} onOpen={onOpenInvitation} />
 						))}
 					</RowGroup>
 				</>
@@ -71,7 +67,7 @@ export function GuardiansScreen(): ReactElement {
 	const [isInviting, setIsInviting] = useState(false)
 	const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null)
 
-	function openInvitation(invitation: Invitation): void {
+	function openNewInvitation(invitation: Invitation): void {
 		setIsInviting(false)
 		setSelectedInvitation(invitation)
 	}
@@ -84,9 +80,11 @@ export function GuardiansScreen(): ReactElement {
 			}
 		>
 			<QueryView result={result}>
-				{(members) => <GuardianList {...members} onOpenInvitation={openInvitation} />}
+				{(members) => <GuardianList {...members} onOpenInvitation={setSelectedInvitation} />}
 			</QueryView>
-			{isInviting && <InviteGuardianSheet onCreate={openInvitation} onClose={() => setIsInviting(false)} />}
+			{isInviting && (
+				<InviteGuardianSheet onCreate={openNewInvitation} onClose={() => setIsInviting(false)} />
+			)}
 			{selectedInvitation && (
 				<InvitationSheet
 					invitation={selectedInvitation}
