@@ -14,6 +14,8 @@ import { useAction } from "./useAction"
 type Options<Input extends FieldValues, Output> = {
 	schema: z.ZodType<Output, Input>
 	defaultValues: DefaultValues<NoInfer<Input>>
+	/** For a stored record, which may be a cached copy: unedited fields follow changes to `defaultValues`. */
+	syncsDefaultValues?: boolean
 	onSubmit: (values: NoInfer<Output>) => Promise<void> | void
 	/** Server errors to show beside a field. Their translations must take no parameter. */
 	fieldsByErrorCode?: Partial<Record<ErrorCode, FieldPath<NoInfer<Input>>>>
@@ -27,12 +29,15 @@ export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, un
 	submitError: unknown
 }
 
+const SYNC_RESET_OPTIONS = { keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true }
+
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
 	options: Options<Input, Output>,
 ): ZodForm<Input, Output> {
-	const { schema, defaultValues, onSubmit, fieldsByErrorCode = {} } = options
+	const { schema, defaultValues, syncsDefaultValues, onSubmit, fieldsByErrorCode = {} } = options
 	const form = useForm<Input, unknown, Output>({
 		defaultValues,
+		...(syncsDefaultValues && { values: defaultValues as Input, resetOptions: SYNC_RESET_OPTIONS }),
 		resolver: zodResolver(schema, { error: getValidationMessage }),
 	})
 	const [submitError, setSubmitError] = useState<unknown>(null)

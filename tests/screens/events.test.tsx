@@ -48,6 +48,17 @@ describe("virtual classes", () => {
 		expect(await screen.findByRole("button", { name: "Edit Decimals" })).toBeVisible()
 	})
 
+	it("updates an unedited field of the edit form when the class changes", async () => {
+		const { teacher, classId } = await createClassFixture(server)
+		await renderApp({ user: teacher, path: "classes" })
+		await pressButton("Edit Fractions")
+		await screen.findByDisplayValue("Fractions")
+
+		await server.updateDocument(virtualClassesCollection, classId, { title: "Decimals" })
+
+		expect(await screen.findByDisplayValue("Decimals")).toBeVisible()
+	})
+
 	it("marks a class that the teacher cancels", async () => {
 		const { teacher } = await createClassFixture(server)
 		await renderApp({ user: teacher, path: "classes" })
@@ -84,7 +95,7 @@ describe("a family's events", () => {
 		expect(await screen.findByText("Going: Layla, Omar")).toBeVisible()
 	})
 
-	it("shows Event full when the last seat goes while the sheet is open", async () => {
+	it("shows Event full when the last seat is taken while the sheet is open", async () => {
 		const { parent, eventId } = await createEventFixture(server)
 		await renderApp({ user: parent, path: "events" })
 		await pressButton("Register for Science fair")
@@ -140,7 +151,7 @@ describe("an administrator's events", () => {
 		expect(await screen.findByText("1 of 25 seats taken")).toBeVisible()
 	})
 
-	it("lists who is coming", async () => {
+	it("lists the registered children", async () => {
 		const { admin, eventId } = await createRegistrationFixture(server)
 
 		await renderApp({ user: admin, path: `events/${eventId}` })

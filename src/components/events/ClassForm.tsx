@@ -43,6 +43,7 @@ export function ClassForm({
 	const form = useZodForm({
 		schema: virtualClassDraftSchema,
 		defaultValues,
+		syncsDefaultValues: true,
 		onSubmit,
 		fieldsByErrorCode: { "start-in-past": "startTime" },
 	})

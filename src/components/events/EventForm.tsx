@@ -47,6 +47,7 @@ export function EventForm({ title, submitLabel, timeZone, defaultValues, onSubmi
 	const form = useZodForm({
 		schema: eventFormSchema,
 		defaultValues,
+		syncsDefaultValues: true,
 		onSubmit,
 		fieldsByErrorCode: { "start-in-past": "startTime", "capacity-below-registered": "capacity" },
 	})

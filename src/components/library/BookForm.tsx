@@ -29,6 +29,7 @@ export function BookForm({ screenTitle, initialFields, onSave }: Props): ReactEl
 	const form = useZodForm({
 		schema: bookFormSchema,
 		defaultValues: { ...initialFields, copyCount: String(initialFields.copyCount) },
+		syncsDefaultValues: true,
 		fieldsByErrorCode: { "copy-count-too-low": "copyCount" },
 		async onSubmit(fields) {
 			await onSave(fields)

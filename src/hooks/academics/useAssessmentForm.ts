@@ -1,5 +1,4 @@
 import { type Assessment, assessmentFormSchema, type Mark, type Student } from "@najma/domain"
-import { useEffect, useEffectEvent } from "react"
 import type * as z from "zod"
 import { useCallFunction } from "../useCallFunction"
 import { useRequestId } from "../useRequestId"
@@ -34,9 +33,10 @@ export function useAssessmentForm(
 		maxScore: String(assessment.maxScore),
 		scoresByChildId: Object.fromEntries(students.map(({ id }) => [id, String(getSavedScore(id) ?? "")])),
 	}
-	const form = useZodForm({
+	return useZodForm({
 		schema: assessmentFormSchema,
 		defaultValues: savedValues,
+		syncsDefaultValues: true,
 		async onSubmit({ title, maxScore, scoresByChildId }) {
 			// Sending only changes keeps the marks that another teacher entered meanwhile.
 			const scores = students
@@ -55,18 +55,4 @@ export function useAssessmentForm(
 			onSaved()
 		},
 	})
-
-	// The form can open on cached data, so fields that the user has not edited follow the server.
-	const refreshFields = useEffectEvent(() =>
-		form.reset(savedValues, {
-			keepDirtyValues: true,
-			keepDirty: true,
-			keepErrors: true,
-			keepIsSubmitted: true,
-		}),
-	)
-	const savedValuesJson = JSON.stringify(savedValues)
-	useEffect(() => refreshFields(), [savedValuesJson])
-
-	return form
 }
