@@ -7,10 +7,15 @@ export const scenarios: Scenario[] = [
 		path: "academics",
 		variants: ["loading", "error", "offline", "narrow", "stress", "tall"],
 	},
-	{ name: "family-grades", account: "parent", path: "academics/grades", variants: ["narrow", "stress"] },
-	{ name: "family-behaviour", account: "parent", path: "academics/behaviour" },
+	{
+		name: "family-grades",
+		account: "parent",
+		path: "academics/grades",
+		variants: ["empty", "narrow", "stress"],
+	},
+	{ name: "family-behaviour", account: "parent", path: "academics/behaviour", variants: ["empty", "stress"] },
 	{ name: "family-pending", account: "pendingParent", path: "academics" },
-	{ name: "family-absence-note", account: "parent", path: "absence-note" },
+	{ name: "family-absence-note", account: "parent", path: "absence-note", variants: ["stress"] },
 	{
 		name: "staff-attendance",
 		account: "teacher",

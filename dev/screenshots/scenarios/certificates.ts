@@ -111,9 +111,16 @@ export const scenarios: Scenario[] = [
 		path: "certificates/reports/2A",
 		runSteps: (page) => tapButton(page, "Preview"),
 	},
+	{ name: "grade-no-marks", account: "admin", path: "certificates/reports/1A" },
 	{ name: "upload", account: "teacher", path: "certificates/upload/4B", runSteps: submitDamagedFile },
 	{ name: "manage", account: "teacher", path: REPORT_PATH },
 	{ name: "correct", account: "teacher", path: REPORT_PATH, runSteps: (page) => tapButton(page, "Correct") },
+	{
+		name: "correct-wording",
+		account: "teacher",
+		path: CERTIFICATE_PATH,
+		runSteps: (page) => tapButton(page, "Correct"),
+	},
 	{
 		name: "revoke",
 		account: "teacher",

@@ -40,7 +40,8 @@ export const scenarios: Scenario[] = [
 		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{ name: "list-child", account: "layla", path: "events" },
-	{ name: "detail", account: "parent", path: "events/faisal_museum" },
+	{ name: "detail", account: "parent", path: "events/faisal_museum", variants: ["stress"] },
+	{ name: "detail-child", account: "layla", path: "events/faisal_sports-day" },
 	{
 		name: "register",
 		account: "parent",
@@ -60,6 +61,12 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => tapButton(page, "Cancel Layla’s registration"),
 	},
 	{ name: "staff-events", account: "admin", path: "events", variants: ["empty"] },
+	{
+		name: "staff-events-past",
+		account: "admin",
+		path: "events",
+		runSteps: (page) => page.getByRole("tab", { name: "Past" }).click(),
+	},
 	{ name: "attendees", account: "admin", path: "events/faisal_museum", variants: ["narrow", "stress"] },
 	{
 		name: "event-new-errors",

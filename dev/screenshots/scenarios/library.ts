@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
 		path: "library",
 		runSteps: (page) => searchBooks(page, "dinosaur", "Lewis Carroll"),
 	},
-	{ name: "history", account: "parent", path: "library/history" },
+	{ name: "history", account: "parent", path: "library/history", variants: ["empty"] },
 	{ name: "book-borrowed", account: "parent", path: "books/mona_treasure" },
 	{ name: "book-available", account: "layla", path: "books/mona_sindbad" },
 	{ name: "work-rows", account: "librarian" },
@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
 		path: "library?tab=overdue",
 		runSteps: (page) => tapButton(page, /Omar/),
 	},
-	{ name: "desk-book", account: "librarian", path: "books/mona_garden" },
+	{ name: "desk-book", account: "librarian", path: "books/mona_garden", variants: ["stress"] },
 	{ name: "desk-edit", account: "librarian", path: "books/mona_garden/edit" },
 	{
 		name: "desk-add-errors",

@@ -1,4 +1,6 @@
 import type { Page } from "playwright-core"
+import { createLocalContext } from "../../emulators/localServer"
+import { getSeedJoinCode } from "../../seed/school"
 import { type Scenario, tapButton } from "../scenario"
 
 async function openLocationStep(page: Page): Promise<void> {
@@ -14,6 +16,11 @@ async function openYearStep(page: Page): Promise<void> {
 	await tapButton(page, "Next")
 }
 
+async function submitJoinCode(page: Page): Promise<void> {
+	await page.getByLabel("School join code").fill(await getSeedJoinCode(createLocalContext()))
+	await tapButton(page, "Find school")
+}
+
 function tapButtons(...names: RegExp[]): Scenario["runSteps"] {
 	return async (page) => {
 		for (const name of names) await tapButton(page, name)
@@ -26,6 +33,7 @@ const REGISTRATION = { account: "newStaff", path: "school/register" } as const
 export const scenarios: Scenario[] = [
 	{ name: "entry-start", account: "newStaff", variants: ["narrow", "stress"] },
 	{ name: "entry-join", account: "newStaff", path: "school/join" },
+	{ name: "entry-join-confirm", account: "newStaff", path: "school/join", runSteps: submitJoinCode },
 	{ name: "entry-waiting", account: "pendingStaff" },
 	{ name: "entry-register", ...REGISTRATION, variants: ["tall"] },
 	{ name: "entry-register-location", ...REGISTRATION, runSteps: openLocationStep },
@@ -39,6 +47,18 @@ export const scenarios: Scenario[] = [
 	},
 	{ name: "student", account: "teacher", path: "students/sara_layla", variants: ["narrow", "stress"] },
 	{
+		name: "student-behaviour",
+		account: "teacher",
+		path: "students/sara_layla",
+		runSteps: (page) => page.getByRole("tab", { name: "Behaviour" }).click(),
+	},
+	{
+		name: "student-menu",
+		account: "admin",
+		path: "students/sara_layla",
+		runSteps: tapButtons(/Move or withdraw/),
+	},
+	{
 		name: "student-withdraw",
 		account: "admin",
 		path: "students/sara_layla",
@@ -51,9 +71,11 @@ export const scenarios: Scenario[] = [
 	{ name: "settings-code", ...SETTINGS, runSteps: tapButtons(/^Replace/) },
 	{ name: "settings-details", ...SETTINGS, runSteps: tapButtons(/^Name and hours/) },
 	{ name: "settings-grades", ...SETTINGS, runSteps: tapButtons(/^Grades/, /^Add grades/) },
+	{ name: "settings-location", ...SETTINGS, runSteps: tapButtons(/^Location/) },
+	{ name: "settings-subjects", ...SETTINGS, runSteps: tapButtons(/^Subjects/) },
 	{ name: "settings-terms", ...SETTINGS, runSteps: tapButtons(/^Terms/, /^Term 2/) },
 	{ name: "settings-limit", ...SETTINGS, runSteps: tapButtons(/^Daily spending/) },
-	{ name: "admin-staff", account: "admin", path: "staff" },
+	{ name: "admin-staff", account: "admin", path: "staff", variants: ["stress"] },
 	{
 		name: "admin-staff-request",
 		account: "admin",
