@@ -94,18 +94,27 @@ describe("uploading a file", () => {
 		expect(await screen.findByRole("button", { name: "Spelling Bee" })).toBeVisible()
 	})
 
-	it("shows the upload error on the filled form", async () => {
+	async function submitPasswordProtectedFile() {
 		const { teacher } = await createCertificateFixture(server)
 		const { services } = await renderApp({ user: teacher, path: "certificates" })
 		const file = { name: "locked.pdf", base64: buildPasswordProtectedPdf().toString("base64") }
 		jest.spyOn(services.documentPicker, "pickDocument").mockResolvedValue(file)
 		await fillUploadForm()
-
 		await pressButton("Send to the family")
+	}
+
+	it("names the cause of a rejected upload", async () => {
+		await submitPasswordProtectedFile()
 
 		expect(
 			await screen.findByText("This PDF is protected by a password. Save a copy without one."),
 		).toBeVisible()
+	})
+
+	it("keeps the title after a rejected upload", async () => {
+		await submitPasswordProtectedFile()
+		await screen.findByText(/protected by a password/)
+
 		expect(screen.getByDisplayValue("Spelling Bee")).toBeVisible()
 	})
 })

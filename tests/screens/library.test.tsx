@@ -75,11 +75,11 @@ describe("a librarian", () => {
 		expect(await screen.findByRole("button", { name: "Return Treasure Island" })).toBeOnTheScreen()
 	})
 
-	it("takes an overdue book back", async () => {
+	it("returns an overdue book", async () => {
 		const { librarian, school, lendBook } = await createTestLibrary(server)
 		const { loanId } = await lendBook()
 		await server.updateDocument(loansCollection, loanId, {
-			dueDate: addDays(getLocalDate(new Date(), school.timeZone), -3),
+			dueDate: addDays(getLocalDate(server.clock.getNow(), school.timeZone), -3),
 		})
 		await renderApp({ user: librarian, path: "library" })
 		await pressRole("tab", "Overdue")

@@ -55,7 +55,7 @@ describe("registering a school", () => {
 })
 
 describe("joining a school", () => {
-	it("waits for approval after a right code", async () => {
+	it("waits for approval after a valid code", async () => {
 		const { admin } = await createTestClass(server)
 		await renderApp({ user: await createNewStaff() })
 		await pressButton("Join my school")

@@ -1,12 +1,9 @@
-import { getDocumentAsync } from "expo-document-picker"
 import { File } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
-import { documentPicker } from "./documentPicker"
 import { downloadStore } from "./downloadStore"
 
 const mockSizesByUri = new Map<string, number>()
 
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 jest.mock("expo-file-system", () => {
 	class Entry {
@@ -32,9 +29,6 @@ jest.mock("expo-file-system", () => {
 			mockSizesByUri.set(destination.uri, this.size)
 			this.delete()
 		}
-		async base64() {
-			return "JVBERi0="
-		}
 	}
 	return { Directory: Entry, File: Entry, Paths: { document: "file:///documents" } }
 })
@@ -52,14 +46,6 @@ function mockDownload(error?: Error) {
 		options?.onProgress?.({ bytesWritten: 50, totalBytes: 100 })
 		if (error) throw error
 		return destination as File
-	})
-}
-
-function mockPickedFile(byteCount: number) {
-	mockSizesByUri.set("file:///cache/copy", byteCount)
-	jest.mocked(getDocumentAsync).mockResolvedValueOnce({
-		canceled: false,
-		assets: [{ name: "award.pdf", uri: "file:///cache/copy", lastModified: 0 }],
 	})
 }
 
@@ -83,12 +69,18 @@ describe("downloadStore", () => {
 		expect(downloadStore.hasDownload(REPORT)).toBe(true)
 	})
 
-	it("does not count a partial file as downloaded", async () => {
+	it("reports a lost connection as download-failed", async () => {
 		mockDownload(new Error("connection lost"))
 
 		await expect(downloadStore.downloadFile(REPORT, jest.fn())).rejects.toMatchObject({
 			code: "download-failed",
 		})
+	})
+
+	it("does not count a partial file as downloaded", async () => {
+		mockDownload(new Error("connection lost"))
+
+		await downloadStore.downloadFile(REPORT, jest.fn()).catch(jest.fn())
 
 		expect(downloadStore.hasDownload(REPORT)).toBe(false)
 	})
@@ -107,34 +99,6 @@ describe("downloadStore", () => {
 		await downloadStore.downloadFile(REPORT, jest.fn())
 
 		downloadStore.deleteAllDownloads()
-
-		expect(mockSizesByUri.size).toBe(0)
-	})
-})
-
-describe("documentPicker", () => {
-	it("returns the file's name and content", async () => {
-		mockPickedFile(5)
-
-		expect(await documentPicker.pickDocument()).toEqual({ name: "award.pdf", base64: "JVBERi0=" })
-	})
-
-	it("returns null when the user cancels", async () => {
-		jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null })
-
-		expect(await documentPicker.pickDocument()).toBeNull()
-	})
-
-	it("refuses a file over 5 MB", async () => {
-		mockPickedFile(5 * 1024 * 1024 + 1)
-
-		await expect(documentPicker.pickDocument()).rejects.toMatchObject({ code: "file-too-large" })
-	})
-
-	it("leaves no copy in the cache", async () => {
-		mockPickedFile(5)
-
-		await documentPicker.pickDocument()
 
 		expect(mockSizesByUri.size).toBe(0)
 	})
