@@ -42,6 +42,22 @@ describe("taking attendance", () => {
 		expect(screen.getByRole("button", { name: "Layla Haddad: Absent" })).toBeVisible()
 	})
 
+	it("shows a colleague's correction of a status that the teacher saved", async () => {
+		const { admin, teacher, child } = await createTestClass(server)
+		await renderApp({ user: teacher, path: `attendance/4B/${PAST_TUESDAY}` })
+		await pressButton("Layla Haddad: Present")
+		await pressButton("Save for 1 student")
+		await screen.findByText("All saved")
+
+		await server.callFunction(admin, "saveAttendance", {
+			grade: "4B",
+			date: PAST_TUESDAY,
+			entries: [{ childId: child.id, status: "late" }],
+		})
+
+		expect(await screen.findByRole("button", { name: "Layla Haddad: Late" })).toBeVisible()
+	})
+
 	it("shows the teacher the note that a parent sent", async () => {
 		const { parent, teacher } = await createTestClass(server)
 		await renderApp({ user: parent, path: "absence-note" })

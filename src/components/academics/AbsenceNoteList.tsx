@@ -8,7 +8,7 @@ import {
 	type IllustrationName,
 	queryChildAbsenceNotes,
 } from "@najma/domain"
-import { type ReactElement, useState } from "react"
+import { memo, type ReactElement, useState } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
@@ -32,7 +32,7 @@ const REASON_ILLUSTRATIONS: Record<AbsenceReason, IllustrationName> = {
 	other: "envelope",
 }
 
-function AbsenceNoteRow({ note }: { note: AbsenceNote }): ReactElement {
+const AbsenceNoteRow = memo(function AbsenceNoteRow({ note }: { note: AbsenceNote }): ReactElement {
 	const { t, language } = useLocale()
 	const user = useCurrentUser()
 	const callFunction = useCallFunction()
@@ -76,7 +76,7 @@ function AbsenceNoteRow({ note }: { note: AbsenceNote }): ReactElement {
 			/>
 		</>
 	)
-}
+})
 
 /** A child's absence notes, latest first. It renders nothing when there are none. */
 export function AbsenceNoteList({ scope }: { scope: ChildScope }): ReactElement {

@@ -84,7 +84,13 @@ export function AssessmentForm({ school, ...source }: AssessmentSource & { schoo
 			) : (
 				<RowGroup>
 					{students.map((student, index) => (
-						<ScoreRow key={student.id} form={form} student={student} nextStudent={students[index + 1]} />
+						<ScoreRow
+							key={student.id}
+							control={form.control}
+							setFocus={form.setFocus}
+							student={student}
+							nextStudentId={students[index + 1]?.id}
+						/>
 					))}
 				</RowGroup>
 			)}

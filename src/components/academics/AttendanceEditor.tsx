@@ -63,7 +63,7 @@ export function AttendanceEditor({ school, grade, initialDate }: Props): ReactEl
 			</Row>
 			{date > today && <Notice message={t("errors.attendance-in-future")} />}
 			{!isSchoolDay(school, date) && <Notice tone="gold" message={t("academics.attendance.weekendNotice")} />}
-			{hasStudents && <AttendanceTotalsRow totals={countAttendance(draft.shownEntries)} />}
+			{hasStudents && <AttendanceTotalsRow totals={countAttendance(draft.displayedEntries)} />}
 		</>
 	)
 	const saveButton = (
@@ -90,11 +90,12 @@ export function AttendanceEditor({ school, grade, initialDate }: Props): ReactEl
 				empty={<NoStudentsState school={school} />}
 				renderRow={(entry) => (
 					<AttendanceRow
-						entry={entry}
+						student={entry.student}
+						absenceNote={entry.absenceNote}
 						status={draft.getStatus(entry)}
 						isExpanded={entry.id === expandedId}
-						onChangeStatus={(status) => draft.setStatus(entry, status)}
-						onChangeExpanded={(isExpanded) => setExpandedId(isExpanded ? entry.id : null)}
+						onChangeStatus={draft.setStatus}
+						onChangeExpandedId={setExpandedId}
 					/>
 				)}
 			/>
@@ -107,7 +108,7 @@ export function AttendanceEditor({ school, grade, initialDate }: Props): ReactEl
 					onCancel={() => setIsPickingDate(false)}
 				/>
 			)}
-			<DiscardGuard hasUnsavedChanges={draft.hasEdits} />
+			<DiscardGuard hasUnsavedChanges={draft.hasUnsavedEdits} />
 		</Screen>
 	)
 }

@@ -1,6 +1,6 @@
-import { ATTENDANCE_STATUSES, type AttendanceStatus, type RosterEntry } from "@najma/domain"
+import { type AbsenceNote, ATTENDANCE_STATUSES, type AttendanceStatus, type Student } from "@najma/domain"
 import * as Haptics from "expo-haptics"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
@@ -34,20 +34,22 @@ function StatusOption({ status, isSelected, onPress }: OptionProps): ReactElemen
 }
 
 type Props = {
-	entry: RosterEntry
+	student: Student
+	absenceNote: AbsenceNote | null
 	status: AttendanceStatus | null
 	isExpanded: boolean
-	onChangeStatus: (status: AttendanceStatus) => void
-	onChangeExpanded: (isExpanded: boolean) => void
+	onChangeStatus: (childId: string, status: AttendanceStatus) => void
+	onChangeExpandedId: (childId: string | null) => void
 }
 
 /** The first tap marks a present student absent, the usual exception, and shows the other statuses. */
-export function AttendanceRow({
-	entry,
+export const AttendanceRow = memo(function AttendanceRow({
+	student,
+	absenceNote,
 	status,
 	isExpanded,
 	onChangeStatus,
-	onChangeExpanded,
+	onChangeExpandedId,
 }: Props): ReactElement {
 	const { t } = useLocale()
 	const { tone, icon } = getStatusStyle(status)
@@ -55,18 +57,18 @@ export function AttendanceRow({
 
 	function toggleOptions(): void {
 		void Haptics.selectionAsync()
-		if (!isExpanded && status === "present") onChangeStatus("absent")
-		onChangeExpanded(!isExpanded)
+		if (!isExpanded && status === "present") onChangeStatus(student.id, "absent")
+		onChangeExpandedId(isExpanded ? null : student.id)
 	}
 
 	function selectStatus(nextStatus: AttendanceStatus): void {
-		onChangeStatus(nextStatus)
-		onChangeExpanded(false)
+		onChangeStatus(student.id, nextStatus)
+		onChangeExpandedId(null)
 	}
 
 	const statusButton = (
 		<Touchable
-			aria-label={`${entry.student.name}: ${statusText}`}
+			aria-label={`${student.name}: ${statusText}`}
 			aria-expanded={isExpanded}
 			onPress={toggleOptions}
 			style={[styles.button, { backgroundColor: theme.tones[tone].fill }]}
@@ -79,7 +81,7 @@ export function AttendanceRow({
 	)
 	return (
 		<>
-			<RosterRow entry={entry} action={statusButton} />
+			<RosterRow student={student} absenceNote={absenceNote} action={statusButton} />
 			{isExpanded && (
 				<Row role="radiogroup" gap="xs" style={styles.options}>
 					{ATTENDANCE_STATUSES.map((option) => (
@@ -94,7 +96,7 @@ export function AttendanceRow({
 			)}
 		</>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	button: {

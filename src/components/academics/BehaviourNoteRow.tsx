@@ -1,5 +1,5 @@
 import { BEHAVIOUR_PRESETS, type BehaviourNote, joinDetails } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -8,9 +8,19 @@ import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
 import { BEHAVIOUR_STYLES } from "./behaviourStyles"
 
-type Props = { note: BehaviourNote; timeZone: string; onPress?: () => void; onDelete?: () => void }
+type Props = {
+	note: BehaviourNote
+	timeZone: string
+	onPress?: () => void
+	onDelete?: (noteId: string) => void
+}
 
-export function BehaviourNoteRow({ note, timeZone, onPress, onDelete }: Props): ReactElement {
+export const BehaviourNoteRow = memo(function BehaviourNoteRow({
+	note,
+	timeZone,
+	onPress,
+	onDelete,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const { formatDay } = useDateFormat(timeZone)
 	const { kind, presetId, text, staffName, date } = note
@@ -44,11 +54,11 @@ export function BehaviourNoteRow({ note, timeZone, onPress, onDelete }: Props): 
 						icon="trash-outline"
 						variant="muted"
 						accessibilityLabel={t("academics.behaviour.delete", { title })}
-						onPress={onDelete}
+						onPress={() => onDelete(note.id)}
 					/>
 				)
 			}
 			onPress={onPress}
 		/>
 	)
-}
+})

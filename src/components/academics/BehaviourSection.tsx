@@ -43,7 +43,7 @@ export function BehaviourSection({ school, scope }: SectionProps): ReactElement 
 								key={note.id}
 								note={note}
 								timeZone={school.timeZone}
-								onDelete={canDeleteBehaviourNote(user, note) ? () => setDeletingId(note.id) : undefined}
+								onDelete={canDeleteBehaviourNote(user, note) ? setDeletingId : undefined}
 							/>
 						))}
 					</RowGroup>

@@ -31,7 +31,7 @@ function TermGrades({
 	const { t, language } = useLocale()
 	const { subjectAverages, meanPercent } = getTermAverages(school.subjects, marks)
 	const [expandedId, setExpandedId] = useState(
-		subjectAverages.find(({ markCount }) => markCount > 0)?.subject.id,
+		subjectAverages.find(({ markCount }) => markCount > 0)?.subject.id ?? null,
 	)
 
 	return (
@@ -55,11 +55,12 @@ function TermGrades({
 				return (
 					<SubjectCard
 						key={subjectId}
-						average={average}
+						subject={average.subject}
+						percent={average.percent}
 						isExpanded={isExpanded}
-						onPress={() => setExpandedId(isExpanded ? undefined : subjectId)}
+						onChangeExpandedId={setExpandedId}
 					>
-						<SubjectHistory school={school} scope={scope} subjectId={subjectId} term={term} />
+						{isExpanded && <SubjectHistory school={school} scope={scope} subjectId={subjectId} term={term} />}
 					</SubjectCard>
 				)
 			})}

@@ -1,16 +1,19 @@
-import { describeAbsence, type RosterEntry } from "@najma/domain"
-import { memo, type ReactElement, type ReactNode } from "react"
+import { type AbsenceNote, describeAbsence, type Student } from "@najma/domain"
+import type { ReactElement, ReactNode } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 
-type Props = { entry: RosterEntry; trailing?: ReactNode; action?: ReactNode; onPress?: () => void }
+type Props = {
+	student: Student
+	absenceNote: AbsenceNote | null
+	trailing?: ReactNode
+	action?: ReactNode
+	onPress?: () => void
+}
 
-export const RosterRow = memo(function RosterRow({
-	entry: { student, absenceNote },
-	...rowProps
-}: Props): ReactElement {
+export function RosterRow({ student, absenceNote, ...rowProps }: Props): ReactElement {
 	const { t } = useLocale()
 	return (
 		<ListRow
@@ -26,4 +29,4 @@ export const RosterRow = memo(function RosterRow({
 			}
 		/>
 	)
-})
+}

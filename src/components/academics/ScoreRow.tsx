@@ -1,5 +1,5 @@
 import type { Student } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useController } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { translateValidationMessage } from "../../helpers/errorMessages"
@@ -10,19 +10,23 @@ import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 
-type Props = {
-	form: AssessmentZodForm
+type Props = Pick<AssessmentZodForm, "control" | "setFocus"> & {
 	student: Student
 	/** The keyboard's Next key moves to this student. */
-	nextStudent: Student | undefined
+	nextStudentId: string | undefined
 }
 
-export function ScoreRow({ form, student, nextStudent }: Props): ReactElement {
+export const ScoreRow = memo(function ScoreRow({
+	control,
+	setFocus,
+	student,
+	nextStudentId,
+}: Props): ReactElement {
 	const { t, language } = useLocale()
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState: { error },
-	} = useController({ control: form.control, name: `scoresByChildId.${student.id}`, defaultValue: "" })
+	} = useController({ control, name: `scoresByChildId.${student.id}`, defaultValue: "" })
 
 	return (
 		<ListRow
@@ -36,17 +40,17 @@ export function ScoreRow({ form, student, nextStudent }: Props): ReactElement {
 				)
 			}
 			action={
-				<View style={styles.box}>
+				<View style={styles.inputContainer}>
 					<TextBox
 						ref={ref}
 						kind="decimal"
 						accessibilityLabel={t("academics.marks.scoreLabel", { name: student.name })}
 						placeholder="–"
 						selectTextOnFocus
-						returnKeyType={nextStudent ? "next" : "done"}
-						inputAccessoryViewButtonLabel={t(nextStudent ? "common.next" : "common.done")}
-						submitBehavior={nextStudent ? "submit" : "blurAndSubmit"}
-						onSubmitEditing={() => nextStudent && form.setFocus(`scoresByChildId.${nextStudent.id}`)}
+						returnKeyType={nextStudentId ? "next" : "done"}
+						inputAccessoryViewButtonLabel={t(nextStudentId ? "common.next" : "common.done")}
+						submitBehavior={nextStudentId ? "submit" : "blurAndSubmit"}
+						onSubmitEditing={() => nextStudentId && setFocus(`scoresByChildId.${nextStudentId}`)}
 						hasError={error !== undefined}
 						value={value}
 						onChangeText={onChange}
@@ -57,6 +61,6 @@ export function ScoreRow({ form, student, nextStudent }: Props): ReactElement {
 			}
 		/>
 	)
-}
+})
 
-const styles = StyleSheet.create({ box: { width: 88 }, input: { textAlign: "center" } })
+const styles = StyleSheet.create({ inputContainer: { width: 88 }, input: { textAlign: "center" } })

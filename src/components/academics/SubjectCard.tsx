@@ -1,5 +1,5 @@
 import { formatPercent, type SubjectAverage } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import { memo, type ReactElement, type ReactNode } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
@@ -10,18 +10,17 @@ import { IllustrationTile } from "../ui/Tile"
 import { Touchable } from "../ui/Touchable"
 import { getSubjectIllustration } from "./subjectIllustrations"
 
-type Props = {
-	average: SubjectAverage
+type Props = Pick<SubjectAverage, "subject" | "percent"> & {
 	isExpanded: boolean
-	onPress: () => void
-	/** Mounted only while the card is expanded. */
+	onChangeExpandedId: (subjectId: string | null) => void
 	children: ReactNode
 }
 
-export function SubjectCard({
-	average: { subject, percent },
+export const SubjectCard = memo(function SubjectCard({
+	subject,
+	percent,
 	isExpanded,
-	onPress,
+	onChangeExpandedId,
 	children,
 }: Props): ReactElement {
 	const { t, language } = useLocale()
@@ -30,7 +29,11 @@ export function SubjectCard({
 
 	return (
 		<Card>
-			<Touchable aria-label={`${name}: ${percentText}`} aria-expanded={isExpanded} onPress={onPress}>
+			<Touchable
+				aria-label={`${name}: ${percentText}`}
+				aria-expanded={isExpanded}
+				onPress={() => onChangeExpandedId(isExpanded ? null : subject.id)}
+			>
 				<Row>
 					<IllustrationTile name={getSubjectIllustration(subject.id)} size={44} />
 					<Column fill gap="xs">
@@ -49,7 +52,7 @@ export function SubjectCard({
 					<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="inputBorder" />
 				</Row>
 			</Touchable>
-			{isExpanded && children}
+			{children}
 		</Card>
 	)
-}
+})

@@ -1,5 +1,6 @@
 import { type CertificateBatch, joinDetails } from "@najma/domain"
-import type { ReactElement } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { memo, type ReactElement } from "react"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
@@ -7,14 +8,11 @@ import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
 import { KIND_TONES } from "./appearance"
 
-export function BatchRow({
-	batch,
-	onPress,
-}: {
-	batch: CertificateBatch
-	onPress?: () => void
-}): ReactElement {
+type Props = { batch: CertificateBatch; opensBatch?: boolean }
+
+export const BatchRow = memo(function BatchRow({ batch, opensBatch = false }: Props): ReactElement {
 	const { t, language } = useLocale()
+	const navigation = useNavigation()
 	const { formatInstantDay } = useDateFormat(useStaffSchool().data?.timeZone)
 	const { openedCount, certificateCount } = batch
 	return (
@@ -25,7 +23,7 @@ export function BatchRow({
 				t("certificates.issued.summary", { openedCount, certificateCount }),
 			)}
 			leading={<IllustrationTile name={batch.emblem} tone={KIND_TONES[batch.kind]} />}
-			onPress={onPress}
+			onPress={opensBatch ? () => navigation.navigate("CertificateBatch", { batchId: batch.id }) : undefined}
 		/>
 	)
-}
+})

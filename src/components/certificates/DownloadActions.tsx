@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { useWindowDimensions } from "react-native"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useDownload } from "../../hooks/certificates/useDownload"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useIsOffline } from "../../hooks/useIsOffline"
 import { useLocale } from "../../hooks/useLocale"
 import type { RemoteFile } from "../../services/certificates"
@@ -11,12 +11,9 @@ import { Icon } from "../ui/Icon"
 import { Row } from "../ui/Layout"
 import { ProgressBar } from "../ui/ProgressBar"
 
-/** Below this width the download label would wrap. */
-const SHARE_ICON_MIN_WIDTH = 350
-
 export function DownloadActions({ file }: { file: RemoteFile }): ReactElement {
 	const { t } = useLocale()
-	const { width, fontScale } = useWindowDimensions()
+	const isNarrow = useIsNarrow()
 	const isOffline = useIsOffline()
 	const { status, ratio, downloadFile, shareFile } = useDownload(file)
 	const isDownloading = status === "downloading"
@@ -53,7 +50,7 @@ export function DownloadActions({ file }: { file: RemoteFile }): ReactElement {
 			<Row align="stretch">
 				<Button
 					label={t("common.share")}
-					icon={width / fontScale >= SHARE_ICON_MIN_WIDTH ? "share-outline" : undefined}
+					icon={isNarrow ? undefined : "share-outline"}
 					variant="surface"
 					disabled={isOffline || isDownloading}
 					onPress={shareFile}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
-import { type ReportCardCheck, useSubjectNames } from "../../hooks/certificates/useReportCardCheck"
+import type { ReportCardCheck } from "../../hooks/certificates/useReportCardCheck"
+import { useSubjectNames } from "../../hooks/certificates/useSubjectNames"
 import { useLocale } from "../../hooks/useLocale"
 import { Notice } from "../ui/Notice"
 

@@ -20,8 +20,8 @@ type Props = {
 	children?: ReactNode
 }
 
-/** The share of the screen's height that leaves the buttons visible below the page. */
-const PAGE_HEIGHT_SHARE = 0.44
+/** The fraction of the screen's height that leaves the buttons visible below the page. */
+const PAGE_HEIGHT_RATIO = 0.44
 
 function DraftPage({ preview }: { preview: DraftPreview }): ReactElement {
 	const { t, language } = useLocale()
@@ -42,7 +42,7 @@ function DraftPage({ preview }: { preview: DraftPreview }): ReactElement {
 					/>
 				))}
 			</Row>
-			<View style={{ width: height * PAGE_HEIGHT_SHARE * A4_ASPECT_RATIO }}>
+			<View style={{ width: height * PAGE_HEIGHT_RATIO * A4_ASPECT_RATIO }}>
 				<PagePreview
 					uri={`data:image/jpeg;base64,${preview.jpegBase64[pageLanguage]}`}
 					accessibilityLabel={t("certificates.form.previewOf", { name: preview.childName })}

@@ -1,9 +1,10 @@
 import { formatPercent, getFirstName, isolateLeftToRight, type ReportComments } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
-import { type ReportCardCheck, useSubjectNames } from "../../hooks/certificates/useReportCardCheck"
+import type { ReportCardCheck } from "../../hooks/certificates/useReportCardCheck"
+import { useSubjectNames } from "../../hooks/certificates/useSubjectNames"
 import { useLocale } from "../../hooks/useLocale"
 import type { ZodForm } from "../../hooks/useZodForm"
 import { TextField } from "../form/TextField"
@@ -15,17 +16,23 @@ import { IconButton } from "../ui/IconButton"
 import { Column, Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 
-type Props = {
+type Props = Pick<ZodForm<ReportComments, ReportComments>, "control" | "setFocus" | "setValue"> & {
 	student: ReportCardCheck["students"][number]
-	form: ZodForm<ReportComments, ReportComments>
 	isSelected: boolean
-	onChange: (isSelected: boolean) => void
+	onChange: (childId: string, isSelected: boolean) => void
 }
 
-export function ReportCardRow({ student, form, isSelected, onChange }: Props): ReactElement {
+export const ReportCardRow = memo(function ReportCardRow({
+	student,
+	control,
+	setFocus,
+	setValue,
+	isSelected,
+	onChange,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const fieldName = `commentsByChildId.${student.id}` as const
-	const hasCommentField = useWatch({ control: form.control, name: fieldName }) !== undefined
+	const hasCommentField = useWatch({ control, name: fieldName }) !== undefined
 	const incompleteSubjects = useSubjectNames(student.incompleteSubjectIds)
 	const commentLabel = t("certificates.reportCards.commentFor", { name: getFirstName(student.name) })
 	const avatar = <Avatar person={student} size={40} />
@@ -51,14 +58,14 @@ export function ReportCardRow({ student, form, isSelected, onChange }: Props): R
 						})}
 						leading={avatar}
 						isChecked={isSelected}
-						onChange={onChange}
+						onChange={(isChecked) => onChange(student.id, isChecked)}
 					/>
 				</Column>
 				<IconButton
 					icon="chatbox-ellipses-outline"
 					variant={hasCommentField ? "secondary" : "muted"}
 					accessibilityLabel={t("certificates.reportCards.addComment", { name: student.name })}
-					onPress={() => (hasCommentField ? form.setFocus(fieldName) : form.setValue(fieldName, ""))}
+					onPress={() => (hasCommentField ? setFocus(fieldName) : setValue(fieldName, ""))}
 				/>
 			</Row>
 			{incompleteSubjects !== "" && (
@@ -74,7 +81,7 @@ export function ReportCardRow({ student, form, isSelected, onChange }: Props): R
 					<TextField
 						multiline
 						autoFocus
-						control={form.control}
+						control={control}
 						name={fieldName}
 						label={commentLabel}
 						hint={t("certificates.reportCards.commentHint")}
@@ -83,6 +90,6 @@ export function ReportCardRow({ student, form, isSelected, onChange }: Props): R
 			)}
 		</Column>
 	)
-}
+})
 
 const styles = StyleSheet.create({ detail: { paddingBottom: theme.spacing.md } })

@@ -23,6 +23,32 @@ type Props = {
 
 const COUNTDOWN_INTERVAL_MS = 1000
 
+/** Separate from the card, so that only this row renders at each tick of the countdown. */
+function ClassStatusRow({
+	virtualClass,
+	timeZone,
+	renderActions,
+}: Pick<Props, "virtualClass" | "timeZone" | "renderActions">): ReactElement {
+	const { t } = useLocale()
+	const now = useNow(COUNTDOWN_INTERVAL_MS)
+	const phase = getSlotPhase(virtualClass, now)
+	const isJoinable = isClassJoinable(virtualClass, now)
+	return (
+		<Row wrap gap="sm" justify="space-between">
+			{phase === "upcoming" ? (
+				<Pill
+					tone={isJoinable ? "gold" : "blue"}
+					icon="time"
+					label={formatCountdown(virtualClass.startsAt, now, timeZone, t)}
+				/>
+			) : (
+				<PhasePill phase={phase} />
+			)}
+			{!isSlotClosed(virtualClass, now) && <Row gap="sm">{renderActions(isJoinable)}</Row>}
+		</Row>
+	)
+}
+
 export function ClassCard({
 	virtualClass,
 	timeZone,
@@ -30,11 +56,7 @@ export function ClassCard({
 	avatar,
 	renderActions,
 }: Props): ReactElement {
-	const { t } = useLocale()
-	const now = useNow(COUNTDOWN_INTERVAL_MS)
 	const slotText = useSlotText(virtualClass, timeZone)
-	const phase = getSlotPhase(virtualClass, now)
-	const isJoinable = isClassJoinable(virtualClass, now)
 	const Container = isFeatured ? HeroCard : Card
 	const detailColor = isFeatured ? "textInverseSecondary" : "textSecondary"
 	const hostText = joinDetails(virtualClass.teacherName, virtualClass.roomName)
@@ -54,18 +76,12 @@ export function ClassCard({
 				{avatar}
 			</Row>
 			<IconText icon="calendar-outline" text={slotText} color={detailColor} />
-			<Row wrap gap="sm" justify="space-between">
-				{phase === "upcoming" ? (
-					<Pill
-						tone={isJoinable ? "gold" : "blue"}
-						icon="time"
-						label={formatCountdown(virtualClass.startsAt, now, timeZone, t)}
-					/>
-				) : (
-					<PhasePill phase={phase} />
-				)}
-				{!isSlotClosed(virtualClass, now) && <Row gap="sm">{renderActions(isJoinable)}</Row>}
-			</Row>
+			<ClassStatusRow
+				key={virtualClass.id}
+				virtualClass={virtualClass}
+				timeZone={timeZone}
+				renderActions={renderActions}
+			/>
 		</Container>
 	)
 }

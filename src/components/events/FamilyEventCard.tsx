@@ -1,6 +1,6 @@
 import { formatFirstNames, type SchoolEvent } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useEventAttendance } from "../../hooks/events/useEventAttendance"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
@@ -13,7 +13,11 @@ import type { RegistrationRequest } from "./RegistrationSheet"
 
 type Props = { event: SchoolEvent; timeZone: string; onRegister: (request: RegistrationRequest) => void }
 
-export function FamilyEventCard({ event, timeZone, onRegister }: Props): ReactElement {
+export const FamilyEventCard = memo(function FamilyEventCard({
+	event,
+	timeZone,
+	onRegister,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const isChild = useCurrentUser().role === "child"
@@ -48,4 +52,4 @@ export function FamilyEventCard({ event, timeZone, onRegister }: Props): ReactEl
 			)}
 		</EventCard>
 	)
-}
+})

@@ -1,5 +1,5 @@
 import { type Child, getFirstName } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -10,7 +10,11 @@ import { IconText } from "./IconText"
 
 type Props = { eventId: string; child: Child; canCancel: boolean }
 
-export function RegisteredChildRow({ eventId, child, canCancel }: Props): ReactElement {
+export const RegisteredChildRow = memo(function RegisteredChildRow({
+	eventId,
+	child,
+	canCancel,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const name = getFirstName(child.name)
@@ -46,4 +50,4 @@ export function RegisteredChildRow({ eventId, child, canCancel }: Props): ReactE
 			action={canCancel && cancelButton}
 		/>
 	)
-}
+})

@@ -1,6 +1,6 @@
 import { meetingLinksCollection, type VirtualClass } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { Linking } from "react-native"
 import { useLiveDocument } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
@@ -8,7 +8,7 @@ import { IconButton } from "../ui/IconButton"
 import { ClassCard } from "./ClassCard"
 import { JoinClassButton } from "./JoinClassButton"
 
-type Props = { virtualClass: VirtualClass; timeZone: string; onCancel: () => void }
+type Props = { virtualClass: VirtualClass; timeZone: string; onCancel: (virtualClass: VirtualClass) => void }
 
 function HostJoinButton({ virtualClass }: { virtualClass: VirtualClass }): ReactElement {
 	const { data: link, error } = useLiveDocument(meetingLinksCollection, virtualClass.id)
@@ -27,7 +27,11 @@ function HostJoinButton({ virtualClass }: { virtualClass: VirtualClass }): React
 	)
 }
 
-export function StaffClassCard({ virtualClass, timeZone, onCancel }: Props): ReactElement {
+export const StaffClassCard = memo(function StaffClassCard({
+	virtualClass,
+	timeZone,
+	onCancel,
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { id: classId, title } = virtualClass
@@ -41,7 +45,7 @@ export function StaffClassCard({ virtualClass, timeZone, onCancel }: Props): Rea
 						icon="trash-outline"
 						variant="muted"
 						accessibilityLabel={t("events.classes.cancelNamed", { title })}
-						onPress={onCancel}
+						onPress={() => onCancel(virtualClass)}
 					/>
 					<IconButton
 						icon="pencil"
@@ -54,4 +58,4 @@ export function StaffClassCard({ virtualClass, timeZone, onCancel }: Props): Rea
 			)}
 		/>
 	)
-}
+})

@@ -16,7 +16,7 @@ type Props = {
 	/** Shown above the search box. */
 	header: ReactNode
 	/** Shown between the search box and the filters, until the user types. */
-	featured?: ReactNode
+	featuredContent?: ReactNode
 }
 
 function NoBooksState({ search }: { search: BookSearch }): ReactElement {
@@ -51,10 +51,25 @@ function NoBooksState({ search }: { search: BookSearch }): ReactElement {
 }
 
 /** The searchable, paged grid of a school's books. It scrolls itself. */
-export function BookCatalogue({ schoolId, header, featured }: Props): ReactElement {
+export function BookCatalogue({ schoolId, header, featuredContent }: Props): ReactElement {
 	const { t } = useLocale()
 	const search = useBookSearch(schoolId)
 	const { result, filters, changeFilters } = search
+	// After a failed search the controls stay, so that the user can change it.
+	const isCatalogueUnavailable = result.error !== undefined && !search.isFiltered
+
+	const searchControls = (
+		<>
+			<SearchBox
+				placeholder={t("library.searchPlaceholder")}
+				maxLength={MAX_TITLE_LENGTH}
+				value={filters.searchText}
+				onChangeText={(searchText) => changeFilters({ searchText })}
+			/>
+			{filters.searchText === "" && featuredContent}
+			<BookFilterBar search={search} />
+		</>
+	)
 
 	return (
 		<PagedList
@@ -63,14 +78,7 @@ export function BookCatalogue({ schoolId, header, featured }: Props): ReactEleme
 			header={
 				<>
 					{header}
-					<SearchBox
-						placeholder={t("library.searchPlaceholder")}
-						maxLength={MAX_TITLE_LENGTH}
-						value={filters.searchText}
-						onChangeText={(searchText) => changeFilters({ searchText })}
-					/>
-					{filters.searchText === "" && featured}
-					<BookFilterBar search={search} />
+					{!isCatalogueUnavailable && searchControls}
 				</>
 			}
 			renderRow={({ books }) => <BookGridRow books={books} />}

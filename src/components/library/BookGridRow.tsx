@@ -24,34 +24,39 @@ function useCoverWidth(): number {
 	return Math.floor((contentWidth - (COLUMN_COUNT - 1) * theme.spacing.md) / COLUMN_COUNT)
 }
 
-export const BookGridRow = memo(function BookGridRow({ books }: { books: Book[] }): ReactElement {
+const BookTile = memo(function BookTile({ book }: { book: Book }): ReactElement {
 	const navigation = useNavigation()
 	const width = useCoverWidth()
 	return (
+		<Touchable
+			onPress={() => navigation.navigate("BookDetail", { bookId: book.id })}
+			style={[styles.book, { width }]}
+		>
+			<BookCover book={book} width={width} />
+			<Column style={styles.caption}>
+				<AppText bold size="small" align="center" numberOfLines={2}>
+					{book.title}
+				</AppText>
+				<AppText size="caption" color="textSecondary" align="center" numberOfLines={1}>
+					{book.author}
+				</AppText>
+			</Column>
+			<Column align="center">
+				<AvailabilityPill book={book} />
+			</Column>
+		</Touchable>
+	)
+})
+
+export function BookGridRow({ books }: { books: Book[] }): ReactElement {
+	return (
 		<Row align="stretch">
 			{books.map((book) => (
-				<Touchable
-					key={book.id}
-					onPress={() => navigation.navigate("BookDetail", { bookId: book.id })}
-					style={[styles.book, { width }]}
-				>
-					<BookCover book={book} width={width} />
-					<Column style={styles.caption}>
-						<AppText bold size="small" align="center" numberOfLines={2}>
-							{book.title}
-						</AppText>
-						<AppText size="caption" color="textSecondary" align="center" numberOfLines={1}>
-							{book.author}
-						</AppText>
-					</Column>
-					<Column align="center">
-						<AvailabilityPill book={book} />
-					</Column>
-				</Touchable>
+				<BookTile key={book.id} book={book} />
 			))}
 		</Row>
 	)
-})
+}
 
 export function BookGridSkeleton(): ReactElement {
 	const width = useCoverWidth()

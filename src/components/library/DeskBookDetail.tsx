@@ -23,7 +23,7 @@ function BookLoans({ book }: { book: Book }): ReactElement {
 				{(loans) => (
 					<RowGroup>
 						{loans.map((loan) => (
-							<DeskLoanRow key={loan.id} loan={loan} onPress={() => setSelectedLoan(loan)} />
+							<DeskLoanRow key={loan.id} loan={loan} onSelect={setSelectedLoan} />
 						))}
 					</RowGroup>
 				)}

@@ -24,7 +24,7 @@ export function DeskLoanList({ school, filter, header }: Props): ReactElement {
 			<PagedList
 				result={result}
 				header={header}
-				renderRow={(loan) => <DeskLoanRow loan={loan} onPress={() => setSelectedLoan(loan)} />}
+				renderRow={(loan) => <DeskLoanRow loan={loan} onSelect={setSelectedLoan} />}
 				empty={
 					<EmptyState
 						illustration="books"

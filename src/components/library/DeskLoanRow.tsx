@@ -1,5 +1,5 @@
 import type { Loan } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -8,8 +8,10 @@ import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { DueDatePill } from "./DueDatePill"
 
+type Props = { loan: Loan; onSelect: (loan: Loan) => void }
+
 /** An open loan as the librarian sees it. */
-export function DeskLoanRow({ loan, onPress }: { loan: Loan; onPress: () => void }): ReactElement {
+export const DeskLoanRow = memo(function DeskLoanRow({ loan, onSelect }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const { id: loanId, title } = loan
@@ -41,7 +43,7 @@ export function DeskLoanRow({ loan, onPress }: { loan: Loan; onPress: () => void
 					onPress={returnBook}
 				/>
 			}
-			onPress={onPress}
+			onPress={() => onSelect(loan)}
 		/>
 	)
-}
+})

@@ -6,15 +6,16 @@ import { Pill } from "../ui/Pill"
 
 export function DueDatePill({ loan: { dueDate, timeZone } }: { loan: Loan }): ReactElement {
 	const { t, language } = useLocale()
-	const daysLeft = countDaysBetween(useToday(timeZone), dueDate)
+	const remainingDayCount = countDaysBetween(useToday(timeZone), dueDate)
 
-	if (daysLeft < 0) return <Pill tone="red" label={t("library.due.overdue", { count: -daysLeft })} />
-	if (daysLeft <= 1)
+	if (remainingDayCount < 0)
+		return <Pill tone="red" label={t("library.due.overdue", { count: -remainingDayCount })} />
+	if (remainingDayCount <= 1)
 		return (
 			<Pill
 				tone="orange"
 
-				label={t(daysLeft === 0 ? "library.due.today" : "library.due.tomorrow")}
+				label={t(remainingDayCount === 0 ? "library.due.today" : "library.due.tomorrow")}
 			/>
 		)
 	return (

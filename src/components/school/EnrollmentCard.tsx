@@ -1,6 +1,5 @@
 import { type Enrollment, formatDate, getFirstName, joinDetails } from "@najma/domain"
-import type { ReactElement } from "react"
-import { getErrorMessage } from "../../helpers/errorMessages"
+import { memo, type ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useEnrollmentChecks } from "../../hooks/school/useEnrollmentChecks"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -11,17 +10,27 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Layout"
 import { Notice } from "../ui/Notice"
+import { QueryErrorNotice } from "../ui/QueryErrorNotice"
 import { RowGroup } from "../ui/RowGroup"
 import { ContactRow } from "./ContactRow"
 import { StudentRow } from "./StudentRow"
 
-type Props = { enrollment: Enrollment; pendingCount: number; onDecline: () => void }
+type Props = {
+	enrollment: Enrollment
+	sameBirthDateCount: number
+	onDecline: (enrollment: Enrollment) => void
+}
 
 /** A request with all that staff need to decide it. Confirm waits for the checks, so a duplicate is always seen. */
-export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): ReactElement {
+export const EnrollmentCard = memo(function EnrollmentCard({
+	enrollment,
+	sameBirthDateCount,
+	onDecline,
+}: Props): ReactElement {
 	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
-	const { checks, error, refreshChecks } = useEnrollmentChecks(enrollment, pendingCount)
+	const checksResult = useEnrollmentChecks(enrollment, sameBirthDateCount)
+	const checks = checksResult.data
 	const { childId, grade, child, parent } = enrollment
 
 	async function confirmEnrollment(): Promise<void> {
@@ -48,11 +57,7 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 			<RowGroup variant="muted">
 				<ContactRow person={parent} relation={t("school.contact.parent")} />
 			</RowGroup>
-			{error && (
-				<Notice tone="red" icon="alert-circle" message={getErrorMessage(error, language)}>
-					<Button label={t("common.retry")} variant="surface" size="small" onPress={refreshChecks} />
-				</Notice>
-			)}
+			<QueryErrorNotice result={checksResult} />
 			{checks && !checks.isEmailVerified && (
 				<Notice
 					tone="gold"
@@ -63,7 +68,8 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 						label={t("school.enrollments.checkAgain")}
 						variant="surface"
 						size="small"
-						onPress={refreshChecks}
+						isLoading={checksResult.isLoading}
+						onPress={checksResult.retryQuery}
 					/>
 				</Notice>
 			)}
@@ -81,7 +87,7 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 					variant="surface"
 					size="small"
 					fill
-					onPress={onDecline}
+					onPress={() => onDecline(enrollment)}
 				/>
 				<Button
 					label={t("school.enrollments.confirm")}
@@ -89,11 +95,11 @@ export function EnrollmentCard({ enrollment, pendingCount, onDecline }: Props): 
 					size="small"
 					fill
 					requiresNetwork
-					isLoading={!checks && !error}
+					isLoading={checksResult.isLoading}
 					disabled={!checks?.isEmailVerified}
 					onPress={confirmEnrollment}
 				/>
 			</Row>
 		</Card>
 	)
-}
+})

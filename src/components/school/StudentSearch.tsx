@@ -38,7 +38,7 @@ export function StudentSearch({ onSelect }: { onSelect: (student: Student) => vo
 				{(students) => (
 					<RowGroup>
 						{students.map((student) => (
-							<StudentRow key={student.id} student={student} onPress={() => onSelect(student)} />
+							<StudentRow key={student.id} student={student} onPress={onSelect} />
 						))}
 					</RowGroup>
 				)}

@@ -1,34 +1,43 @@
 import type { AttendanceStatus, RosterEntry } from "@najma/domain"
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import { useCallFunction } from "../useCallFunction"
 
-type StatusesByChildId = Record<string, AttendanceStatus>
 type StatusEntry = { childId: string; status: AttendanceStatus }
+type Edit = StatusEntry & { date: string; isSaved: boolean }
 
 type AttendanceDraft = {
 	getStatus: (entry: RosterEntry) => AttendanceStatus | null
-	setStatus: (entry: RosterEntry, status: AttendanceStatus) => void
-	shownEntries: StatusEntry[]
+	setStatus: (childId: string, status: AttendanceStatus) => void
+	displayedEntries: StatusEntry[]
 	unsavedEntries: StatusEntry[]
 	/** True while the user has changed a status on any date and not saved it. */
-	hasEdits: boolean
+	hasUnsavedEdits: boolean
 	saveDraft: () => Promise<void>
 }
 
-/** Holds the user's changes over the live roster. Each date keeps its own, so changing the date loses nothing. */
+/** Holds the user's edits over the live roster. Each date keeps its own, so changing `date` loses nothing. */
 export function useAttendanceDraft(grade: string, date: string, roster: RosterEntry[]): AttendanceDraft {
 	const callFunction = useCallFunction()
-	const [editsByDate, setEditsByDate] = useState<Record<string, StatusesByChildId>>({})
-	const [savedEditsByDate, setSavedEditsByDate] = useState<Record<string, StatusesByChildId | undefined>>({})
+	const [edits, setEdits] = useState<Edit[]>([])
+	const dateEdits = edits.filter((edit) => edit.date === date)
+
+	// An edit is dropped once the roster has its status, so that it cannot mask a colleague's later change.
+	const redundantEdits = dateEdits.filter(({ childId, status }) =>
+		roster.some((entry) => entry.id === childId && entry.initialStatus === status),
+	)
+	if (redundantEdits.length > 0) setEdits(edits.filter((edit) => !redundantEdits.includes(edit)))
+
+	const setStatus = useCallback(
+		(childId: string, status: AttendanceStatus) =>
+			setEdits((currentEdits) => [
+				...currentEdits.filter((edit) => edit.date !== date || edit.childId !== childId),
+				{ date, childId, status, isSaved: false },
+			]),
+		[date],
+	)
 
 	function getStatus({ id, initialStatus }: RosterEntry): AttendanceStatus | null {
-		return editsByDate[date]?.[id] ?? initialStatus
-	}
-
-	function setStatus({ id, initialStatus }: RosterEntry, status: AttendanceStatus): void {
-		const edits = { ...editsByDate[date], [id]: status }
-		if (status === initialStatus) delete edits[id]
-		setEditsByDate({ ...editsByDate, [date]: edits })
+		return dateEdits.find(({ childId }) => childId === id)?.status ?? initialStatus
 	}
 
 	function listStatusEntries(entries: RosterEntry[]): StatusEntry[] {
@@ -44,18 +53,18 @@ export function useAttendanceDraft(grade: string, date: string, roster: RosterEn
 	async function saveDraft(): Promise<void> {
 		const familyIds = unsavedRoster.map(({ student }) => student.familyId)
 		await callFunction("saveAttendance", { grade, date, entries: unsavedEntries, familyIds })
-		// The edits stay on screen, because the reply can arrive before the listener's update.
-		setSavedEditsByDate({ ...savedEditsByDate, [date]: editsByDate[date] })
+		// Marked instead of dropped, because the response can arrive before the listener's update.
+		setEdits((currentEdits) =>
+			currentEdits.map((edit) => (dateEdits.includes(edit) ? { ...edit, isSaved: true } : edit)),
+		)
 	}
 
 	return {
 		getStatus,
 		setStatus,
-		shownEntries: listStatusEntries(roster),
+		displayedEntries: listStatusEntries(roster),
 		unsavedEntries,
-		hasEdits: Object.entries(editsByDate).some(
-			([editDate, edits]) => edits !== savedEditsByDate[editDate] && Object.keys(edits).length > 0,
-		),
+		hasUnsavedEdits: edits.some(({ isSaved }) => !isSaved),
 		saveDraft,
 	}
 }

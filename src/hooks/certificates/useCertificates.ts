@@ -8,10 +8,6 @@ import {
 	type Child,
 	queryChildCertificates,
 } from "@najma/domain"
-import { useEffect } from "react"
-import { useCallFunction } from "../useCallFunction"
-import { useCurrentUser } from "../useCurrentUser"
-import { useIsOffline } from "../useIsOffline"
 import { type LiveResult, mapResult, useLiveDocument, useOptionalDocument } from "../useLiveQuery"
 import { type PagedResult, usePagedQuery } from "../usePagedQuery"
 
@@ -37,18 +33,4 @@ export function useCertificate(
 		return { ...result, data: listedCertificate, error: undefined, isLoading: false }
 	}
 	return result
-}
-
-/** Records that a family member has seen a finished document, which clears its "New" mark. */
-export function useOpenedReceipt({ id, revision, status, openedByIds }: Certificate): void {
-	const user = useCurrentUser()
-	const callFunction = useCallFunction()
-	const isOffline = useIsOffline()
-	const isUnrecorded = user.role !== "staff" && status === "ready" && !openedByIds.includes(user.id)
-
-	useEffect(() => {
-		// A failure is tried again at the next visit or reconnection.
-		if (isUnrecorded && !isOffline)
-			callFunction("markCertificateOpened", { certificateId: id, revision }).catch(console.warn)
-	}, [isUnrecorded, isOffline, callFunction, id, revision])
 }

@@ -1,9 +1,7 @@
 import type { AppError, OperationOutput } from "@najma/domain"
 import useSWR from "swr"
-import { useStaffSchool } from "../school/useSchool"
 import { useCallFunction } from "../useCallFunction"
 import type { LiveResult } from "../useLiveQuery"
-import { useLocale } from "../useLocale"
 
 export type ReportCardCheck = OperationOutput<"checkReportCards">
 
@@ -22,14 +20,4 @@ export function useReportCardCheck(grade: string, termId: string): LiveResult<Re
 		isLoading: isValidating,
 		retryQuery: () => void mutate(),
 	}
-}
-
-/** Returns the names of the school's subjects as one list, such as "Maths, Art". */
-export function useSubjectNames(subjectIds: string[]): string {
-	const { t, language } = useLocale()
-	const subjects = useStaffSchool().data?.subjects ?? []
-	return subjects
-		.filter(({ id }) => subjectIds.includes(id))
-		.map(({ name }) => name[language])
-		.join(t("common.listSeparator"))
 }

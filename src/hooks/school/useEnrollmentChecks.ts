@@ -1,19 +1,22 @@
 import type { AppError, Enrollment, OperationOutput } from "@najma/domain"
 import useSWR from "swr"
 import { useCallFunction } from "../useCallFunction"
+import type { LiveResult } from "../useLiveQuery"
 
-type EnrollmentChecks = {
-	checks: OperationOutput<"getEnrollmentChecks"> | undefined
-	error: AppError | undefined
-	refreshChecks: () => Promise<unknown>
-}
+type EnrollmentChecks = OperationOutput<"getEnrollmentChecks">
 
-/** `pendingCount` is part of the key, because confirming one request can make another a duplicate. */
-export function useEnrollmentChecks({ childId, child }: Enrollment, pendingCount: number): EnrollmentChecks {
+/**
+ * `sameBirthDateCount` counts the pending requests with this child's birth date. It is part of the key, because
+ * confirming one of them can make another a duplicate. `data` may be a cached copy while `isLoading` is true.
+ */
+export function useEnrollmentChecks(
+	{ childId, child }: Enrollment,
+	sameBirthDateCount: number,
+): LiveResult<EnrollmentChecks> {
 	const callFunction = useCallFunction()
-	const { data, error, mutate } = useSWR<OperationOutput<"getEnrollmentChecks">, AppError>(
-		["getEnrollmentChecks", childId, child, pendingCount],
+	const { data, error, isValidating, mutate } = useSWR<EnrollmentChecks, AppError>(
+		["getEnrollmentChecks", childId, child, sameBirthDateCount],
 		() => callFunction("getEnrollmentChecks", { childId }),
 	)
-	return { checks: data, error, refreshChecks: () => mutate() }
+	return { data, error, isLoading: isValidating, retryQuery: () => void mutate() }
 }

@@ -11,12 +11,16 @@ import { useLocale } from "../../hooks/useLocale"
 export function AssessmentScreen({ route }: StaticScreenProps<{ assessmentId: string }>): ReactElement {
 	const { t } = useLocale()
 	const assessment = useLiveDocument(assessmentsCollection, route.params.assessmentId)
-	const saved = assessment.data
+	const storedAssessment = assessment.data
 	const result = combineResults({
 		assessment,
 		school: useStaffSchool(),
-		students: useGradeStudents(saved?.grade ?? null),
-		marks: useLiveQuery(saved ? queryAssessmentMarks(saved.schoolId, saved.grade, saved.id) : null),
+		students: useGradeStudents(storedAssessment?.grade ?? null),
+		marks: useLiveQuery(
+			storedAssessment
+				? queryAssessmentMarks(storedAssessment.schoolId, storedAssessment.grade, storedAssessment.id)
+				: null,
+		),
 	})
 	return (
 		<QueryScreen title={t("academics.marks.edit")} result={result}>

@@ -7,13 +7,12 @@ import {
 } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useController } from "react-hook-form"
+import { useController, useWatch } from "react-hook-form"
 import { PresetGrid } from "../../components/academics/PresetGrid"
-import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
 import { GradeStudentsGate } from "../../components/school/GradeStudentsGate"
-import { StudentChecklist } from "../../components/school/StudentChecklist"
+import { StudentChecklistField } from "../../components/school/StudentChecklistField"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -43,8 +42,7 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 	const { control } = form
 	const kind = useController({ control, name: "kind" })
 	const preset = useController({ control, name: "presetId", rules: { deps: "text" } })
-	const recipients = useController({ control, name: "childIds" })
-	const recipientCount = recipients.field.value.length
+	const recipientCount = useWatch({ control, name: "childIds" }).length
 
 	function selectKind(nextKind: BehaviourKind): void {
 		kind.field.onChange(nextKind)
@@ -65,13 +63,11 @@ function BehaviourNoteForm({ grade, studentId, students }: Params & { students: 
 			<PresetGrid kind={kind.field.value} selectedId={preset.field.value} onSelect={preset.field.onChange} />
 
 			<TextField control={control} name="text" label={t("academics.behaviour.text")} multiline />
-			<Field label={t("academics.behaviour.recipients")} error={recipients.fieldState.error?.message}>
-				{null}
-			</Field>
-			<StudentChecklist
+			<StudentChecklistField
+				form={form}
+				name="childIds"
+				label={t("academics.behaviour.recipients")}
 				students={students}
-				selectedIds={recipients.field.value}
-				onChange={recipients.field.onChange}
 			/>
 		</FormScreen>
 	)

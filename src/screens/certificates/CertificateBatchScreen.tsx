@@ -1,15 +1,12 @@
 import type { Certificate, CertificateBatch } from "@najma/domain"
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { BatchRow } from "../../components/certificates/BatchRow"
-import { RenderStatusPill } from "../../components/certificates/RenderStatusPill"
+import { RecipientRow } from "../../components/certificates/RecipientRow"
 import { RevokeButton } from "../../components/certificates/RevokeButton"
 import { AppText } from "../../components/ui/AppText"
-import { Avatar } from "../../components/ui/Avatar"
 import { Card } from "../../components/ui/Card"
-import { ListRow } from "../../components/ui/ListRow"
-import { Pill } from "../../components/ui/Pill"
 import { ProgressBar } from "../../components/ui/ProgressBar"
 import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
@@ -19,13 +16,6 @@ import { useCertificateBatch } from "../../hooks/certificates/useBatches"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useLocale } from "../../hooks/useLocale"
 
-function DeliveryPill({ certificate: { status, openedAt } }: { certificate: Certificate }): ReactElement {
-	const { t } = useLocale()
-	if (status !== "ready") return <RenderStatusPill status={status} />
-	if (openedAt === null) return <Pill tone="neutral" label={t("certificates.issued.notOpened")} />
-	return <Pill tone="green" icon="checkmark-circle" label={t("certificates.issued.opened")} />
-}
-
 function BatchDetail({
 	batch,
 	certificates,
@@ -34,24 +24,7 @@ function BatchDetail({
 	certificates: Certificate[]
 }): ReactElement {
 	const { t } = useLocale()
-	const navigation = useNavigation()
 	const { data: students = [] } = useGradeStudents(batch.grade)
-
-	function renderRecipient(certificate: Certificate): ReactElement {
-		const { id, childId, childName } = certificate
-		const person = students.find((student) => student.id === childId) ?? { name: childName, photoUrl: null }
-		return (
-			<ListRow
-				key={id}
-				title={childName}
-				leading={<Avatar person={person} size={40} />}
-				trailing={<DeliveryPill certificate={certificate} />}
-				onPress={() =>
-					navigation.navigate("CertificateDetail", { certificateId: id, listedCertificate: certificate })
-				}
-			/>
-		)
-	}
 
 	return (
 		<>
@@ -67,7 +40,15 @@ function BatchDetail({
 					{t("certificates.issued.openedHint")}
 				</AppText>
 			</Card>
-			<RowGroup>{certificates.map(renderRecipient)}</RowGroup>
+			<RowGroup>
+				{certificates.map((certificate) => (
+					<RecipientRow
+						key={certificate.id}
+						certificate={certificate}
+						photoUrl={students.find(({ id }) => id === certificate.childId)?.photoUrl ?? null}
+					/>
+				))}
+			</RowGroup>
 			<RevokeButton certificateIds={certificates.map(({ id }) => id)} />
 		</>
 	)

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { BatchRow } from "../../components/certificates/BatchRow"
 import { IssueShortcuts } from "../../components/certificates/IssueShortcuts"
@@ -16,7 +15,6 @@ import { useLocale } from "../../hooks/useLocale"
 
 function GradeBatches({ grade, gradePicker }: GradeSelection): ReactElement {
 	const { t } = useLocale()
-	const navigation = useNavigation()
 	const result = useCertificateBatches(grade)
 
 	return (
@@ -30,12 +28,7 @@ function GradeBatches({ grade, gradePicker }: GradeSelection): ReactElement {
 						<SectionHeader title={t("certificates.issued.heading")} caption={t("common.grade", { grade })} />
 					</>
 				}
-				renderRow={(batch) => (
-					<BatchRow
-						batch={batch}
-						onPress={() => navigation.navigate("CertificateBatch", { batchId: batch.id })}
-					/>
-				)}
+				renderRow={(batch) => <BatchRow batch={batch} opensBatch />}
 				empty={
 					<EmptyState
 						isCompact

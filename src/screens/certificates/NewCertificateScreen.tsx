@@ -8,18 +8,16 @@ import {
 } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
-import { useController, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { Keyboard } from "react-native"
 import { type DraftPreview, PreviewSheet } from "../../components/certificates/PreviewSheet"
 import { TemplatePicker } from "../../components/certificates/TemplatePicker"
 import { WordingFields } from "../../components/certificates/WordingFields"
-import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { GradeStudentsGate } from "../../components/school/GradeStudentsGate"
-import { StudentChecklist } from "../../components/school/StudentChecklist"
+import { StudentChecklistField } from "../../components/school/StudentChecklistField"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
 import { IconButton } from "../../components/ui/IconButton"
-import { Column } from "../../components/ui/Layout"
 import { ListRow } from "../../components/ui/ListRow"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { showSuccessToast } from "../../helpers/toasts"
@@ -46,7 +44,7 @@ function NewCertificateForm({ grade, students }: { grade: string; students: Stud
 		},
 	})
 	const [emblem, title, citation] = useWatch({ control: form.control, name: ["emblem", "title", "citation"] })
-	const { field: childIds, fieldState } = useController({ control: form.control, name: "childIds" })
+	const recipientCount = useWatch({ control: form.control, name: "childIds" }).length
 
 	function replaceWording(draft: CertificateDraft): void {
 		form.setValue("title", draft.title)
@@ -70,7 +68,7 @@ function NewCertificateForm({ grade, students }: { grade: string; students: Stud
 		<FormScreen
 			title={t("certificates.issued.newCertificate")}
 			form={form}
-			submitLabel={t(`certificates.form.${childIds.value.length > 0 ? "preview" : "chooseStudents"}`)}
+			submitLabel={t(`certificates.form.${recipientCount > 0 ? "preview" : "chooseStudents"}`)}
 			confirmsDiscard={preview === null}
 		>
 			<TemplatePicker selectedEmblem={emblem} onSelect={selectTemplate} />
@@ -92,13 +90,12 @@ function NewCertificateForm({ grade, students }: { grade: string; students: Stud
 					/>
 				</RowGroup>
 			)}
-			<Column gap="xs">
-				{/* The list can be longer than the screen, so its error goes above it. */}
-				<Field label={t("certificates.form.students")} error={fieldState.error?.message}>
-					{null}
-				</Field>
-				<StudentChecklist students={students} selectedIds={childIds.value} onChange={childIds.onChange} />
-			</Column>
+			<StudentChecklistField
+				form={form}
+				name="childIds"
+				label={t("certificates.form.students")}
+				students={students}
+			/>
 			<ConfirmSheet
 				isVisible={unconfirmedDraft !== null}
 				title={t("certificates.form.replaceTitle")}
@@ -110,7 +107,7 @@ function NewCertificateForm({ grade, students }: { grade: string; students: Stud
 			/>
 			<PreviewSheet
 				preview={preview}
-				confirmLabel={t("certificates.form.issue", { count: childIds.value.length })}
+				confirmLabel={t("certificates.form.issue", { count: recipientCount })}
 				onConfirm={issueCertificates}
 				onClose={() => setPreview(null)}
 			/>

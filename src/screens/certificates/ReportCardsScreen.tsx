@@ -1,6 +1,6 @@
 import { getCurrentTerm, reportCommentsSchema, type School } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 import { Keyboard } from "react-native"
 import { TermPicker } from "../../components/academics/TermPicker"
 import { MissingMarksNotice } from "../../components/certificates/MissingMarksNotice"
@@ -51,9 +51,9 @@ function ReportCardsForm({ school, grade }: { school: School; grade: string }): 
 		},
 	})
 
-	function setSelected(childId: string, isSelected: boolean): void {
-		setExcludedIds(isSelected ? excludedIds.filter((id) => id !== childId) : [...excludedIds, childId])
-	}
+	const setStudentSelected = useCallback((childId: string, isSelected: boolean) => {
+		setExcludedIds((ids) => (isSelected ? ids.filter((id) => id !== childId) : [...ids, childId]))
+	}, [])
 
 	async function issueReportCards(): Promise<void> {
 		await callFunction("issueReportCards", { ...form.getValues(), requestId, grade, termId, childIds })
@@ -90,9 +90,11 @@ function ReportCardsForm({ school, grade }: { school: School; grade: string }): 
 						<ReportCardRow
 							key={student.id}
 							student={student}
-							form={form}
+							control={form.control}
+							setFocus={form.setFocus}
+							setValue={form.setValue}
 							isSelected={childIds.includes(student.id)}
-							onChange={(isSelected) => setSelected(student.id, isSelected)}
+							onChange={setStudentSelected}
 						/>
 					))}
 				</RowGroup>

@@ -1,33 +1,22 @@
 import { type Child, getFirstName, isSlotClosed, queryUpcomingClasses } from "@najma/domain"
 import type { ReactElement } from "react"
-import { Linking } from "react-native"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
-import { ClassCard } from "../../components/events/ClassCard"
+import { FamilyClassCard } from "../../components/events/FamilyClassCard"
 import { IconText } from "../../components/events/IconText"
-import { JoinClassButton } from "../../components/events/JoinClassButton"
 import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
-import { Avatar } from "../../components/ui/Avatar"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
-import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useNow } from "../../hooks/useNow"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 
 function ChildClasses({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
-	const callFunction = useCallFunction()
 	const now = useNow()
 	const result = usePagedQuery(queryUpcomingClasses(child.schoolId, child.grade))
 	const nextClass = result.data?.find((virtualClass) => !isSlotClosed(virtualClass, now))
-
-	async function joinClass(classId: string): Promise<void> {
-		const { meetingUrl } = await callFunction("joinVirtualClass", { classId, childId: child.id })
-		// Unlike the in-app browser, the system hands the link to the meeting's own app.
-		await Linking.openURL(meetingUrl)
-	}
 
 	return (
 		<Screen title={t("events.classes.title")} isScrollable={false}>
@@ -42,18 +31,10 @@ function ChildClasses({ child }: { child: Child }): ReactElement {
 				}
 				skeleton={<CardSkeletons height={170} />}
 				renderRow={(virtualClass) => (
-					<ClassCard
+					<FamilyClassCard
 						virtualClass={virtualClass}
-						timeZone={child.timeZone}
+						child={child}
 						isFeatured={virtualClass.id === nextClass?.id}
-						avatar={<Avatar person={child} hasRing />}
-						renderActions={(isJoinable) => (
-							<JoinClassButton
-								title={virtualClass.title}
-								isJoinable={isJoinable}
-								onPress={() => joinClass(virtualClass.id)}
-							/>
-						)}
 					/>
 				)}
 				empty={

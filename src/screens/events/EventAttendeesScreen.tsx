@@ -1,6 +1,6 @@
 import { isSlotClosed, queryEventRegistrations } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { CancelEventButton } from "../../components/events/CancelEventButton"
 import { EventCard } from "../../components/events/EventCard"
 import { SeatUsage } from "../../components/events/SeatUsage"
@@ -20,6 +20,13 @@ import { useNow } from "../../hooks/useNow"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 
 const PAGE_SIZE = 30
+
+const AttendeeRow = memo(function AttendeeRow(attendee: {
+	name: string
+	photoUrl: string | null
+}): ReactElement {
+	return <ListRow leading={<Avatar person={attendee} />} title={attendee.name} />
+})
 
 function EventAttendees({ event, school }: EventWithSchool): ReactElement {
 	const { t } = useLocale()
@@ -55,9 +62,7 @@ function EventAttendees({ event, school }: EventWithSchool): ReactElement {
 					</>
 				}
 				getSectionTitle={({ grade }) => t("common.grade", { grade })}
-				renderRow={(registration) => (
-					<ListRow leading={<Avatar person={registration} />} title={registration.name} />
-				)}
+				renderRow={({ name, photoUrl }) => <AttendeeRow name={name} photoUrl={photoUrl} />}
 				empty={
 					<EmptyState
 						isCompact

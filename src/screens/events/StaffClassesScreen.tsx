@@ -51,7 +51,7 @@ function GradeClasses({ school, grade, gradePicker }: GradeSelection): ReactElem
 					<StaffClassCard
 						virtualClass={virtualClass}
 						timeZone={school.timeZone}
-						onCancel={() => setClassToCancel(virtualClass)}
+						onCancel={setClassToCancel}
 					/>
 				)}
 				empty={

@@ -2,8 +2,7 @@ import { queryPastEvents, queryUpcomingEvents, type School } from "@najma/domain
 import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { CardSkeletons } from "../../components/events/CardSkeletons"
-import { EventCard } from "../../components/events/EventCard"
-import { SeatUsage } from "../../components/events/SeatUsage"
+import { StaffEventCard } from "../../components/events/StaffEventCard"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
@@ -42,15 +41,7 @@ function StaffEvents({ school }: { school: School }): ReactElement {
 					/>
 				}
 				skeleton={<CardSkeletons height={280} />}
-				renderRow={(event) => (
-					<EventCard
-						event={event}
-						timeZone={school.timeZone}
-						onPress={() => navigation.navigate("EventAttendees", { eventId: event.id })}
-					>
-						<SeatUsage event={event} />
-					</EventCard>
-				)}
+				renderRow={(event) => <StaffEventCard event={event} timeZone={school.timeZone} />}
 				empty={
 					<EmptyState
 						illustration="partyPopper"

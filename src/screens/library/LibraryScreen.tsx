@@ -17,7 +17,7 @@ export function LibraryScreen(): ReactElement {
 					<BookCatalogue
 						schoolId={child.schoolId}
 						header={<ChildPicker />}
-						featured={
+						featuredContent={
 							<>
 								<OpenLoansSection child={child} />
 								<SectionHeader title={t("library.browse")} />

@@ -1,6 +1,6 @@
-import { getLatestSchoolDay, joinDetails } from "@najma/domain"
+import { getLatestSchoolDay, joinDetails, type RosterEntry } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { AttendanceHero } from "../../components/academics/AttendanceHero"
 import { AttendancePill } from "../../components/academics/AttendancePill"
 import { RosterRow } from "../../components/academics/RosterRow"
@@ -21,9 +21,24 @@ import { usePendingEnrollmentCount } from "../../hooks/school/usePendingEnrollme
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
+const ClassStudentRow = memo(function ClassStudentRow({
+	student,
+	absenceNote,
+	savedStatus,
+}: Pick<RosterEntry, "student" | "absenceNote" | "savedStatus">): ReactElement {
+	const navigation = useNavigation()
+	return (
+		<RosterRow
+			student={student}
+			absenceNote={absenceNote}
+			trailing={savedStatus && <AttendancePill status={savedStatus} />}
+			onPress={() => navigation.navigate("Student", { studentId: student.id })}
+		/>
+	)
+})
+
 function GradeRoster({ school, grade, gradePicker }: GradeSelection): ReactElement {
 	const { t } = useLocale()
-	const navigation = useNavigation()
 	const date = getLatestSchoolDay(school, useToday(school.timeZone))
 	const roster = useRoster(grade, date)
 	const hasRequests = usePendingEnrollmentCount() > 0
@@ -52,10 +67,10 @@ function GradeRoster({ school, grade, gradePicker }: GradeSelection): ReactEleme
 					joinDetails(t("common.grade", { grade }), t("common.students", { count: entries.length }))
 				}
 				renderRow={(entry) => (
-					<RosterRow
-						entry={entry}
-						trailing={entry.savedStatus && <AttendancePill status={entry.savedStatus} />}
-						onPress={() => navigation.navigate("Student", { studentId: entry.id })}
+					<ClassStudentRow
+						student={entry.student}
+						absenceNote={entry.absenceNote}
+						savedStatus={entry.savedStatus}
 					/>
 				)}
 			/>

@@ -1,53 +1,21 @@
-import { type Enrollment, operations } from "@najma/domain"
+import type { Enrollment } from "@najma/domain"
 import { type ReactElement, useState } from "react"
-import { FormSheet } from "../../components/form/FormSheet"
-import { TextField } from "../../components/form/TextField"
+import { DeclineEnrollmentSheet } from "../../components/school/DeclineEnrollmentSheet"
 import { EnrollmentCard } from "../../components/school/EnrollmentCard"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
-import { showSuccessToast } from "../../helpers/toasts"
 import { usePendingEnrollments } from "../../hooks/school/usePendingEnrollments"
-import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
-import { useZodForm } from "../../hooks/useZodForm"
-
-function DeclineSheet({
-	enrollment,
-	onClose,
-}: {
-	enrollment: Enrollment
-	onClose: () => void
-}): ReactElement {
-	const { t } = useLocale()
-	const callFunction = useCallFunction()
-	const form = useZodForm({
-		schema: operations.declineEnrollment.input,
-		defaultValues: { childId: enrollment.childId, note: "" },
-		async onSubmit(values) {
-			await callFunction("declineEnrollment", values)
-			showSuccessToast(t("school.staff.declinedToast"))
-			onClose()
-		},
-	})
-
-	return (
-		<FormSheet
-			form={form}
-			title={t("school.enrollments.declineTitle", { name: enrollment.child.name })}
-			message={t("school.enrollments.declineMessage")}
-			submitLabel={t("school.enrollments.declineConfirm")}
-			onClose={onClose}
-		>
-			<TextField control={form.control} name="note" label={t("school.enrollments.declineNote")} multiline />
-		</FormSheet>
-	)
-}
 
 export function EnrollmentsScreen(): ReactElement {
 	const { t } = useLocale()
 	const enrollments = usePendingEnrollments()
 	const [decliningEnrollment, setDecliningEnrollment] = useState<Enrollment | null>(null)
+
+	function countRequestsByBirthDate(birthDate: string): number {
+		return (enrollments.data ?? []).filter(({ child }) => child.birthDate === birthDate).length
+	}
 
 	return (
 		<Screen title={t("school.enrollments.title")} isScrollable={false}>
@@ -58,8 +26,8 @@ export function EnrollmentsScreen(): ReactElement {
 					<EnrollmentCard
 						key={enrollment.id}
 						enrollment={enrollment}
-						pendingCount={enrollments.data?.length ?? 0}
-						onDecline={() => setDecliningEnrollment(enrollment)}
+						sameBirthDateCount={countRequestsByBirthDate(enrollment.child.birthDate)}
+						onDecline={setDecliningEnrollment}
 					/>
 				)}
 				empty={
@@ -72,7 +40,10 @@ export function EnrollmentsScreen(): ReactElement {
 				}
 			/>
 			{decliningEnrollment && (
-				<DeclineSheet enrollment={decliningEnrollment} onClose={() => setDecliningEnrollment(null)} />
+				<DeclineEnrollmentSheet
+					enrollment={decliningEnrollment}
+					onClose={() => setDecliningEnrollment(null)}
+				/>
 			)}
 		</Screen>
 	)

@@ -1,13 +1,12 @@
 import { operations, type School } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useController, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import * as z from "zod"
-import { Field } from "../../components/form/Field"
 import { FormScreen } from "../../components/form/FormScreen"
 import { SelectField } from "../../components/form/SelectField"
 import { NoStudentsState } from "../../components/school/NoStudentsState"
-import { StudentChecklist } from "../../components/school/StudentChecklist"
+import { StudentChecklistField } from "../../components/school/StudentChecklistField"
 import { Grid } from "../../components/ui/Grid"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
@@ -45,7 +44,6 @@ function MoveStudentsForm({ school, ...params }: Params & { school: School }): R
 		},
 	})
 	const { control } = form
-	const { field, fieldState } = useController({ control, name: "childIds" })
 	const students = useGradeStudents(useWatch({ control, name: "sourceGrade" }))
 	const options = school.grades.map((grade) => ({ value: grade, label: t("common.grade", { grade }) }))
 
@@ -61,15 +59,16 @@ function MoveStudentsForm({ school, ...params }: Params & { school: School }): R
 				/>
 				<SelectField control={control} name="grade" label={t("school.move.to")} options={options} />
 			</Grid>
-			<Field
-				label={t("school.students.title")}
-				hint={t("school.move.hint")}
-				error={fieldState.error?.message}
-			>
-				{null}
-			</Field>
 			<QueryView result={students} empty={<NoStudentsState school={school} />}>
-				{(rows) => <StudentChecklist students={rows} selectedIds={field.value} onChange={field.onChange} />}
+				{(rows) => (
+					<StudentChecklistField
+						form={form}
+						name="childIds"
+						label={t("school.students.title")}
+						hint={t("school.move.hint")}
+						students={rows}
+					/>
+				)}
 			</QueryView>
 		</FormScreen>
 	)
