@@ -3,7 +3,7 @@ import { indexes } from "../firestore.indexes.json"
 import { getQueryIndexes, getRequiredIndexes } from "./requiredIndexes"
 
 it("derives one index for each combination of a query's optional filters", () => {
-	const queryIndexes = getQueryIndexes(queryStudentsByName("school", "lay") as never)
+	const queryIndexes = getQueryIndexes(queryStudentsByName("school", "lay"))
 
 	expect(queryIndexes.map(({ fields }) => fields.map(({ fieldPath }) => fieldPath))).toEqual([
 		["schoolId", "name"],

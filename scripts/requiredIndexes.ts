@@ -1,8 +1,7 @@
 // The emulator does not enforce composite indexes, so they are derived from the domain's query builders.
 import * as domain from "@najma/domain"
 
-type AnyQuery = domain.Query<domain.StoredDocument & Record<string, unknown>>
-type Filters = AnyQuery["where"]
+type Filters = domain.UntypedQuery["where"]
 type IndexField =
 	{ fieldPath: string; order: "ASCENDING" | "DESCENDING" } | { fieldPath: string; arrayConfig: "CONTAINS" }
 type Index = { collectionGroup: string; queryScope: "COLLECTION"; fields: IndexField[] }
@@ -24,7 +23,7 @@ function getFilteredFields(filters: Filters, operators: domain.FilterOperator[])
 }
 
 /** Returns the composite index that one combination of filters needs, or null when single-field indexes serve it. */
-function getIndex({ collection, orderBy = [] }: AnyQuery, filters: Filters): Index | null {
+function getIndex({ collection, orderBy = [] }: domain.UntypedQuery, filters: Filters): Index | null {
 	const orderedFields = orderBy.map(([field]) => field)
 	const rangeFields = getFilteredFields(filters, ["<", "<=", ">", ">="]).filter(
 		(field) => !orderedFields.includes(field),
@@ -49,7 +48,7 @@ function getIndex({ collection, orderBy = [] }: AnyQuery, filters: Filters): Ind
 		: null
 }
 
-export function getQueryIndexes(query: AnyQuery): Index[] {
+export function getQueryIndexes(query: domain.UntypedQuery): Index[] {
 	return getSubsets(query.optionalWhere ?? []).flatMap(
 		(optionalFilters) => getIndex(query, [...query.where, ...optionalFilters]) ?? [],
 	)
@@ -60,7 +59,7 @@ export function getRequiredIndexes(): Index[] {
 	const indexes = Object.entries(domain)
 		.filter(([name]) => /^query[A-Z]/.test(name))
 		.flatMap(([, buildQuery]) =>
-			getQueryIndexes((buildQuery as (...values: string[]) => AnyQuery)(...PLACEHOLDER_ARGUMENTS)),
+			getQueryIndexes((buildQuery as (...values: string[]) => domain.UntypedQuery)(...PLACEHOLDER_ARGUMENTS)),
 		)
 	const uniqueJson = new Set(indexes.map((index) => JSON.stringify(index)))
 	return [...uniqueJson].sort().map((json) => JSON.parse(json) as Index)

@@ -1,5 +1,5 @@
 import { addDays, getWeekday } from "@najma/domain"
-import { generateSeriesTasks } from "../../functions/src/tasks/jobs"
+import { generateSeriesTasks } from "../../functions/src/tasks/generateSeriesTasks"
 import { SEED_ACCOUNTS } from "./accounts"
 import type { SeedContext } from "./seedContext"
 import {

@@ -25,7 +25,7 @@ describe("getTermAverages", () => {
 		{ subjectId: "science", score: 0, maxScore: 20 },
 	]
 
-	it("tells a zero from a missing mark", () => {
+	it("distinguishes a zero from a missing mark", () => {
 		expect(getTermAverages(SUBJECTS, marks).subjectAverages.map(({ percent }) => percent)).toEqual([
 			90,
 			0,

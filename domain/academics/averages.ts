@@ -5,7 +5,7 @@ import type { Mark } from "./marks"
 type Score = Pick<Mark, "score" | "maxScore">
 
 export type SubjectAverage = { subject: Subject; percent: number | null; markCount: number }
-export type TermAverages = { subjectAverages: SubjectAverage[]; meanPercent: number | null }
+type TermAverages = { subjectAverages: SubjectAverage[]; meanPercent: number | null }
 export type TermResults = TermAverages & { attendanceTotals: AttendanceTotals }
 
 function getMean(values: number[]): number | null {

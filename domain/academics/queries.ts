@@ -1,4 +1,4 @@
-import type { Filter, Query } from "../common/collections"
+import { type Filter, LIST_PAGE_SIZE, type Query } from "../common/collections"
 import type { ChildScope } from "../family/child"
 import { MAX_SUBJECTS_PER_SCHOOL, MAX_TERM_DAYS } from "../school/schoolFields"
 import { MAX_STUDENTS_PER_GRADE } from "../school/student"
@@ -93,7 +93,7 @@ export function queryChildBehaviourNotes(
 		where: getChildFilters(scope),
 		optionalWhere: [["createdAt", ">=", sinceInstant]],
 		orderBy: [["createdAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

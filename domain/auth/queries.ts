@@ -1,9 +1,7 @@
-import type { Query } from "../common/collections"
+import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type AttemptCounter, attemptCountersCollection } from "./attemptCounter"
 import { type LoginCode, loginCodesCollection } from "./loginCode"
 import { type MemberRemoval, memberRemovalsCollection } from "./memberRemoval"
-
-const CLEANUP_PAGE_SIZE = 200
 
 export function queryChildLoginCode(familyId: string, childId: string): Query<LoginCode> {
 	return {
@@ -25,7 +23,7 @@ export function queryExpiredLoginCodes(now: string): Query<LoginCode> {
 		collection: loginCodesCollection,
 		where: [["expiresAt", "<=", now]],
 		orderBy: [["expiresAt", "asc"]],
-		limit: CLEANUP_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -34,10 +32,10 @@ export function queryExpiredAttemptCounters(now: string): Query<AttemptCounter> 
 		collection: attemptCountersCollection,
 		where: [["expiresAt", "<=", now]],
 		orderBy: [["expiresAt", "asc"]],
-		limit: CLEANUP_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
 export function queryMemberRemovals(): Query<MemberRemoval> {
-	return { collection: memberRemovalsCollection, where: [], limit: CLEANUP_PAGE_SIZE }
+	return { collection: memberRemovalsCollection, where: [], limit: WRITE_PAGE_SIZE }
 }

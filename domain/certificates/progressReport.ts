@@ -1,3 +1,4 @@
+import { formatPercent } from "../academics/averages"
 import { formatDate } from "../common/dateFormats"
 import { type CurrencyCode, formatMoney } from "../common/money"
 import { localizeText } from "../locales/translator"
@@ -27,7 +28,7 @@ export function buildProgressReportWording(
 		figures.dueTaskCount > 0 ? Math.min(figures.approvedTaskCount / figures.dueTaskCount, 1) : null
 	const taskRow = {
 		label: localizeText((t) => t("certificates.progressReport.taskShare")),
-		value: localizeText(() => (taskRatio === null ? "–" : `${Math.round(taskRatio * 100)}%`)),
+		value: localizeText(() => (taskRatio === null ? "–" : formatPercent(taskRatio * 100))),
 		ratio: taskRatio,
 	}
 	const largestMinor = Math.max(1, ...MONEY_FIELDS.map((field) => figures[field]))

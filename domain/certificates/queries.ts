@@ -1,4 +1,4 @@
-import type { Query } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_CALL } from "../common/fields"
 import {
 	type Certificate,
@@ -53,7 +53,7 @@ export function queryCertificateBatches(
 		],
 		optionalWhere: [["termId", "==", termId]],
 		orderBy: [["issuedAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -62,6 +62,6 @@ export function queryCertificateJobs(latestCreatedAt: string): Query<Certificate
 		collection: certificateJobsCollection,
 		where: [["createdAt", "<=", latestCreatedAt]],
 		orderBy: [["createdAt", "asc"]],
-		limit: 20,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

@@ -1,4 +1,5 @@
 import { formatPercent, type TermResults } from "../academics"
+import { ATTENDANCE_STATUSES } from "../academics/attendance"
 import { isolateLeftToRight } from "../common/text"
 import { localizeText } from "../locales/translator"
 import type { Term } from "../school/school"
@@ -30,7 +31,7 @@ function buildTotals({ meanPercent, attendanceTotals }: TermResults): TableBody[
 	// Zeros would read as a child who never came, at a school that takes no attendance in the app.
 	if (Object.values(attendanceTotals).every((dayCount) => dayCount === 0)) return [average]
 
-	const attendance = (["present", "late", "absent", "excused"] as const).map((status) => ({
+	const attendance = ATTENDANCE_STATUSES.map((status) => ({
 		label: localizeText((t) => t(`certificates.report.${status}`)),
 		value: localizeText(() => String(attendanceTotals[status])),
 	}))

@@ -1,4 +1,4 @@
-import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import { LIST_PAGE_SIZE, MAX_QUERY_LIMIT, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type Notification, notificationsCollection } from "../notifications/notification"
 import { inboxEntriesCollection, type InboxEntry } from "./inboxEntry"
@@ -21,7 +21,7 @@ export function queryInbox(ownerKey: string, searchPrefix: string | null): Query
 		],
 		optionalWhere: [["searchPrefixes", "array-contains", searchPrefix]],
 		orderBy: [["lastMessageAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -49,14 +49,13 @@ export function queryUnreadInboxEntries(ownerKey: string): Query<InboxEntry> {
 }
 
 export function queryOpenChildInboxEntries(childId: string): Query<InboxEntry> {
-	// Two entries for each pair of a family's adult and a teacher of one grade stay far below the limit.
 	return {
 		collection: inboxEntriesCollection,
 		where: [
 			["childId", "==", childId],
 			["isClosed", "==", false],
 		],
-		limit: 5000,
+		limit: MAX_QUERY_LIMIT,
 	}
 }
 
@@ -88,7 +87,7 @@ export function queryChatReports(schoolId: string, status: ChatReport["status"])
 			["status", "==", status],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

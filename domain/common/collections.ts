@@ -1,7 +1,13 @@
 import type * as z from "zod"
 
-/** The documents that one transaction of a bulk change handles. Its 10 MiB limit also counts their index entries. */
+/** The documents that a job or a bulk change handles at a time. A transaction's 10 MiB limit includes index entries. */
 export const WRITE_PAGE_SIZE = 100
+
+/** The rows that a list loads at a time. */
+export const LIST_PAGE_SIZE = 20
+
+/** Firestore's largest limit, for a transaction that must read every match. */
+export const MAX_QUERY_LIMIT = 2 ** 31 - 1
 
 export type StoredDocument = { id: string }
 
@@ -23,6 +29,17 @@ export type Query<T extends StoredDocument> = {
 	limit: number
 }
 
+type UntypedFilter = [field: string, operator: FilterOperator, value: unknown]
+
+/** Any `Query`, for code that does not depend on the type of its documents. */
+export type UntypedQuery = {
+	collection: { name: string }
+	where: UntypedFilter[]
+	optionalWhere?: UntypedFilter[]
+	orderBy?: [field: string, direction: "asc" | "desc"][]
+	limit: number
+}
+
 export function defineCollection<T extends StoredDocument>(
 	name: string,
 	schema: z.ZodType<T>,
@@ -30,6 +47,6 @@ export function defineCollection<T extends StoredDocument>(
 	return { name, schema }
 }
 
-export function getActiveFilters<T extends StoredDocument>(query: Query<T>): Filter<T>[] {
+export function getActiveFilters(query: UntypedQuery): UntypedFilter[] {
 	return [...query.where, ...(query.optionalWhere ?? []).filter(([, , value]) => value !== null)]
 }

@@ -63,10 +63,16 @@ export function getWeekday(localDate: string): number {
 	return new Date(localDate).getUTCDay()
 }
 
+export function getPreviousMonth(month: string): string {
+	return addDays(`${month}-01`, -1).slice(0, 7)
+}
+
+export function getNextMonth(month: string): string {
+	return addDays(`${month}-01`, 31).slice(0, 7)
+}
+
 export function getMonthRange(month: string): { firstDate: string; lastDate: string } {
-	const firstDate = `${month}-01`
-	const nextMonth = addDays(firstDate, 31).slice(0, 7)
-	return { firstDate, lastDate: addDays(`${nextMonth}-01`, -1) }
+	return { firstDate: `${month}-01`, lastDate: addDays(`${getNextMonth(month)}-01`, -1) }
 }
 
 export function getAge(birthDate: string, today: string): number {

@@ -1,7 +1,7 @@
 // Field rules that forms and the server share. A custom message is a translation key, optionally followed by
 // ":" and the value of its {{limit}} parameter.
 import * as z from "zod"
-import { LANGUAGES, normalizeCode, normalizeDigits, stripBidiControls } from "./text"
+import { LANGUAGES, normalizeCode, normalizeDigits, normalizeLine, stripBidiControls } from "./text"
 
 export const MAX_NAME_LENGTH = 60
 export const MAX_TITLE_LENGTH = 120
@@ -27,11 +27,7 @@ export const mediaUrlSchema = z.string().min(1).max(500)
 
 /** Required single-line text, with white space collapsed. */
 export function createLineSchema(maxLength: number): z.ZodString {
-	return z
-		.string()
-		.overwrite((text) => stripBidiControls(text).replace(/\s+/g, " ").trim())
-		.min(1)
-		.max(maxLength)
+	return z.string().overwrite(normalizeLine).min(1).max(maxLength)
 }
 
 export const nameSchema = createLineSchema(MAX_NAME_LENGTH)

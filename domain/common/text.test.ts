@@ -3,6 +3,7 @@ import {
 	formatCode,
 	getFirstName,
 	getTextDirection,
+	joinDetails,
 	matchesSearchText,
 	normalizeCode,
 	normalizeDigits,
@@ -81,5 +82,15 @@ describe("getFirstName", () => {
 		["Noor", "Noor"],
 	])("of %s is %s", (fullName, expected) => {
 		expect(getFirstName(fullName)).toBe(expected)
+	})
+})
+
+describe("joinDetails", () => {
+	it("skips empty parts", () => {
+		expect(joinDetails("Layla", "", false, null, "10 stars")).toBe("Layla · 10 stars")
+	})
+
+	it("isolates a Latin name from an Arabic amount", () => {
+		expect(joinDetails("Layla", "10 نجوم")).toBe("\u2068Layla\u2069 · \u206810 نجوم\u2069")
 	})
 })

@@ -12,6 +12,11 @@ export function stripBidiControls(text: string): string {
 	return text.replace(BIDI_CONTROLS, "")
 }
 
+/** Removes direction marks, and collapses white space to single spaces. */
+export function normalizeLine(text: string): string {
+	return stripBidiControls(text).replace(/\s+/g, " ").trim()
+}
+
 /** Converts Arabic-Indic and Persian digits to 0-9. */
 export function normalizeDigits(text: string): string {
 	return text
@@ -79,4 +84,14 @@ export function getFirstName(fullName: string): string {
 	const words = fullName.trim().split(/\s+/)
 	const isCompound = COMPOUND_NAME_PREFIXES.includes(words[0]?.toLowerCase() ?? "")
 	return words.slice(0, isCompound ? 2 : 1).join(" ")
+}
+
+/**
+ * Joins the non-empty parts of a line with " · ". When the line has Arabic, each part is isolated; otherwise a number
+ * would attach to a neighbouring name in the other script.
+ */
+export function joinDetails(...details: (string | false | null)[]): string {
+	const parts = details.flatMap((detail) => detail || [])
+	const needsIsolation = parts.length > 1 && parts.some(hasArabicLetters)
+	return parts.map((part) => (needsIsolation ? `\u2068${part}\u2069` : part)).join(" · ")
 }

@@ -1,8 +1,6 @@
-import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type PickupGroup, pickupGroupsCollection } from "./pickupGroup"
-
-const HISTORY_PAGE_SIZE = 20
 
 /** A child is in at most one active group, so the limit hides none. */
 export function queryActivePickups(familyId: string): Query<PickupGroup> {
@@ -24,7 +22,7 @@ export function queryPickupHistory(familyId: string): Query<PickupGroup> {
 			["isActive", "==", false],
 		],
 		orderBy: [["updatedAt", "desc"]],
-		limit: HISTORY_PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -52,7 +50,7 @@ export function querySchoolHandovers(schoolId: string): Query<PickupGroup> {
 			["status", "==", "handed_over"],
 		],
 		orderBy: [["updatedAt", "desc"]],
-		limit: HISTORY_PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -64,7 +62,7 @@ export function queryExpiredPickups(now: string): Query<PickupGroup> {
 			["expiresAt", "<=", now],
 		],
 		orderBy: [["expiresAt", "asc"]],
-		limit: 100,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 

@@ -1,5 +1,11 @@
 import { type User, usersCollection } from "../auth/user"
-import { type Collection, type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import {
+	type Collection,
+	type Filter,
+	LIST_PAGE_SIZE,
+	type Query,
+	WRITE_PAGE_SIZE,
+} from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type EventNotificationJob, eventNotificationJobsCollection } from "./notificationJob"
 import {
@@ -12,9 +18,6 @@ import {
 import type { TimeSlot } from "./timeSlot"
 import { type VirtualClass, virtualClassesCollection } from "./virtualClass"
 
-const PAGE_SIZE = 20
-const JOB_PAGE_SIZE = 100
-
 function buildUpcomingQuery<T extends TimeSlot>(
 	collection: Collection<T>,
 	schoolId: string,
@@ -24,7 +27,7 @@ function buildUpcomingQuery<T extends TimeSlot>(
 		collection,
 		where: [["schoolId", "==", schoolId], ["isPast", "==", false], ...filters],
 		orderBy: [["startsAt", "asc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -36,7 +39,7 @@ function buildEndedQuery<T extends TimeSlot>(collection: Collection<T>, now: str
 			["endsAt", "<=", now],
 		],
 		orderBy: [["endsAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -45,7 +48,7 @@ function buildReminderQuery<T extends TimeSlot>(collection: Collection<T>, now: 
 		collection,
 		where: [["remindAt", "<=", now]],
 		orderBy: [["remindAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -87,7 +90,7 @@ export function queryPastEvents(schoolId: string): Query<SchoolEvent> {
 			["isPast", "==", true],
 		],
 		orderBy: [["startsAt", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -157,6 +160,6 @@ export function queryEventNotificationJobs(): Query<EventNotificationJob> {
 		collection: eventNotificationJobsCollection,
 		where: [],
 		orderBy: [["createdAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

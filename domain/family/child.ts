@@ -19,7 +19,13 @@ export const ALLERGENS = [
 export const allergenSchema = z.enum(ALLERGENS)
 export type Allergen = z.infer<typeof allergenSchema>
 
-export const enrollmentStatusSchema = z.enum(["pending", "confirmed", "declined", "withdrawn"])
+/** Removes duplicates, and sorts in the order of ALLERGENS. */
+export const allergenListSchema = z
+	.array(allergenSchema)
+	.max(ALLERGENS.length)
+	.overwrite((allergens) => ALLERGENS.filter((allergen) => allergens.includes(allergen)))
+
+const enrollmentStatusSchema = z.enum(["pending", "confirmed", "declined", "withdrawn"])
 export type EnrollmentStatus = z.infer<typeof enrollmentStatusSchema>
 
 const childSchema = z.object({

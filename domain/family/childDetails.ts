@@ -2,7 +2,7 @@ import * as z from "zod"
 import { AppError } from "../common/appError"
 import { getAge } from "../common/dates"
 import { localDateSchema, nameSchema } from "../common/fields"
-import { ALLERGENS, allergenSchema } from "./child"
+import { allergenListSchema } from "./child"
 
 const MAX_CHILD_AGE = 25
 
@@ -10,10 +10,7 @@ const MAX_CHILD_AGE = 25
 export const childDetailsSchema = z.object({
 	name: nameSchema,
 	birthDate: localDateSchema,
-	allergens: z
-		.array(allergenSchema)
-		.max(ALLERGENS.length)
-		.overwrite((allergens) => ALLERGENS.filter((allergen) => allergens.includes(allergen))),
+	allergens: allergenListSchema,
 })
 
 export function requirePlausibleBirthDate(birthDate: string, today: string): void {

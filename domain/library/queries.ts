@@ -1,4 +1,4 @@
-import type { Filter, Query } from "../common/collections"
+import { type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { getQueryPrefixes } from "../common/search"
 import { type Book, type BookGenre, booksCollection, MAX_BOOK_COPIES } from "./book"
 import { type Loan, loansCollection, MAX_LOANS_PER_CHILD } from "./loan"
@@ -94,6 +94,6 @@ export function queryLoansToRemind(instant: string): Query<Loan> {
 		collection: loansCollection,
 		where: [["nextReminderAt", "<=", instant]],
 		orderBy: [["nextReminderAt", "asc"]],
-		limit: 200,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

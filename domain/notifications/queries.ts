@@ -1,4 +1,4 @@
-import { type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type Student, studentsCollection } from "../school/student"
 import { type Announcement, announcementsCollection, WHOLE_SCHOOL } from "./announcement"
 import { type Notification, notificationsCollection } from "./notification"
@@ -8,7 +8,7 @@ export function queryNotifications(userId: string): Query<Notification> {
 		collection: notificationsCollection,
 		where: [["userId", "==", userId]],
 		orderBy: [["createdAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -44,7 +44,7 @@ export function queryAnnouncements(schoolId: string, grade: string | null): Quer
 		where: [["schoolId", "==", schoolId]],
 		optionalWhere: [["audience", "in", grade === null ? null : [WHOLE_SCHOOL, grade]]],
 		orderBy: [["createdAt", "desc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

@@ -3,8 +3,8 @@ import { defineCollection } from "../common/collections"
 import { getWeekday } from "../common/dates"
 import { localizedTextSchema, MAX_NAME_LENGTH } from "../common/fields"
 import { illustrationSchema } from "../common/illustrations"
-import { type Language, stripBidiControls } from "../common/text"
-import { type Allergen, ALLERGENS, allergenSchema } from "../family/child"
+import { type Language, normalizeLine } from "../common/text"
+import { type Allergen, allergenListSchema, allergenSchema } from "../family/child"
 import { getTranslate } from "../locales/translator"
 
 export const MAX_CATALOGUE_ITEMS = 200
@@ -30,15 +30,7 @@ export type CatalogueItem = z.infer<typeof catalogueItemSchema>
 const catalogueSchema = z.object({ id: z.string(), items: z.array(catalogueItemSchema) })
 export const cataloguesCollection = defineCollection("catalogues", catalogueSchema)
 
-export const allergenListSchema = z
-	.array(allergenSchema)
-	.max(ALLERGENS.length)
-	.overwrite((allergens) => [...new Set(allergens)])
-
-const optionalNameSchema = z
-	.string()
-	.overwrite((text) => stripBidiControls(text).replace(/\s+/g, " ").trim())
-	.max(MAX_NAME_LENGTH)
+const optionalNameSchema = z.string().overwrite(normalizeLine).max(MAX_NAME_LENGTH)
 
 /** The fields of an item that a clerk enters, except its price. A missing name falls back to the other language. */
 export const catalogueItemFieldsSchema = z.object({

@@ -43,7 +43,7 @@ export type StoreOrder = z.infer<typeof storeOrderSchema>
 export function priceOrderLines(requestedLines: RequestedLine[], offeredItems: CatalogueItem[]): OrderLine[] {
 	return requestedLines.map(({ itemId, qty }) => {
 		const item = offeredItems.find(({ id }) => id === itemId)
-		if (!item) throw new AppError("item-unavailable", `itemId=${itemId} is not on offer`)
+		if (!item) throw new AppError("item-unavailable", `itemId=${itemId} is not in offeredItems`)
 		const { name, priceMinor, illustration, allergens } = item
 		return { itemId, qty, name, priceMinor, illustration, allergens }
 	})

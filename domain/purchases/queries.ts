@@ -1,10 +1,9 @@
-import type { Query } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type MealOrder, mealOrdersCollection } from "./mealOrder"
 import { MAX_AWAITING_PURCHASES, type Purchase, purchasesCollection } from "./purchase"
 import { type StoreAccount, storeAccountsCollection } from "./storeAccount"
 
-const PAGE_SIZE = 20
-const BULK_PAGE_SIZE = 500
+const DAY_ORDER_PAGE_SIZE = 500
 
 export function queryChildPurchases(familyId: string, childId: string): Query<Purchase> {
 	return {
@@ -14,7 +13,7 @@ export function queryChildPurchases(familyId: string, childId: string): Query<Pu
 			["childId", "==", childId],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -44,7 +43,7 @@ export function queryUncollectedPurchases(schoolId: string): Query<Purchase> {
 			["status", "==", "approved"],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -56,7 +55,7 @@ export function queryDaySales(schoolId: string, localDate: string): Query<Purcha
 			["paidDate", "==", localDate],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: BULK_PAGE_SIZE,
+		limit: DAY_ORDER_PAGE_SIZE,
 	}
 }
 
@@ -68,7 +67,7 @@ export function queryExpiredPurchases(instant: string): Query<Purchase> {
 			["expiresAt", "<=", instant],
 		],
 		orderBy: [["expiresAt", "asc"]],
-		limit: BULK_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -80,7 +79,7 @@ export function queryChildMealOrders(familyId: string, childId: string): Query<M
 			["childId", "==", childId],
 		],
 		orderBy: [["date", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -107,7 +106,7 @@ export function queryDayMealOrders(schoolId: string, localDate: string): Query<M
 			["status", "in", ["placed", "served"]],
 		],
 		orderBy: [["grade", "asc"]],
-		limit: BULK_PAGE_SIZE,
+		limit: DAY_ORDER_PAGE_SIZE,
 	}
 }
 
@@ -124,7 +123,7 @@ export function queryUnservedMealOrders(
 			["status", "==", "placed"],
 		],
 		optionalWhere: [["childId", "==", childId]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

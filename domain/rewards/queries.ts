@@ -1,9 +1,8 @@
-import type { Query } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query } from "../common/collections"
 import { type Gift, giftsCollection, type GiftStatus, MAX_OPEN_GIFTS } from "./gift"
 import { type Goal, goalsCollection, MAX_OPEN_GOALS } from "./goal"
 import { type StarTransaction, starTransactionsCollection } from "./starLedger"
 
-const HISTORY_PAGE_SIZE = 20
 const OPEN_GIFT_STATUSES: GiftStatus[] = ["available", "reserved", "requested"]
 
 export function queryFamilyOpenGifts(familyId: string): Query<Gift> {
@@ -40,7 +39,7 @@ export function queryGrantedGifts(familyId: string, childId: string): Query<Gift
 			["status", "==", "granted"],
 		],
 		orderBy: [["grantedAt", "desc"]],
-		limit: HISTORY_PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -66,7 +65,7 @@ export function queryCompletedGoals(familyId: string, childId: string): Query<Go
 			["status", "==", "completed"],
 		],
 		orderBy: [["reachedAt", "desc"]],
-		limit: HISTORY_PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -78,6 +77,6 @@ export function queryStarTransactions(familyId: string, childId: string): Query<
 			["childId", "==", childId],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: HISTORY_PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }

@@ -1,5 +1,5 @@
 import { type Permission, type User, usersCollection } from "../auth/user"
-import type { Query } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query } from "../common/collections"
 import { type Child, childrenCollection } from "../family/child"
 import { type Enrollment, enrollmentsCollection } from "./enrollment"
 import { joinCodesCollection, type SchoolJoinCode } from "./joinCode"
@@ -80,7 +80,7 @@ export function queryPendingEnrollments(schoolId: string, grades: string[] | nul
 		],
 		optionalWhere: [["grade", "in", grades]],
 		orderBy: [["requestedAt", "asc"]],
-		limit: 20,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

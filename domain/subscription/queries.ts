@@ -1,12 +1,10 @@
-import type { Filter, Query } from "../common/collections"
+import { type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { MAX_CHILDREN_PER_FAMILY } from "../family/child"
 import { type StarTransaction, starTransactionsCollection } from "../rewards/starLedger"
 import { type Task, tasksCollection } from "../tasks/task"
 import { type WalletTransaction, walletTransactionsCollection } from "../wallet/ledger"
 import { type Allowance, allowancesCollection } from "./allowance"
 import { type Subscription, subscriptionsCollection } from "./subscription"
-
-const JOB_PAGE_SIZE = 200
 
 export function queryFamilyAllowances(familyId: string): Query<Allowance> {
 	return {
@@ -22,7 +20,7 @@ export function queryDueAllowances(now: string): Query<Allowance> {
 		collection: allowancesCollection,
 		where: [["nextPaymentAt", "<=", now]],
 		orderBy: [["nextPaymentAt", "desc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -31,7 +29,7 @@ export function querySubscriptionsToVerify(now: string): Query<Subscription> {
 		collection: subscriptionsCollection,
 		where: [["nextCheckAt", "<=", now]],
 		orderBy: [["nextCheckAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -43,7 +41,7 @@ export function querySubscriptionsWithDueReports(lastEndedMonth: string): Query<
 			["nextReportMonth", "<=", lastEndedMonth],
 		],
 		orderBy: [["nextReportMonth", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -56,7 +54,7 @@ export function queryChildTasksDueBetween(childId: string, firstDate: string, la
 			["dueDate", "<=", lastDate],
 		],
 		orderBy: [["dueDate", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -81,7 +79,7 @@ export function queryChildStarEntriesBetween(
 		collection: starTransactionsCollection,
 		where: getPeriodFilters(childId, startAt, endAt),
 		orderBy: [["createdAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -94,6 +92,6 @@ export function queryChildMoneyEntriesBetween(
 		collection: walletTransactionsCollection,
 		where: getPeriodFilters(childId, startAt, endAt),
 		orderBy: [["createdAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }

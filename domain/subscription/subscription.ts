@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { defineCollection } from "../common/collections"
-import { addDays, DAY_MS, HOUR_MS } from "../common/dates"
+import { DAY_MS, getPreviousMonth, HOUR_MS } from "../common/dates"
 
 const plusPlanSchema = z.enum(["monthly", "yearly"])
 export type PlusPlan = z.infer<typeof plusPlanSchema>
@@ -51,5 +51,5 @@ export function getBillingOrder({ providerOrderId, plan, receipt }: Subscription
 /** Returns the latest month, as "YYYY-MM", that has ended in every time zone. The last zone is UTC−12. */
 export function getLastEndedMonth(now: Date): string {
 	const currentMonth = new Date(now.getTime() - 12 * HOUR_MS).toISOString().slice(0, 7)
-	return addDays(`${currentMonth}-01`, -1).slice(0, 7)
+	return getPreviousMonth(currentMonth)
 }

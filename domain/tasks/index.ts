@@ -1,6 +1,5 @@
 export * from "./approval"
 export * from "./assignment"
-export * from "./details"
 export * from "./operations"
 export * from "./queries"
 export * from "./reward"

@@ -6,6 +6,7 @@ import {
 	idSchema,
 	instantSchema,
 	localDateSchema,
+	mediaUrlSchema,
 	noteSchema,
 	requestIdSchema,
 	titleSchema,
@@ -76,7 +77,7 @@ export const tasksOperations = {
 	/** `revision` is that of the attempt's "submitted" event, whether or not that event exists yet. */
 	attachTaskProof: {
 		access: ["child"],
-		input: taskReferenceSchema.extend({ proofUrl: z.string().max(500) }),
+		input: taskReferenceSchema.extend({ proofUrl: mediaUrlSchema }),
 	},
 	withdrawTask: { access: ["child"], input: taskReferenceSchema },
 	markTasksCelebrated: { access: ["child"], input: taskReferencesSchema },

@@ -1,4 +1,10 @@
-import { type Filter, type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import {
+	type Filter,
+	LIST_PAGE_SIZE,
+	MAX_QUERY_LIMIT,
+	type Query,
+	WRITE_PAGE_SIZE,
+} from "../common/collections"
 import { type Approval, type ApprovalKind, approvalsCollection } from "./approval"
 import { type Assignment, assignmentsCollection, MAX_ASSIGNMENTS_PER_DAY } from "./assignment"
 import { MAX_TASKS_PER_CALL } from "./operations"
@@ -7,14 +13,8 @@ import { type StreakRefresh, streakRefreshesCollection } from "./streak"
 import { MAX_TASKS_PER_DAY, OPEN_TASK_STATUSES, type Task, tasksCollection, type TaskStatus } from "./task"
 import { type TaskMonth, taskMonthsCollection } from "./taskMonth"
 
-const PAGE_SIZE = 20
-const JOB_PAGE_SIZE = 200
-
 /** Series and teachers can each add to a date that adults have filled. */
 const MAX_DAY_TASK_COUNT = MAX_TASKS_PER_DAY + MAX_SERIES_PER_CHILD + MAX_ASSIGNMENTS_PER_DAY
-
-/** Firestore's largest limit, for a transaction that must read every match. */
-const UNLIMITED = 2 ** 31 - 1
 
 function getChildFilters(familyId: string, childId: string): Filter<{ familyId: string; childId: string }>[] {
 	return [
@@ -38,7 +38,7 @@ export function queryTaskBacklog(familyId: string, childId: string, status: Task
 		collection: tasksCollection,
 		where: [...getChildFilters(familyId, childId), ["status", "==", status]],
 		orderBy: [["dueDate", "asc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -68,7 +68,7 @@ export function queryUpcomingTasks(familyId: string, childId: string, today: str
 		collection: tasksCollection,
 		where: [...getChildFilters(familyId, childId), ["dueDate", ">", today]],
 		orderBy: [["dueDate", "asc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -83,7 +83,7 @@ export function queryPastTasks(
 		where: [...getChildFilters(familyId, childId), ["dueDate", "<", today]],
 		optionalWhere: [["status", "in", statuses]],
 		orderBy: [["dueDate", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -96,7 +96,7 @@ export function queryOpenSchoolTasks(familyId: string, childId: string): Query<T
 			["status", "in", OPEN_TASK_STATUSES],
 		],
 		orderBy: [["dueDate", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -120,7 +120,7 @@ export function queryUnapprovedTasks(childId: string): Query<Task> {
 			["childId", "==", childId],
 			["status", "in", [...OPEN_TASK_STATUSES, "submitted"]],
 		],
-		limit: UNLIMITED,
+		limit: MAX_QUERY_LIMIT,
 	}
 }
 
@@ -132,7 +132,7 @@ export function queryPendingSeriesTasks(seriesId: string, fromDate: string): Que
 			["status", "==", "pending"],
 			["dueDate", ">=", fromDate],
 		],
-		limit: UNLIMITED,
+		limit: MAX_QUERY_LIMIT,
 	}
 }
 
@@ -166,7 +166,7 @@ export function queryDueTaskSeries(now: string): Query<TaskSeries> {
 		collection: taskSeriesCollection,
 		where: [["nextRunAt", "<=", now]],
 		orderBy: [["nextRunAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -175,7 +175,7 @@ export function queryDueStreakRefreshes(now: string): Query<StreakRefresh> {
 		collection: streakRefreshesCollection,
 		where: [["nextRunAt", "<=", now]],
 		orderBy: [["nextRunAt", "asc"]],
-		limit: JOB_PAGE_SIZE,
+		limit: WRITE_PAGE_SIZE,
 	}
 }
 
@@ -201,7 +201,7 @@ export function queryAssignments(schoolId: string, grade: string): Query<Assignm
 			["grade", "==", grade],
 		],
 		orderBy: [["dueDate", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 

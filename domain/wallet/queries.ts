@@ -1,4 +1,4 @@
-import type { Query } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type CashTransaction, cashTransactionsCollection } from "./cashTransaction"
 import {
 	type ParentWallet,
@@ -8,8 +8,6 @@ import {
 } from "./ledger"
 import { type SavingsGoal, savingsGoalsCollection } from "./savingsGoal"
 import { type TopUp, topUpsCollection } from "./topUp"
-
-const PAGE_SIZE = 20
 
 /** A family has one wallet for each school that it has ever paid into. */
 export function queryParentWallets(familyId: string): Query<ParentWallet> {
@@ -29,7 +27,7 @@ export function queryWalletHistory(
 			["ownerId", "==", ownerId],
 		],
 		orderBy: [["createdAt", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -52,7 +50,7 @@ export function queryPendingTopUps(familyId: string, schoolId: string): Query<To
 			["schoolId", "==", schoolId],
 			["status", "==", "pending"],
 		],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -68,7 +66,11 @@ export function queryAnyFamilyPendingTopUp(familyId: string): Query<TopUp> {
 }
 
 export function queryUnsettledTopUps(): Query<TopUp> {
-	return { collection: topUpsCollection, where: [["status", "in", ["created", "pending"]]], limit: 100 }
+	return {
+		collection: topUpsCollection,
+		where: [["status", "in", ["created", "pending"]]],
+		limit: WRITE_PAGE_SIZE,
+	}
 }
 
 /** A wallet has at most one open payout request. */
@@ -103,7 +105,7 @@ export function querySchoolPayoutRequests(schoolId: string): Query<CashTransacti
 			["status", "==", "requested"],
 		],
 		orderBy: [["updatedAt", "asc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }
 
@@ -115,6 +117,6 @@ export function querySchoolCashHistory(schoolId: string): Query<CashTransaction>
 			["status", "in", ["completed", "cancelled", "declined"]],
 		],
 		orderBy: [["updatedAt", "desc"]],
-		limit: PAGE_SIZE,
+		limit: LIST_PAGE_SIZE,
 	}
 }

@@ -49,6 +49,7 @@ export async function runOperation(
 
 	if ("prefetchDocuments" in handler) {
 		return context.database.runTransaction(async (transaction) => {
+			// These reads share one round trip. `handleRequest` then gets its documents from the transaction's cache.
 			const [caller] = await Promise.all([
 				authorizeCaller(transaction, identity, name),
 				...handler.prefetchDocuments(transaction, input, identity),

@@ -1,5 +1,4 @@
 import {
-	type Query,
 	queryAssessmentMarks,
 	queryAssessments,
 	queryChildAbsenceNotes,
@@ -9,7 +8,6 @@ import {
 	queryChildTermMarks,
 	queryGradeAbsenceNotes,
 	queryGradeAttendance,
-	type StoredDocument,
 } from "@najma/domain"
 import { CHILD_SCOPE, createRulesFixture } from "../support/rules"
 
@@ -66,7 +64,7 @@ describe("queries", () => {
 		["term marks", queryChildTermMarks(CHILD_SCOPE, "term1")],
 		["subject marks", queryChildSubjectMarks(CHILD_SCOPE, "maths", ["term1", "term2", "term3", "term4"])],
 	])("list a child's %s for the family's adults and the grade's staff", async (_name, query) => {
-		expect(await rules.listQueryReaders(query as unknown as Query<StoredDocument>)).toEqual(RECORD_READERS)
+		expect(await rules.listQueryReaders(query)).toEqual(RECORD_READERS)
 	})
 
 	it.each([
@@ -75,6 +73,6 @@ describe("queries", () => {
 		["assessments", queryAssessments("school", "4B", "term1", "maths")],
 		["marks", queryAssessmentMarks("school", "4B", "quiz")],
 	])("list a grade's %s for its staff only", async (_name, query) => {
-		expect(await rules.listQueryReaders(query as unknown as Query<StoredDocument>)).toEqual(GRADE_STAFF)
+		expect(await rules.listQueryReaders(query)).toEqual(GRADE_STAFF)
 	})
 })

@@ -76,7 +76,7 @@ describe("eventRegistrations", () => {
 		])
 	})
 
-	it("limits the list of who is coming to administrators", async () => {
+	it("limits an event's registrations to administrators", async () => {
 		expect(await rules.listQueryReaders(queryEventRegistrations("school", "event"))).toEqual(["admin"])
 	})
 })

@@ -46,13 +46,13 @@ describe("shared gifts", () => {
 
 describe("queries", () => {
 	it.each([
-		["open gifts", () => rules.listQueryReaders(queryOpenGifts("family", "child"))],
-		["granted gifts", () => rules.listQueryReaders(queryGrantedGifts("family", "child"))],
-		["open goals", () => rules.listQueryReaders(queryOpenGoals("family", "child"))],
-		["completed goals", () => rules.listQueryReaders(queryCompletedGoals("family", "child"))],
-		["star history", () => rules.listQueryReaders(queryStarTransactions("family", "child"))],
-	])("lets a child and the family's adults list the child's %s", async (_description, listReaders) => {
-		expect(await listReaders()).toEqual(["parent", "guardian", "child"])
+		["open gifts", queryOpenGifts("family", "child")],
+		["granted gifts", queryGrantedGifts("family", "child")],
+		["open goals", queryOpenGoals("family", "child")],
+		["completed goals", queryCompletedGoals("family", "child")],
+		["star history", queryStarTransactions("family", "child")],
+	])("lets a child and the family's adults list the child's %s", async (_description, query) => {
+		expect(await rules.listQueryReaders(query)).toEqual(["parent", "guardian", "child"])
 	})
 
 	it("lets only adults list the gifts of every child", async () => {

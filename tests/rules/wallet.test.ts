@@ -1,5 +1,4 @@
 import {
-	type Query,
 	queryFamilyAllowances,
 	queryParentWallets,
 	queryPendingTopUps,
@@ -8,7 +7,6 @@ import {
 	querySchoolPayoutRequests,
 	queryWalletHistory,
 	queryWalletPayoutRequest,
-	type StoredDocument,
 } from "@najma/domain"
 import { CHILD_SCOPE, createRulesFixture } from "../support/rules"
 
@@ -65,6 +63,6 @@ describe("client queries", () => {
 		["a school's cash history", querySchoolCashHistory("school"), ["admin"]],
 		["allowances", queryFamilyAllowances("family"), OWNER],
 	])("limits who can list %s", async (_, query, expectedReaders) => {
-		expect(await rules.listQueryReaders(query as unknown as Query<StoredDocument>)).toEqual(expectedReaders)
+		expect(await rules.listQueryReaders(query)).toEqual(expectedReaders)
 	})
 })

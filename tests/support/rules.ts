@@ -6,8 +6,7 @@ import {
 	getActiveFilters,
 	getClaims,
 	type Permission,
-	type Query,
-	type StoredDocument,
+	type UntypedQuery,
 	type User,
 } from "@najma/domain"
 import {
@@ -32,18 +31,18 @@ export const CHILD_SCOPE = { familyId: "family", childId: "child", schoolId: "sc
 
 type Actor = { profile: Pick<User, "role"> & Partial<User>; staleClaims?: object }
 
-const member = { familyId: "family", enrolledSchoolIds: ["school"] }
+const FAMILY_MEMBERSHIP = { familyId: "family", enrolledSchoolIds: ["school"] }
 
 function defineStaff(permissions: Permission[], fields: Partial<User> = {}): Actor {
 	return { profile: { role: "staff", schoolId: "school", permissions, ...fields } }
 }
 
 const ACTORS = {
-	parent: { profile: { role: "parent", ...member } },
-	guardian: { profile: { role: "guardian", ...member } },
-	child: { profile: { role: "child", ...member } },
-	sibling: { profile: { role: "child", ...member } },
-	otherParent: { profile: { role: "parent", ...member, familyId: "otherFamily" } },
+	parent: { profile: { role: "parent", ...FAMILY_MEMBERSHIP } },
+	guardian: { profile: { role: "guardian", ...FAMILY_MEMBERSHIP } },
+	child: { profile: { role: "child", ...FAMILY_MEMBERSHIP } },
+	sibling: { profile: { role: "child", ...FAMILY_MEMBERSHIP } },
+	otherParent: { profile: { role: "parent", ...FAMILY_MEMBERSHIP, familyId: "otherFamily" } },
 	unenrolledParent: { profile: { role: "parent", familyId: "unenrolledFamily" } },
 	removedGuardian: {
 		profile: { role: "parent", familyId: "newFamily" },
@@ -54,7 +53,7 @@ const ACTORS = {
 		staleClaims: { familyId: "family" },
 	},
 	signedOutChild: {
-		profile: { role: "child", ...member, sessionVersion: 1 },
+		profile: { role: "child", ...FAMILY_MEMBERSHIP, sessionVersion: 1 },
 		staleClaims: { sessionVersion: 0 },
 	},
 	admin: defineStaff(["admin"]),
@@ -163,7 +162,7 @@ export function createRulesFixture() {
 			await seedDocuments({ [path]: data })
 			return listAllowedActors((firestore) => getDoc(doc(firestore, path)))
 		},
-		listQueryReaders: <T extends StoredDocument>(source: Query<T>) =>
+		listQueryReaders: (source: UntypedQuery) =>
 			listAllowedActors((firestore) =>
 				getDocs(
 					query(
@@ -173,7 +172,7 @@ export function createRulesFixture() {
 					),
 				),
 			),
-		/** Stores `data` at `path` and returns who can create its like, change it or delete it. */
+		/** Stores `data` at `path` and returns who can create a document with the same data, update it or delete it. */
 		async listWriters(path: string, data: object) {
 			await seedDocuments({ [path]: data })
 			const creators = await listAllowedActors((firestore) =>

@@ -1,7 +1,7 @@
-import { createHash } from "node:crypto"
 import { AppError, attemptCountersCollection, MINUTE_MS } from "@najma/domain"
 import type { Database } from "../core/database"
 import type { DocumentReader } from "../core/documentReader"
+import { getSha256Hex } from "../core/getSha256Hex"
 import type { Transaction } from "../core/transaction"
 
 /** A sliding window that is full once `key` has `maxFailureCount` failures within `windowMs`. */
@@ -12,7 +12,7 @@ const WINDOW_MS = 15 * MINUTE_MS
 
 // A key may hold a client address, which is neither a valid document id nor something to store.
 function getCounterId({ key }: AttemptLimit): string {
-	return createHash("sha256").update(key).digest("hex")
+	return getSha256Hex(key)
 }
 
 async function listRecentFailures(reader: DocumentReader, limit: AttemptLimit, now: Date): Promise<string[]> {

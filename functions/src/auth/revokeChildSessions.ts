@@ -18,6 +18,6 @@ export async function revokeChildSessions(
 		const child = await getFamilyChild(transaction, caller, childId)
 		await invalidateChildCredentials(transaction, child.id)
 	})
-	// A lost phone never opens the app to unregister itself, and would keep receiving pushes.
+	// A registered device receives pushes whether or not its session is valid.
 	await database.deleteWhere(devicesCollection, "userId", childId)
 }

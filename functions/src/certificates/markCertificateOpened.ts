@@ -12,7 +12,7 @@ export function markCertificateOpened(
 		if (certificate.revision !== revision || openedByIds.includes(caller.id)) return
 		transaction.update(certificatesCollection, certificateId, { openedByIds: [...openedByIds, caller.id] })
 
-		// The school is told that a family opened a document only once an adult has.
+		// Staff read openedAt and openedCount, which only an adult's first opening sets.
 		if (caller.role === "child" || openedAt !== null) return
 		transaction.update(certificatesCollection, certificateId, { openedAt: transaction.now.toISOString() })
 		if (batchId === null) return

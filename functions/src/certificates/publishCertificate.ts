@@ -8,7 +8,7 @@ import {
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
 
-/** Attaches a document's files, and tells the family unless it already knows of this revision. */
+/** Attaches a document's files, and notifies the family once per revision. */
 export async function publishCertificate(
 	transaction: Transaction,
 	certificate: Certificate,

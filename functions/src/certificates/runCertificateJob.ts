@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto"
 import {
 	type Certificate,
 	type CertificateFile,
@@ -9,6 +8,7 @@ import {
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { DocumentReader } from "../core/documentReader"
+import { getSha256Hex } from "../core/getSha256Hex"
 import { deleteMedia } from "../media/mediaFiles"
 import { runFileSession, type SaveFile } from "./fileSession"
 import { publishCertificate } from "./publishCertificate"
@@ -18,7 +18,7 @@ const WORKER_COUNT = 3
 
 /** Returns the number printed under the date, such as "2027-4F9A2C", with "/2" after one correction. */
 function getReference({ id, issuedDate, revision }: Certificate): string {
-	const digest = createHash("sha256").update(id).digest("hex").slice(0, 6).toUpperCase()
+	const digest = getSha256Hex(id).slice(0, 6).toUpperCase()
 	return `${issuedDate.slice(0, 4)}-${digest}${revision > 1 ? `/${revision}` : ""}`
 }
 

@@ -21,7 +21,7 @@ type HandlerContext<Access> = "signedIn" extends Access
 			: UserContext
 
 /**
- * A handler that is one transaction, for an action that someone is waiting to see. The caller's profile is read
+ * A handler that is one transaction, for a latency-sensitive operation. The caller's profile is read
  * together with its documents, which saves a round trip.
  */
 export type TransactionHandler<Input, Caller, Output> = {

@@ -1,4 +1,11 @@
-import { AppError, type Collection, getActiveFilters, type Query, type StoredDocument } from "@najma/domain"
+import {
+	AppError,
+	type Collection,
+	getActiveFilters,
+	type Query,
+	type StoredDocument,
+	type UntypedQuery,
+} from "@najma/domain"
 import type { Firestore, Query as FirestoreQuery } from "firebase-admin/firestore"
 
 /** The reads that `Database` and `Transaction` share. */
@@ -14,10 +21,7 @@ export abstract class DocumentReader {
 	}
 }
 
-export function buildFirestoreQuery<T extends StoredDocument>(
-	firestore: Firestore,
-	query: Query<T>,
-): FirestoreQuery {
+export function buildFirestoreQuery(firestore: Firestore, query: UntypedQuery): FirestoreQuery {
 	let firestoreQuery: FirestoreQuery = firestore.collection(query.collection.name)
 	for (const [field, operator, value] of getActiveFilters(query)) {
 		firestoreQuery = firestoreQuery.where(field, operator, value)

@@ -8,7 +8,7 @@ import type { FamilyContext } from "../core/context"
 import { getFamilyChild, getFamilyDocument } from "../core/guards"
 import { requireCollectableChild, requireOpenPickup, requirePickerOrOwner } from "./pickupGuards"
 import { notifyPickupAdults } from "./pickupNotifications"
-import { pruneActiveGroups } from "./pickupRecords"
+import { pruneExpiredGroups } from "./pickupRecords"
 
 export async function addPickupSibling(
 	{ groupId, childId }: HandlerInput<"addPickupSibling">,
@@ -19,7 +19,7 @@ export async function addPickupSibling(
 			getFamilyDocument(transaction, caller, pickupGroupsCollection, groupId),
 			getFamilyChild(transaction, caller, childId),
 			transaction.get(familiesCollection, caller.familyId),
-			pruneActiveGroups(transaction, caller.familyId),
+			pruneExpiredGroups(transaction, caller.familyId),
 		])
 		requirePickerOrOwner(caller, group)
 		requireOpenPickup(group, transaction.now)

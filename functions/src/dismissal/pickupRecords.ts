@@ -51,7 +51,7 @@ export async function cancelGroup(
 }
 
 /** Cancels the family's expired groups, which the scheduled job may not have reached, and returns the others. */
-export async function pruneActiveGroups(transaction: Transaction, familyId: string): Promise<PickupGroup[]> {
+export async function pruneExpiredGroups(transaction: Transaction, familyId: string): Promise<PickupGroup[]> {
 	const openGroups: PickupGroup[] = []
 	for (const group of await transaction.list(queryActivePickups(familyId))) {
 		if (isPickupOpen(group, transaction.now)) openGroups.push(group)

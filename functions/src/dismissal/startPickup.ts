@@ -14,7 +14,7 @@ import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
 import { requireCollectableChild } from "./pickupGuards"
 import { notifyPickupAdults } from "./pickupNotifications"
-import { issueHandoverCode, pruneActiveGroups } from "./pickupRecords"
+import { issueHandoverCode, pruneExpiredGroups } from "./pickupRecords"
 
 export async function startPickup(
 	{ requestId, schoolId, childIds }: HandlerInput<"startPickup">,
@@ -28,7 +28,7 @@ export async function startPickup(
 			transaction.find(pickupGroupsCollection, groupId),
 			transaction.get(familiesCollection, caller.familyId),
 			Promise.all(childIds.map((childId) => getFamilyChild(transaction, caller, childId))),
-			pruneActiveGroups(transaction, caller.familyId),
+			pruneExpiredGroups(transaction, caller.familyId),
 		])
 		if (existingGroup) return
 		for (const child of children) requireCollectableChild(child, schoolId, openGroups)

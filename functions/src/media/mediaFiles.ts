@@ -1,11 +1,11 @@
-import { createHash } from "node:crypto"
 import { AppError, type MediaKind, type MediaRecord, mediaRecordsCollection } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { DocumentReader } from "../core/documentReader"
+import { getSha256Hex } from "../core/getSha256Hex"
 import { getContentType } from "./contentType"
 
 function getMediaRecordId(url: string): string {
-	return createHash("sha256").update(url).digest("hex")
+	return getSha256Hex(url)
 }
 
 /** Stores a JPEG, PNG or PDF file, records its owner and returns its URL. */

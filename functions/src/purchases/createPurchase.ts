@@ -15,6 +15,7 @@ import {
 import { requireConfirmedEnrollment } from "../core/guards"
 import type { Transaction } from "../core/transaction"
 import { enqueueApproval } from "../tasks/approvalQueue"
+import { requireChildBalance } from "../wallet/ledger"
 import { notifyAboutOrder } from "./notifyAboutOrder"
 import { buildStoreOrder, describeOrder } from "./orderPayments"
 import { payPurchase, updatePurchase } from "./purchaseTransitions"
@@ -27,14 +28,8 @@ type PurchaseRequest = Pick<Purchase, "channel" | "wasCardRead"> & {
 }
 
 async function requestApproval(transaction: Transaction, child: Child, purchase: Purchase): Promise<void> {
-	const { familyId, childId, totalMinor, currency } = purchase
-	if (totalMinor > child.walletMinor) {
-		throw new AppError(
-			"insufficient-child-balance",
-			`childId=${childId}: walletMinor=${child.walletMinor} cannot cover totalMinor=${totalMinor}`,
-			{ shortfallMinor: totalMinor - child.walletMinor, requiredMinor: totalMinor, currency, childId },
-		)
-	}
+	const { familyId, childId, totalMinor } = purchase
+	requireChildBalance(child, "walletMinor", totalMinor)
 	if (child.approvalCounts.purchase >= MAX_AWAITING_PURCHASES) {
 		throw new AppError(
 			"too-many-purchase-requests",

@@ -43,7 +43,7 @@ async function markGoalReached(transaction: Transaction, goal: Goal): Promise<vo
 }
 
 /** Reaches every active goal that `child.starBalance` meets. Below `child.nextGoalStars` it reads nothing. */
-export async function reachMetGoals(transaction: Transaction, child: Child): Promise<void> {
+export async function markReachedGoals(transaction: Transaction, child: Child): Promise<void> {
 	if (child.nextGoalStars === null || child.starBalance < child.nextGoalStars) return
 
 	const [storedGoals, family] = await Promise.all([
@@ -52,11 +52,11 @@ export async function reachMetGoals(transaction: Transaction, child: Child): Pro
 	])
 	// Unlike `list`, `get` reflects a goal that an earlier credit in this transaction reached.
 	const goals = await Promise.all(storedGoals.map(({ id }) => transaction.get(goalsCollection, id)))
-	const metGoals = goals.filter(
+	const reachedGoals = goals.filter(
 		({ status, targetStars }) => status === "active" && targetStars <= child.starBalance,
 	)
 
-	for (const goal of metGoals) {
+	for (const goal of reachedGoals) {
 		await markGoalReached(transaction, goal)
 		await awardAchievement(transaction, child, {
 			type: "goal",
@@ -69,6 +69,6 @@ export async function reachMetGoals(transaction: Transaction, child: Child): Pro
 	updateNextGoalStars(
 		transaction,
 		child.id,
-		goals.filter((goal) => !metGoals.includes(goal)),
+		goals.filter((goal) => !reachedGoals.includes(goal)),
 	)
 }

@@ -8,7 +8,7 @@ import {
 	starTransactionsCollection,
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
-import { reachMetGoals } from "./goalProgress"
+import { markReachedGoals } from "./goalProgress"
 
 type StarEntry = Pick<StarTransaction, LedgerEntryField | "starCount">
 
@@ -24,7 +24,7 @@ export async function postStarEntry(
 	if (nextStarBalance < 0) {
 		throw new AppError(
 			"insufficient-stars",
-			`childId=${childId}: starBalance=${starBalance} cannot cover starCount=${entry.starCount}`,
+			`childId=${childId}: starBalance=${starBalance} is below requiredStarCount=${-entry.starCount}`,
 			{ shortfall: -nextStarBalance },
 		)
 	}
@@ -36,5 +36,5 @@ export async function postStarEntry(
 		childId,
 		createdAt: transaction.now.toISOString(),
 	})
-	await reachMetGoals(transaction, { ...child, starBalance: nextStarBalance })
+	await markReachedGoals(transaction, { ...child, starBalance: nextStarBalance })
 }

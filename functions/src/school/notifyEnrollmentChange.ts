@@ -4,7 +4,7 @@ import { notifyFamilyAdults } from "./recipients"
 
 type EnrollmentChange = "confirmed" | "declined" | "moved" | "withdrawn"
 
-/** Tells a family what the school decided. The school's `note`, when it wrote one, replaces the standard body. */
+/** Notifies the family's adults of `change`. A non-empty `note` replaces the standard body. */
 export async function notifyEnrollmentChange(
 	transaction: Transaction,
 	childId: string,

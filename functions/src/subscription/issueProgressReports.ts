@@ -1,8 +1,7 @@
 import {
-	addDays,
 	childrenCollection,
 	getLastEndedMonth,
-	getMonthRange,
+	getNextMonth,
 	hasPlusEntitlement,
 	queryFamilyChildren,
 	querySubscriptionsWithDueReports,
@@ -28,7 +27,7 @@ async function issueFamilyReports(database: Database, subscription: Subscription
 			}),
 		)
 	}
-	const nextReportMonth = addDays(getMonthRange(month).lastDate, 1).slice(0, 7)
+	const nextReportMonth = getNextMonth(month)
 	await database.runTransaction((transaction) =>
 		transaction.update(subscriptionsCollection, subscription.id, { nextReportMonth }),
 	)

@@ -8,7 +8,7 @@ const KINDS_BY_STATUS = {
 	failed: "subscriptionFailed",
 } as const
 
-/** Tells the owner about a new status or a renewal, and does nothing for any other change. */
+/** Notifies the owner of a new status or a renewal, and does nothing for any other change. */
 export function notifySubscriptionChange(
 	transaction: Transaction,
 	ownerId: string,

@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto"
 import {
 	AppError,
 	type BillingOrder,
@@ -11,6 +10,7 @@ import {
 } from "@najma/domain"
 import * as z from "zod"
 import type { ServerContext } from "../core/context"
+import { getSha256Hex } from "../core/getSha256Hex"
 import { applyVerification } from "./applyVerification"
 import { isFamilyEntitled } from "./entitlement"
 import { notifySubscriptionChange } from "./notifySubscriptionChange"
@@ -50,7 +50,7 @@ export async function syncSubscription(
 ): Promise<SubscriptionStatus> {
 	const verification = await receiptVerifier.verifyReceipt(order.receipt)
 	// A store's order id may contain characters that a document id cannot.
-	const claimId = createHash("sha256").update(order.orderId).digest("hex")
+	const claimId = getSha256Hex(order.orderId)
 	const subscriptionId = `${familyId}_${claimId}`
 
 	const { status, belongsToOtherFamily } = await database.runTransaction(async (transaction) => {

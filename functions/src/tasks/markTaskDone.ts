@@ -11,7 +11,7 @@ export function markTaskDone(
 ): Promise<void> {
 	return runTaskTransition(context, { ...input, type: "markedDone" }, (transaction, { task, child }) => {
 		requireRewardAccess(context.caller, task)
-		// The adult may record the work days later, which must not cost the child a streak.
+		// workDate equals dueDate, so that a call made days later does not end the streak.
 		const workDate = task.dueDate
 		return completeApproval(transaction, context.caller, { task: { ...task, bonusStars, workDate }, child })
 	})

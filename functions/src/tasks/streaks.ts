@@ -5,16 +5,15 @@ import {
 	countStreakDays,
 	getInstant,
 	getLocalDate,
+	getPreviousMonth,
 	getTaskMonthId,
+	queryDueStreakRefreshes,
 	streakRefreshesCollection,
 	taskMonthsCollection,
 } from "@najma/domain"
 import { awardAchievement } from "../certificates/awardAchievement"
+import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
-
-function getPreviousMonth(month: string): string {
-	return addDays(`${month}-01`, -1).slice(0, 7)
-}
 
 /** Reads one summary for each month that the streak spans, newest first. */
 async function countStreak(transaction: Transaction, child: Child, today: string): Promise<number> {
@@ -44,4 +43,10 @@ export async function refreshStreak(transaction: Transaction, childId: string): 
 		previousCount: child.streakDayCount,
 		count: streakDayCount,
 	})
+}
+
+export function refreshDueStreaks({ database, clock }: ServerContext): Promise<void> {
+	return database.processEach(queryDueStreakRefreshes(clock.getNow().toISOString()), ({ id }) =>
+		database.runTransaction((transaction) => refreshStreak(transaction, id)),
+	)
 }

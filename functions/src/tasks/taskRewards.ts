@@ -61,7 +61,7 @@ function describeEntry(task: Task, subtitleKey: TranslationKey): Omit<MoneyEntry
 	}
 }
 
-/** Credits the reward and bonus of an approved task. Throws "insufficient-balance" for a short parent wallet. */
+/** Credits the reward and bonus of an approved task. Throws "insufficient-balance". */
 export async function payReward(transaction: Transaction, { task, child }: ChildTask): Promise<void> {
 	const { starCount, amountMinor } = getRewardAmounts(task)
 	const entry = { ...describeEntry(task, "tasks.rewardEntry"), type: "reward" } as const
@@ -81,7 +81,7 @@ export async function reverseReward(transaction: Transaction, { task, child }: C
 	if (starCount > child.starBalance || amountMinor > refundableMinor) {
 		throw new AppError(
 			"task-reward-spent",
-			`childId=${child.id} cannot repay starCount=${starCount} and amountMinor=${amountMinor}`,
+			`childId=${child.id}: a balance is below starCount=${starCount} or amountMinor=${amountMinor}`,
 			{
 				name: getFirstName(child.name),
 			},

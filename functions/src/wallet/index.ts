@@ -1,4 +1,3 @@
-import { queryUnsettledTopUps } from "@najma/domain"
 import type { ServerArea } from "../core/area"
 import { cancelPayout } from "./cancelPayout"
 import { closeSavingsGoal } from "./closeSavingsGoal"
@@ -10,7 +9,7 @@ import { requestOwnerTopUp } from "./requestOwnerTopUp"
 import { requestPayout } from "./requestPayout"
 import { reverseCashDeposit } from "./reverseCashDeposit"
 import { setSavingsGoal } from "./setSavingsGoal"
-import { settleTopUp } from "./settleTopUp"
+import { settleTopUps } from "./settleTopUp"
 import { startTopUp } from "./startTopUp"
 import { transferMoney } from "./transferMoney"
 
@@ -30,11 +29,5 @@ export const walletArea: ServerArea<"wallet"> = {
 		moveSavings,
 		closeSavingsGoal,
 	},
-	jobs: {
-		settleTopUps: {
-			schedule: "every 5 minutes",
-			run: (context) =>
-				context.database.processEach(queryUnsettledTopUps(), ({ id }) => settleTopUp(context, id)),
-		},
-	},
+	jobs: { settleTopUps: { schedule: "every 5 minutes", run: settleTopUps } },
 }

@@ -38,7 +38,7 @@ export async function postParentWalletEntry(
 	if (nextBalanceMinor < 0) {
 		throw new AppError(
 			"insufficient-balance",
-			`walletId=${walletId}: balanceMinor=${balanceMinor} cannot cover amountMinor=${entry.amountMinor}`,
+			`walletId=${walletId}: balanceMinor=${balanceMinor} is below requiredMinor=${-entry.amountMinor}`,
 			{ shortfallMinor: -nextBalanceMinor, requiredMinor: -entry.amountMinor, currency, schoolId },
 		)
 	}
@@ -62,6 +62,22 @@ export async function postParentWalletEntry(
 	})
 }
 
+/** Throws "insufficient-child-balance" when the balance is below `requiredMinor`. */
+export function requireChildBalance(
+	child: Child,
+	balanceField: "walletMinor" | "savingsMinor",
+	requiredMinor: number,
+): void {
+	const shortfallMinor = requiredMinor - child[balanceField]
+	if (shortfallMinor > 0) {
+		throw new AppError(
+			"insufficient-child-balance",
+			`childId=${child.id}: ${balanceField}=${child[balanceField]} is below requiredMinor=${requiredMinor}`,
+			{ shortfallMinor, requiredMinor, currency: child.currency, childId: child.id },
+		)
+	}
+}
+
 /** Credits or debits a child's spendable money or savings. Throws "insufficient-child-balance". */
 export async function postChildWalletEntry(
 	transaction: Transaction,
@@ -72,15 +88,9 @@ export async function postChildWalletEntry(
 	const child = await transaction.get(childrenCollection, childId)
 	const { familyId, schoolId, currency } = child
 	const balanceField = account === "savings" ? "savingsMinor" : "walletMinor"
-	const nextBalanceMinor = child[balanceField] + entry.amountMinor
-	if (nextBalanceMinor < 0) {
-		throw new AppError(
-			"insufficient-child-balance",
-			`childId=${childId}: ${balanceField}=${child[balanceField]} cannot cover amountMinor=${entry.amountMinor}`,
-			{ shortfallMinor: -nextBalanceMinor, requiredMinor: -entry.amountMinor, currency, childId },
-		)
-	}
-	transaction.update(childrenCollection, childId, { [balanceField]: nextBalanceMinor })
+	requireChildBalance(child, balanceField, -entry.amountMinor)
+
+	transaction.update(childrenCollection, childId, { [balanceField]: child[balanceField] + entry.amountMinor })
 	transaction.set(walletTransactionsCollection, {
 		...entry,
 		id: entry.id ?? randomUUID(),

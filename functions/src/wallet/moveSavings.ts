@@ -25,7 +25,7 @@ export function moveSavings(
 		if (direction === "withdrawal" && amountMinor > savingsMinor) {
 			throw new AppError(
 				"insufficient-savings",
-				`childId=${childId}: savingsMinor=${savingsMinor} cannot cover amountMinor=${amountMinor}`,
+				`childId=${childId}: savingsMinor=${savingsMinor} is below amountMinor=${amountMinor}`,
 				{ savingsMinor, currency },
 			)
 		}

@@ -22,7 +22,7 @@ export function reverseCashDeposit(
 		if ((await getParentBalanceMinor(transaction, deposit)) < deposit.amountMinor) {
 			throw new AppError(
 				"deposit-already-spent",
-				`depositId=${depositId}: the wallet no longer covers amountMinor`,
+				`depositId=${depositId}: the wallet balance is below amountMinor=${deposit.amountMinor}`,
 			)
 		}
 

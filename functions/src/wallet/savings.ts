@@ -35,7 +35,7 @@ export async function markSavingsGoalIfReached(transaction: Transaction, goal: S
 	if (goal.reachedAt !== null || !isSavingsGoalFunded(goal, child)) return
 
 	transaction.update(savingsGoalsCollection, goal.id, { reachedAt: transaction.now.toISOString() })
-	// Successive goals of a child share one document id, so the creation time tells them apart.
+	// Successive goals of a child share one document id, so createdAt distinguishes them.
 	const goalId = String(Date.parse(goal.createdAt))
 	await awardAchievement(transaction, child, {
 		type: "savings",

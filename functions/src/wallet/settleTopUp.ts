@@ -1,4 +1,11 @@
-import { DAY_MS, localizeText, type TopUp, topUpsCollection, type TopUpStatus } from "@najma/domain"
+import {
+	DAY_MS,
+	localizeText,
+	queryUnsettledTopUps,
+	type TopUp,
+	topUpsCollection,
+	type TopUpStatus,
+} from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { postParentWalletEntry } from "./ledger"
@@ -55,4 +62,8 @@ export async function settleTopUp(
 		if (status === "refused") notifyAboutMoney(transaction, [topUp.payerId], "topUpRefused", topUp)
 		return status
 	})
+}
+
+export function settleTopUps(context: ServerContext): Promise<void> {
+	return context.database.processEach(queryUnsettledTopUps(), ({ id }) => settleTopUp(context, id))
 }

@@ -1,6 +1,6 @@
-// The generator advances every series in the database, so no other test file creates one.
 import { certificatesCollection, getTaskReference, type Task, taskSeriesCollection } from "@najma/domain"
-import { generateSeriesTasks, refreshDueStreaks } from "../../../functions/src/tasks/jobs"
+import { generateSeriesTasks } from "../../../functions/src/tasks/generateSeriesTasks"
+import { refreshDueStreaks } from "../../../functions/src/tasks/streaks"
 import { createTestServer } from "../../support/server"
 import { createTaskFixture, type TaskFixture } from "../../support/tasks"
 
@@ -21,15 +21,15 @@ async function listDueDates() {
 	return (await fixture.listTasks()).map(({ dueDate }) => dueDate)
 }
 
-async function getStreak() {
+async function getStreakDayCount() {
 	return (await fixture.getChild()).streakDayCount
 }
 
-function setPaused({ seriesId }: Task, isPaused: boolean) {
+function setSeriesPaused({ seriesId }: Task, isPaused: boolean) {
 	return server.callFunction(fixture.parent, "setTaskSeriesPaused", { seriesId: seriesId!, isPaused })
 }
 
-function completeDay(localDate: string) {
+function submitTaskOnDate(localDate: string) {
 	setRiyadhTime(localDate)
 	return fixture.createSubmittedTask()
 }
@@ -39,6 +39,7 @@ beforeEach(async () => {
 	fixture = await createTaskFixture(server)
 })
 
+// The generator advances every series in the database, so a leftover one would slow the later tests.
 afterEach(() => server.database.deleteWhere(taskSeriesCollection, "childId", fixture.child.id))
 
 describe("generateSeriesTasks", () => {
@@ -62,10 +63,10 @@ describe("generateSeriesTasks", () => {
 
 	it("skips the dates on which a series was paused", async () => {
 		const task = await fixture.createTask({ repeat: DAILY })
-		await setPaused(task, true)
+		await setSeriesPaused(task, true)
 		await runGenerator("2027-02-03")
 
-		await setPaused(task, false)
+		await setSeriesPaused(task, false)
 
 		expect(await listDueDates()).toEqual(["2027-02-03"])
 	})
@@ -121,7 +122,7 @@ describe("a daily task submitted on Monday at 21:00 and approved on Tuesday at 0
 	})
 
 	it("counts for Monday", async () => {
-		expect(await getStreak()).toBe(1)
+		expect(await getStreakDayCount()).toBe(1)
 	})
 
 	it("leaves Tuesday's task pending", async () => {
@@ -137,35 +138,35 @@ describe("streaks", () => {
 
 		await fixture.submitTask((await fixture.listTasks()).at(-1)!)
 
-		expect(await getStreak()).toBe(2)
+		expect(await getStreakDayCount()).toBe(2)
 	})
 
 	it("spans the end of a month", async () => {
-		await completeDay("2027-01-31")
+		await submitTaskOnDate("2027-01-31")
 
-		await completeDay("2027-02-01")
+		await submitTaskOnDate("2027-02-01")
 
-		expect(await getStreak()).toBe(2)
+		expect(await getStreakDayCount()).toBe(2)
 	})
 
 	it("holds while today's tasks are still open", async () => {
-		await completeDay("2027-01-31")
+		await submitTaskOnDate("2027-01-31")
 		await fixture.createTask({ dueDate: "2027-02-01" })
 		setRiyadhTime("2027-02-01", "23:59")
 
 		await refreshDueStreaks(server)
 
-		expect(await getStreak()).toBe(1)
+		expect(await getStreakDayCount()).toBe(1)
 	})
 
 	it("ends at the midnight after a missed task", async () => {
-		await completeDay("2027-01-31")
+		await submitTaskOnDate("2027-01-31")
 		await fixture.createTask({ dueDate: "2027-02-01" })
 		setRiyadhTime("2027-02-02", "00:00")
 
 		await refreshDueStreaks(server)
 
-		expect(await getStreak()).toBe(0)
+		expect(await getStreakDayCount()).toBe(0)
 	})
 
 	it("does not count overdue work", async () => {
@@ -174,7 +175,7 @@ describe("streaks", () => {
 
 		await fixture.submitTask(task)
 
-		expect(await getStreak()).toBe(0)
+		expect(await getStreakDayCount()).toBe(0)
 	})
 
 	it("counts work that waited offline overnight", async () => {
@@ -186,28 +187,28 @@ describe("streaks", () => {
 			doneAt: "2027-01-31T18:00:00.000Z",
 		})
 
-		expect(await getStreak()).toBe(1)
+		expect(await getStreakDayCount()).toBe(1)
 	})
 
 	it("drops a day whose task is rejected", async () => {
-		await fixture.decideTask("rejectTask", await completeDay("2027-01-31"))
+		await fixture.decideTask("rejectTask", await submitTaskOnDate("2027-01-31"))
 
-		expect(await getStreak()).toBe(0)
+		expect(await getStreakDayCount()).toBe(0)
 	})
 
 	it("restores a day whose rejected task is sent again the next day", async () => {
-		const task = await completeDay("2027-01-31")
+		const task = await submitTaskOnDate("2027-01-31")
 		setRiyadhTime("2027-02-01")
 
 		await fixture.submitTask(await fixture.decideTask("rejectTask", task))
 
-		expect(await getStreak()).toBe(1)
+		expect(await getStreakDayCount()).toBe(1)
 	})
 
 	it("issues an achievement on the seventh day", async () => {
-		for (const day of [1, 2, 3, 4, 5, 6]) await completeDay(`2027-02-0${day}`)
+		for (const day of [1, 2, 3, 4, 5, 6]) await submitTaskOnDate(`2027-02-0${day}`)
 
-		await completeDay("2027-02-07")
+		await submitTaskOnDate("2027-02-07")
 
 		expect(await server.listWhere(certificatesCollection, "childId", fixture.child.id)).toMatchObject([
 			{ kind: "achievement" },

@@ -6,13 +6,13 @@ const JPEG_END = Buffer.from("ffd9", "hex")
 const JPEG_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2]
 const JPEG_FRAME_HEADER_BYTES = 9
 
-/** Reads the size from the header without decoding. Returns null for a file that is cut short. */
+/** Reads the size from the header without decoding. Returns null for a truncated file. */
 export function readPngSize(bytes: Buffer): ImageSize | null {
 	if (!bytes.includes(PNG_END, 24)) return null
 	return { width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20) }
 }
 
-/** Reads the size from the frame header without decoding. Returns null for a file that is cut short. */
+/** Reads the size from the frame header without decoding. Returns null for a truncated file. */
 export function readJpegSize(bytes: Buffer): ImageSize | null {
 	// After the 2-byte signature, each segment is a 2-byte marker and a length that counts itself.
 	for (

@@ -2,14 +2,12 @@ import {
 	childrenCollection,
 	getLocalDate,
 	isSeriesPaused,
-	queryDueStreakRefreshes,
 	queryDueTaskSeries,
 	taskSeriesCollection,
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { createSeriesTasks } from "./seriesTasks"
-import { refreshStreak } from "./streaks"
 
 async function advanceSeries(transaction: Transaction, seriesId: string): Promise<void> {
 	const series = await transaction.find(taskSeriesCollection, seriesId)
@@ -21,11 +19,5 @@ async function advanceSeries(transaction: Transaction, seriesId: string): Promis
 export function generateSeriesTasks({ database, clock }: ServerContext): Promise<void> {
 	return database.processEach(queryDueTaskSeries(clock.getNow().toISOString()), ({ id }) =>
 		database.runTransaction((transaction) => advanceSeries(transaction, id)),
-	)
-}
-
-export function refreshDueStreaks({ database, clock }: ServerContext): Promise<void> {
-	return database.processEach(queryDueStreakRefreshes(clock.getNow().toISOString()), ({ id }) =>
-		database.runTransaction((transaction) => refreshStreak(transaction, id)),
 	)
 }
