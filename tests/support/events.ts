@@ -60,8 +60,3 @@ export async function createClassFixture(server: TestServer, fields: Partial<Vir
 	})
 	return { ...fixture, teacher, draft, classId }
 }
-
-/** Sorted by name, because notifications written on a stopped clock have no order. */
-export async function listNotificationKinds(server: TestServer, user: { id: string }) {
-	return (await server.listNotifications(user)).map(({ kind }) => kind).sort()
-}

@@ -49,6 +49,10 @@ function createServer(overrides: Partial<FakeDependencies>, projectId: string) {
 			value: unknown,
 		) => database.list({ collection, where: [[field, "==", value]], limit: 10_000 }),
 		listNotifications: (user: { id: string }) => database.list(queryNotifications(user.id)),
+
+		/** Sorted by name, because notifications written on a stopped clock have no order. */
+		listNotificationKinds: async (user: { id: string }) =>
+			(await database.list(queryNotifications(user.id))).map(({ kind }) => kind).sort(),
 	}
 }
 

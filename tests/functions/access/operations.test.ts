@@ -51,7 +51,7 @@ async function getCallResult(caller: User | null, name: OperationName, input: un
 	}
 }
 
-function callAsEach(
+function listResultsByRole(
 	callersByRole: Partial<Record<RoleName, User>>,
 	roles: readonly RoleName[],
 	name: OperationName,
@@ -116,7 +116,7 @@ describe.each(areas.flatMap(({ rows }) => rows))("$name", (row) => {
 
 	if (wrongRoles.length > 0) {
 		it(`refuses every role but ${roles.join(", ")}`, async () => {
-			const calls = await callAsEach(accounts, wrongRoles, name)
+			const calls = await listResultsByRole(accounts, wrongRoles, name)
 
 			expect(calls).toEqual(wrongRoles.map((role) => ({ role, result: "permission-denied" })))
 			expectNoWrites()
@@ -126,14 +126,14 @@ describe.each(areas.flatMap(({ rows }) => rows))("$name", (row) => {
 	for (const { group, expectedResult } of listOutsiderCases(row)) {
 		if (expectedResult === "own-data") {
 			it(`changes no document of the fixture for ${group}`, async () => {
-				const calls = await callAsEach(accounts.outsiders[group], roles, name)
+				const calls = await listResultsByRole(accounts.outsiders[group], roles, name)
 
 				expect(calls).toHaveLength(roles.length)
 				expect(listWriteTargets().filter((path) => fixturePaths.has(path))).toEqual([])
 			})
 		} else {
 			it(`gives "${expectedResult}" to ${group} without a write`, async () => {
-				const calls = await callAsEach(accounts.outsiders[group], roles, name)
+				const calls = await listResultsByRole(accounts.outsiders[group], roles, name)
 
 				expect([...new Set(calls.map(({ result }) => result))]).toEqual([expectedResult])
 				expectNoWrites()

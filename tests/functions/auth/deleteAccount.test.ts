@@ -179,7 +179,7 @@ describe("deleteAccount for a parent", () => {
 })
 
 describe("deleteAccount for a guardian", () => {
-	it("leaves the family's children in place", async () => {
+	it("keeps the family's children", async () => {
 		const { family, guardian, child } = await createTestFamily(server)
 
 		await deleteAccount(guardian)
@@ -214,7 +214,7 @@ describe("deleteAccount for an administrator", () => {
 		await expect(deleteAccount(admin)).rejects.toMatchObject({ code: "last-admin" })
 	})
 
-	it("ends the join code of a school with nobody else", async () => {
+	it("deletes the join code of a school with no other member", async () => {
 		const { school } = await createJoinableSchool(server)
 
 		await deleteAccount(await createTestStaff(server, school, ["admin"]))

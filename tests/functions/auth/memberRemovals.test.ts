@@ -7,7 +7,7 @@ import {
 import { retryMemberRemovals } from "../../../functions/src/auth/memberRemovals"
 import { chatLifecycle } from "../../../functions/src/chat/lifecycle"
 import { createTestFamily, createTestStaff, type TestFamily } from "../../support/builders"
-import { createClassFixture, listNotificationKinds } from "../../support/events"
+import { createClassFixture } from "../../support/events"
 import { inviteTestGuardian } from "../../support/familyBuilders"
 import { createTestNotification } from "../../support/notifications"
 import { startTestPickup } from "../../support/pickups"
@@ -42,7 +42,7 @@ describe("removing a member", () => {
 
 		await removeGuardian(fixture)
 
-		expect(await listNotificationKinds(server, fixture.guardian)).toEqual(["guardianRemoved"])
+		expect(await server.listNotificationKinds(fixture.guardian)).toEqual(["guardianRemoved"])
 	})
 
 	it("leaves no record to retry", async () => {
@@ -73,7 +73,7 @@ describe("retryMemberRemovals", () => {
 
 		await retryMemberRemovals(server)
 
-		expect(await listNotificationKinds(server, fixture.guardian)).toEqual([
+		expect(await server.listNotificationKinds(fixture.guardian)).toEqual([
 			"guardianRemoved",
 			"subscriptionActivated",
 		])

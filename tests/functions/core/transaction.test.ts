@@ -5,7 +5,7 @@ import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 const { database } = server
-const counters = defineCollection(
+const countersCollection = defineCollection(
 	"testCounters",
 	z.object({ id: z.string(), groupId: z.string(), count: z.int() }),
 )
@@ -13,7 +13,7 @@ const counters = defineCollection(
 async function createCounters(counterCount: number) {
 	const groupId = randomUUID()
 	await server.setDocuments(
-		counters,
+		countersCollection,
 		Array.from({ length: counterCount }, (_, index) => ({ id: `${groupId}_${index}`, groupId, count: 0 })),
 	)
 	return { groupId, id: `${groupId}_0` }
@@ -24,8 +24,8 @@ describe("a transaction", () => {
 		const { id } = await createCounters(1)
 
 		const counter = await database.runTransaction((transaction) => {
-			transaction.update(counters, id, { count: 5 })
-			return transaction.get(counters, id)
+			transaction.update(countersCollection, id, { count: 5 })
+			return transaction.get(countersCollection, id)
 		})
 
 		expect(counter.count).toBe(5)
@@ -36,12 +36,12 @@ describe("a transaction", () => {
 
 		await Promise.allSettled([
 			database.runTransaction((transaction) => {
-				transaction.update(counters, id, { count: 5 })
+				transaction.update(countersCollection, id, { count: 5 })
 				throw new Error("simulated failure")
 			}),
 		])
 
-		expect((await database.get(counters, id)).count).toBe(0)
+		expect((await database.get(countersCollection, id)).count).toBe(0)
 	})
 
 	it("loses no increment under contention", async () => {
@@ -50,13 +50,13 @@ describe("a transaction", () => {
 		await Promise.all(
 			[1, 2, 3].map(() =>
 				database.runTransaction(async (transaction) => {
-					const { count } = await transaction.get(counters, id)
-					transaction.update(counters, id, { count: count + 1 })
+					const { count } = await transaction.get(countersCollection, id)
+					transaction.update(countersCollection, id, { count: count + 1 })
 				}),
 			),
 		)
 
-		expect((await database.get(counters, id)).count).toBe(3)
+		expect((await database.get(countersCollection, id)).count).toBe(3)
 	})
 })
 
@@ -66,7 +66,7 @@ describe("listPages", () => {
 		const pageSizes = []
 
 		for await (const page of database.listPages({
-			collection: counters,
+			collection: countersCollection,
 			where: [["groupId", "==", groupId]],
 			limit: 2,
 		}))

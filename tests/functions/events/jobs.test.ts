@@ -12,7 +12,7 @@ import { archiveEndedSlots } from "../../../functions/src/events/archiveEndedSlo
 import { retryEventNotifications } from "../../../functions/src/events/notificationJobs"
 import { sendSlotReminders } from "../../../functions/src/events/sendSlotReminders"
 import { createTestFamily } from "../../support/builders"
-import { createClassFixture, createRegistrationFixture, listNotificationKinds } from "../../support/events"
+import { createClassFixture, createRegistrationFixture } from "../../support/events"
 import { createTestServer, TEST_NOW } from "../../support/server"
 
 const server = createTestServer()
@@ -46,7 +46,7 @@ describe("sendSlotReminders", () => {
 
 		await sendSlotReminders(server)
 
-		expect(await listNotificationKinds(server, child)).toEqual([
+		expect(await server.listNotificationKinds(child)).toEqual([
 			"virtualClassReminder",
 			"virtualClassScheduled",
 		])
@@ -59,7 +59,7 @@ describe("sendSlotReminders", () => {
 
 		await sendSlotReminders(server)
 
-		expect(await listNotificationKinds(server, child)).toEqual([
+		expect(await server.listNotificationKinds(child)).toEqual([
 			"virtualClassCancelled",
 			"virtualClassScheduled",
 		])
@@ -71,7 +71,7 @@ describe("sendSlotReminders", () => {
 
 		await sendSlotReminders(server)
 
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventCreated", "eventReminder"])
+		expect(await server.listNotificationKinds(parent)).toEqual(["eventCreated", "eventReminder"])
 	})
 
 	it("sends a class reminder that the previous run failed to send", async () => {
@@ -81,7 +81,7 @@ describe("sendSlotReminders", () => {
 
 		await sendSlotReminders(server)
 
-		expect(await listNotificationKinds(server, child)).toContain("virtualClassReminder")
+		expect(await server.listNotificationKinds(child)).toContain("virtualClassReminder")
 	})
 })
 
@@ -110,7 +110,7 @@ describe("retryEventNotifications", () => {
 
 		await retryEventNotifications(server)
 
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventCancelled", "eventCreated"])
+		expect(await server.listNotificationKinds(parent)).toEqual(["eventCancelled", "eventCreated"])
 	})
 
 	it("keeps a notification read that the interrupted call sent", async () => {
@@ -146,7 +146,7 @@ describe("retryEventNotifications", () => {
 
 		await retryEventNotifications(server)
 
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventChanged", "eventCreated"])
+		expect(await server.listNotificationKinds(parent)).toEqual(["eventChanged", "eventCreated"])
 	})
 
 	it("discards an interrupted change once the event is cancelled", async () => {
@@ -155,7 +155,7 @@ describe("retryEventNotifications", () => {
 
 		await retryEventNotifications(server)
 
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventCancelled", "eventCreated"])
+		expect(await server.listNotificationKinds(parent)).toEqual(["eventCancelled", "eventCreated"])
 	})
 
 	it("sends an interrupted reminder", async () => {
@@ -165,7 +165,7 @@ describe("retryEventNotifications", () => {
 
 		await retryEventNotifications(server)
 
-		expect(await listNotificationKinds(server, parent)).toEqual(["eventCreated", "eventReminder"])
+		expect(await server.listNotificationKinds(parent)).toEqual(["eventCreated", "eventReminder"])
 	})
 })
 

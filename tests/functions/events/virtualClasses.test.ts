@@ -1,7 +1,7 @@
 import { meetingLinksCollection, virtualClassesCollection } from "@najma/domain"
 import { eventsLifecycle } from "../../../functions/src/events/lifecycle"
 import { createTestChild, createTestFamily, createTestStaff } from "../../support/builders"
-import { createClassFixture, listNotificationKinds } from "../../support/events"
+import { createClassFixture } from "../../support/events"
 import { createTestServer, TEST_NOW } from "../../support/server"
 
 const CLASS_START = "2027-03-10T13:00:00.000Z"
@@ -32,12 +32,6 @@ describe("scheduleVirtualClass", () => {
 			createClassFixture(server, { meetingUrl: "http://meet.example.com/4b" }),
 		).rejects.toMatchObject({ code: "invalid-input", details: { field: "meetingUrl" } })
 	})
-
-	it("refuses a grade that the teacher does not teach", async () => {
-		await expect(createClassFixture(server, { grade: "5A" })).rejects.toMatchObject({
-			code: "permission-denied",
-		})
-	})
 })
 
 describe("updateVirtualClass", () => {
@@ -46,7 +40,7 @@ describe("updateVirtualClass", () => {
 
 		await server.callFunction(teacher, "updateVirtualClass", { ...draft, classId, startTime: "16:30" })
 
-		expect(await listNotificationKinds(server, child)).toEqual([
+		expect(await server.listNotificationKinds(child)).toEqual([
 			"virtualClassRescheduled",
 			"virtualClassScheduled",
 		])
@@ -65,15 +59,6 @@ describe("updateVirtualClass", () => {
 		expect((await server.database.get(meetingLinksCollection, classId)).meetingUrl).toBe(
 			"https://meet.example.com/new",
 		)
-	})
-
-	it("refuses a teacher of another grade", async () => {
-		const { school, draft, classId } = await createClassFixture(server)
-		const otherTeacher = await createTestStaff(server, school, ["teacher"], { grades: ["5A"] })
-
-		await expect(
-			server.callFunction(otherTeacher, "updateVirtualClass", { ...draft, classId }),
-		).rejects.toMatchObject({ code: "permission-denied" })
 	})
 })
 

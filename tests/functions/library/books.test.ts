@@ -78,13 +78,6 @@ describe("addBook", () => {
 		await server.callFunction(librarian, "addBook", input)
 		expect(await searchTitles(school.id, "heidi")).toEqual(["Heidi"])
 	})
-
-	it("refuses a parent", async () => {
-		const { parent, book } = await createTestLibrary(server)
-		await expect(
-			server.callFunction(parent, "addBook", { ...book, requestId: "book" }),
-		).rejects.toMatchObject({ code: "permission-denied" })
-	})
 })
 
 describe("updateBook", () => {
@@ -112,12 +105,5 @@ describe("updateBook", () => {
 		await expect(
 			server.callFunction(librarian, "updateBook", { ...book, bookId: book.id, copyCount: 1 }),
 		).rejects.toMatchObject({ code: "copy-count-too-low" })
-	})
-
-	it("refuses another school's librarian", async () => {
-		const [{ book }, otherLibrary] = await Promise.all([createTestLibrary(server), createTestLibrary(server)])
-		await expect(
-			server.callFunction(otherLibrary.librarian, "updateBook", { ...book, bookId: book.id }),
-		).rejects.toMatchObject({ code: "not-found" })
 	})
 })

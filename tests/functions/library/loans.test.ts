@@ -7,7 +7,7 @@ import { createTestServer } from "../../support/server"
 
 const server = createTestServer()
 
-// Earlier than any other file's loans, so that the job here cannot change them. A loan is due on 16 September.
+// A loan made at this instant is due on 16 September.
 beforeEach(() => server.clock.setTime("2025-09-02T07:00:00Z"))
 
 describe("lendBook", () => {
@@ -23,7 +23,7 @@ describe("lendBook", () => {
 		expect(await getBook()).toEqual({ ...book, lentCount: 1 })
 	})
 
-	it("tells the parent the due date", async () => {
+	it("notifies the parent of the due date", async () => {
 		const { lendBook, parent } = await createTestLibrary(server)
 		await lendBook()
 		expect(await server.listNotifications(parent)).toMatchObject([
@@ -113,7 +113,7 @@ describe("sendLoanReminders", () => {
 			server.clock.setTime(instant)
 			await sendLoanReminders(server)
 		}
-		return (await server.listNotifications(child)).map(({ kind }) => kind).sort()
+		return server.listNotificationKinds(child)
 	}
 
 	it.each([

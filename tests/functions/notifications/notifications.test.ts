@@ -140,7 +140,7 @@ describe("sendPush", () => {
 })
 
 describe("markAllNotificationsRead", () => {
-	it("marks the caller's notifications and nobody else's", async () => {
+	it("marks only the caller's notifications", async () => {
 		const { parent, guardian } = await createTestFamily(server)
 		await Promise.all([createTestNotification(server, parent), createTestNotification(server, guardian)])
 

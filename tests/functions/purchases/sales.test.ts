@@ -37,7 +37,7 @@ describe("recordNfcSale", () => {
 			{ type: "purchase", amountMinor: -350 },
 		])
 		expect(await server.listWhere(purchasesCollection, "childId", store.child.id)).toHaveLength(1)
-		expect(await store.listNotificationKinds(store.parent)).toEqual(["purchaseMade"])
+		expect(await server.listNotificationKinds(store.parent)).toEqual(["purchaseMade"])
 	})
 
 	it("pays for only one of a concurrent 3.50 sale and 3.50 meal from 5.00", async () => {
@@ -56,8 +56,8 @@ describe("recordNfcSale", () => {
 	it("notifies the child's own family whatever familyId the client supplies", async () => {
 		const [store, otherStore] = await Promise.all([createTestStore(server), createTestStore(server)])
 		await store.sellItem("juice", { familyId: otherStore.family.id })
-		expect(await store.listNotificationKinds(store.parent)).toEqual(["purchaseMade"])
-		expect(await store.listNotificationKinds(otherStore.parent)).toEqual([])
+		expect(await server.listNotificationKinds(store.parent)).toEqual(["purchaseMade"])
+		expect(await server.listNotificationKinds(otherStore.parent)).toEqual([])
 	})
 
 	it.each([
@@ -105,13 +105,6 @@ describe("recordNfcSale", () => {
 		])
 	})
 
-	it("refuses another school's clerk", async () => {
-		const [store, otherStore] = await Promise.all([createTestStore(server), createTestStore(server)])
-		await expect(
-			server.callFunction(otherStore.clerk, "recordNfcSale", store.buildSaleInput()),
-		).rejects.toMatchObject({ code: "not-found" })
-	})
-
 	it("refuses a child whose enrollment is pending", async () => {
 		const store = await createTestStore(server, { child: { enrollmentStatus: "pending" } })
 		await expect(store.sellItem("juice")).rejects.toMatchObject({ code: "enrollment-not-confirmed" })
@@ -121,7 +114,7 @@ describe("recordNfcSale", () => {
 		const store = await createTestStore(server, { child: { walletMinor: 1200 } })
 		await store.sellItem("juice")
 		await store.sellItem("juice")
-		expect(await store.listNotificationKinds(store.parent)).toEqual([
+		expect(await server.listNotificationKinds(store.parent)).toEqual([
 			"childBalanceLow",
 			"purchaseMade",
 			"purchaseMade",
@@ -163,13 +156,22 @@ describe("the daily limit", () => {
 })
 
 describe("buyStoreItems", () => {
-	it("pays once for a purchase within the limit, which stays uncollected", async () => {
+	const input = { requestId: "app", items: [{ itemId: "juice", qty: 1 }] }
+
+	it("leaves a purchase within the limit uncollected", async () => {
 		const store = await createTestStore(server)
-		const input = { requestId: "app", items: [{ itemId: "juice", qty: 1 }] }
-		await server.callFunction(store.child, "buyStoreItems", input)
+
 		expect(await server.callFunction(store.child, "buyStoreItems", input)).toMatchObject({
 			status: "approved",
 		})
+	})
+
+	it("debits once when it is sent twice", async () => {
+		const store = await createTestStore(server)
+
+		await server.callFunction(store.child, "buyStoreItems", input)
+		await server.callFunction(store.child, "buyStoreItems", input)
+
 		expect(await store.getChild()).toMatchObject({ walletMinor: 4650 })
 	})
 })

@@ -23,7 +23,7 @@ describe("cards", () => {
 		expect(await findCardHolder(clerk)).toMatchObject({ id: child.id, name: "Layla Haddad" })
 	})
 
-	it("does not know another school's card", async () => {
+	it("does not find another school's card", async () => {
 		const [store, otherStore] = await Promise.all([createTestStore(server), createTestStore(server)])
 		await server.callFunction(otherStore.clerk, "assignCard", {
 			childId: otherStore.child.id,
@@ -71,14 +71,6 @@ describe("updateStoreSettings", () => {
 			allergens: ["milk"],
 		})
 		expect(await server.database.get(studentsCollection, child.id)).toMatchObject({ allergens: ["milk"] })
-	})
-
-	it.each(["guardian", "child"] as const)("refuses the %s", async (role) => {
-		const store = await createTestStore(server)
-		const input = { childId: store.child.id, dailyLimitMinor: 9000, lowBalanceMinor: 0, allergens: [] }
-		await expect(server.callFunction(store[role], "updateStoreSettings", input)).rejects.toMatchObject({
-			code: "permission-denied",
-		})
 	})
 })
 

@@ -27,7 +27,7 @@ describe("createGift", () => {
 		])
 	})
 
-	it("tells the child in both languages", async () => {
+	it("notifies the child in both languages", async () => {
 		await fixture.createGift()
 
 		expect(await server.listNotifications(fixture.child)).toMatchObject([
@@ -43,14 +43,6 @@ describe("createGift", () => {
 		["a name of 121 characters", { name: "a".repeat(121) }],
 	])("rejects %s", async (_description, fields) => {
 		await expect(fixture.createGift(fields)).rejects.toMatchObject({ code: "invalid-input" })
-	})
-
-	it("rejects another family's child", async () => {
-		const otherFamily = await createTestFamily(server)
-
-		await expect(fixture.createGift({ childId: otherFamily.child.id })).rejects.toMatchObject({
-			code: "not-found",
-		})
 	})
 
 	it("rejects the 51st open gift", async () => {
@@ -107,12 +99,12 @@ describe("deleteGift", () => {
 })
 
 describe("gift reservations", () => {
-	function reserveForChild(giftId: string, child = fixture.child) {
+	function reserveGiftForChild(giftId: string, child = fixture.child) {
 		return server.database.runTransaction((transaction) => reserveGift(transaction, giftId, child))
 	}
 
 	it("keeps a reserved gift from being redeemed", async () => {
-		const { id: giftId, revision } = await reserveForChild(await fixture.createGift())
+		const { id: giftId, revision } = await reserveGiftForChild(await fixture.createGift())
 
 		await expect(
 			server.callFunction(fixture.child, "redeemGift", { giftId, revision }),
@@ -123,19 +115,19 @@ describe("gift reservations", () => {
 		const sibling = await createTestChild(server, fixture)
 		const giftId = await fixture.createGift({ childId: sibling.id })
 
-		await expect(reserveForChild(giftId)).rejects.toMatchObject({ code: "gift-unavailable" })
+		await expect(reserveGiftForChild(giftId)).rejects.toMatchObject({ code: "gift-unavailable" })
 	})
 
 	it("rejects another family's gift", async () => {
 		const otherFamily = await createTestFamily(server)
 
-		await expect(reserveForChild(await fixture.createGift(), otherFamily.child)).rejects.toMatchObject({
+		await expect(reserveGiftForChild(await fixture.createGift(), otherFamily.child)).rejects.toMatchObject({
 			code: "not-found",
 		})
 	})
 
 	it("reserves a granted gift again after an undo", async () => {
-		const { id: giftId } = await reserveForChild(await fixture.createGift())
+		const { id: giftId } = await reserveGiftForChild(await fixture.createGift())
 		await server.database.runTransaction((transaction) => grantGift(transaction, giftId))
 
 		await server.database.runTransaction((transaction) => restoreGiftReservation(transaction, giftId))

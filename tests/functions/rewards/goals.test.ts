@@ -133,7 +133,7 @@ describe("a star credit", () => {
 		])
 	})
 
-	it.each(["parent", "guardian", "child"] as const)("tells the %s about a reached goal", async (role) => {
+	it.each(["parent", "guardian", "child"] as const)("notifies the %s about a reached goal", async (role) => {
 		await fixture.createReachedGoal(null)
 
 		expect(await server.listNotifications(fixture[role])).toContainEqual(
@@ -195,7 +195,7 @@ describe("decideGoalReward", () => {
 		])
 	})
 
-	it("leaves the reward waiting when the parent wallet is short", async () => {
+	it("leaves the reward waiting when the parent balance is insufficient", async () => {
 		await fixture.fundParentWallet(500)
 		const goalId = await fixture.createReachedGoal(MONEY_REWARD)
 

@@ -8,7 +8,7 @@ import {
 } from "@najma/domain"
 import { runLifecycleHooks } from "../../../functions/src/lifecycle"
 import { requestEnrollment } from "../../../functions/src/school/enrollment"
-import { createTestChild, createTestFamily, createTestSchool, createTestStaff } from "../../support/builders"
+import { createTestChild, createTestFamily, createTestSchool } from "../../support/builders"
 import { addTestStudents, createPendingEnrollment, createTestClass } from "../../support/school"
 import { createTestServer } from "../../support/server"
 
@@ -79,7 +79,7 @@ describe("confirmEnrollment", () => {
 		})
 	})
 
-	it("opens the school to every member of the family", async () => {
+	it("grants school access to every member of the family", async () => {
 		const { school, child, parent, guardian, admin } = await createPendingEnrollment(server)
 
 		await server.callFunction(admin, "confirmEnrollment", { childId: child.id })
@@ -107,15 +107,6 @@ describe("confirmEnrollment", () => {
 		const result = server.callFunction(admin, "confirmEnrollment", { childId: child.id })
 
 		await expect(result).rejects.toMatchObject({ code: "requester-email-unverified" })
-	})
-
-	it("refuses a teacher of another grade", async () => {
-		const { child, school } = await createPendingEnrollment(server)
-		const otherTeacher = await createTestStaff(server, school, ["teacher"], { grades: ["5A"] })
-
-		const result = server.callFunction(otherTeacher, "confirmEnrollment", { childId: child.id })
-
-		await expect(result).rejects.toMatchObject({ code: "permission-denied" })
 	})
 
 	it("refuses the 61st student of a grade", async () => {
@@ -161,6 +152,15 @@ describe("getEnrollmentChecks", () => {
 
 		expect(checks.matchingStudents).toMatchObject([{ id: otherFamily.child.id, grade: "5A" }])
 	})
+
+	it("reports an unverified email for a requester whose Auth user is deleted", async () => {
+		const { admin, parent, child } = await createPendingEnrollment(server)
+		await server.auth.deleteUser(parent.id)
+
+		const { isEmailVerified } = await server.callFunction(admin, "getEnrollmentChecks", { childId: child.id })
+
+		expect(isEmailVerified).toBe(false)
+	})
 })
 
 describe("lifecycle hooks", () => {
@@ -197,7 +197,7 @@ describe("moveStudents", () => {
 		expect(records.map(({ grade }) => grade)).toEqual(["5A", "5A", "5A"])
 	})
 
-	it("refuses to overfill a grade", async () => {
+	it("refuses a move that exceeds the grade's capacity", async () => {
 		const { child, admin } = await createTestClass(server)
 		await addTestStudents(server, child, 60, "5A")
 
@@ -216,7 +216,7 @@ describe("withdrawStudent", () => {
 		expect(await database.find(studentsCollection, child.id)).toBeNull()
 	})
 
-	it("closes the school to every member of the family", async () => {
+	it("revokes school access from every member of the family", async () => {
 		const { child, parent, guardian, admin } = await createTestClass(server)
 
 		await server.callFunction(admin, "withdrawStudent", { childId: child.id })
@@ -224,7 +224,7 @@ describe("withdrawStudent", () => {
 		expect(await Promise.all([parent, guardian, child].map(getEnrolledSchoolIds))).toEqual([[], [], []])
 	})
 
-	it("keeps the school open to the parent of an enrolled sibling", async () => {
+	it("keeps school access for the parent of an enrolled sibling", async () => {
 		const { family, school, child, parent, admin } = await createTestClass(server)
 		await createTestChild(server, { family, school }, { name: "Omar Haddad" })
 
@@ -245,14 +245,6 @@ describe("withdrawStudent", () => {
 			{ schoolId: school.id, balanceMinor: 4250 },
 		])
 	})
-
-	it("refuses the administrator of another school", async () => {
-		const [{ child }, { admin }] = await Promise.all([createTestFamily(server), createTestClass(server)])
-
-		const result = server.callFunction(admin, "withdrawStudent", { childId: child.id })
-
-		await expect(result).rejects.toMatchObject({ code: "not-found" })
-	})
 })
 
 describe.each(["confirmed", "pending", "declined", "withdrawn"] as const)(
@@ -260,7 +252,7 @@ describe.each(["confirmed", "pending", "declined", "withdrawn"] as const)(
 	(enrollmentStatus) => {
 		const childFields = { enrollmentStatus, walletMinor: 1250, savingsMinor: 3000 }
 
-		it("arrives with no money", async () => {
+		it("has zero balances at the new school", async () => {
 			const { child } = await createTestFamily(server, { child: childFields })
 
 			await sendRequest(child.id, await createTestSchool(server, { currency: "KWD" }))
@@ -283,12 +275,3 @@ describe.each(["confirmed", "pending", "declined", "withdrawn"] as const)(
 		})
 	},
 )
-
-it("reports an unverified email for a requester whose Auth user is deleted", async () => {
-	const { admin, parent, child } = await createPendingEnrollment(server)
-	await server.auth.deleteUser(parent.id)
-
-	const { isEmailVerified } = await server.callFunction(admin, "getEnrollmentChecks", { childId: child.id })
-
-	expect(isEmailVerified).toBe(false)
-})

@@ -117,11 +117,11 @@ function buildOrder({ child }: LedgerFixture, itemId: "store" | "meal", choice: 
 }
 
 export const LEDGER_COMMANDS = {
-	submit: defineTaskCommand("submitTask", ["pending", "rejected"]),
-	approve: defineTaskCommand("approveTask", ["submitted"]),
-	reject: defineTaskCommand("rejectTask", ["submitted"]),
-	undo: defineTaskCommand("undoTaskApproval", ["approved"]),
-	async redeem(fixture, { choice }) {
+	submitTask: defineTaskCommand("submitTask", ["pending", "rejected"]),
+	approveTask: defineTaskCommand("approveTask", ["submitted"]),
+	rejectTask: defineTaskCommand("rejectTask", ["submitted"]),
+	undoTaskApproval: defineTaskCommand("undoTaskApproval", ["approved"]),
+	async redeemGift(fixture, { choice }) {
 		const gift = await selectDocument(fixture, giftsCollection, ["available"], choice)
 		return gift && buildCall(fixture.child, "redeemGift", { giftId: gift.id, revision: gift.revision })
 	},
@@ -136,12 +136,12 @@ export const LEDGER_COMMANDS = {
 			})
 		)
 	},
-	save: ({ child }, { amountMinor, choice }) =>
+	moveSavings: ({ child }, { amountMinor, choice }) =>
 		buildCall(child, "moveSavings", {
 			...buildMoneyRequest(child, amountMinor),
 			direction: choice % 2 === 0 ? "deposit" : "withdrawal",
 		}),
-	async topUp({ server, parent, child }, { amountMinor, choice }) {
+	async confirmTopUp({ server, parent, child }, { amountMinor, choice }) {
 		const { topUpId } = await server.callFunction(parent, "startTopUp", buildMoneyRequest(child, amountMinor))
 		server.paymentVerifier.setResult(
 			topUpId,
@@ -153,15 +153,15 @@ export const LEDGER_COMMANDS = {
 		buildCall(staff, "recordCashDeposit", buildMoneyRequest(child, amountMinor)),
 	requestPayout: ({ parent, child }, { amountMinor }) =>
 		buildCall(parent, "requestPayout", buildMoneyRequest(child, amountMinor)),
-	transfer: ({ parent, child }, { amountMinor, choice }) =>
+	transferMoney: ({ parent, child }, { amountMinor, choice }) =>
 		buildCall(
 			parent,
 			choice % 3 === 0 ? "transferFromChild" : "transferToChild",
 			buildMoneyRequest(child, amountMinor),
 		),
-	sell: (fixture, { choice }) =>
+	recordNfcSale: (fixture, { choice }) =>
 		buildCall(fixture.staff, "recordNfcSale", { ...buildOrder(fixture, "store", choice), cardNumber: null }),
-	buy: (fixture, { choice }) =>
+	buyStoreItems: (fixture, { choice }) =>
 		buildCall(fixture.child, "buyStoreItems", buildOrder(fixture, "store", choice)),
 	async decidePurchase(fixture, { choice }) {
 		const purchase = await selectDocument(fixture, purchasesCollection, ["awaiting"], choice)

@@ -28,7 +28,7 @@ const SETUP_TIMEOUT_MS = 300_000
 const commandNames = Object.keys(LEDGER_COMMANDS) as CommandName[]
 const stepArbitrary = fc.record({
 	// Undoing and redeeming need an earlier approval, so the commands that lead to one are listed twice.
-	name: fc.constantFrom<CommandName>(...commandNames, "submit", "approve"),
+	name: fc.constantFrom<CommandName>(...commandNames, "submitTask", "approveTask"),
 	amountMinor: fc.integer({ min: 1, max: 4000 }),
 	choice: fc.nat(11),
 })

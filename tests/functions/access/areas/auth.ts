@@ -14,7 +14,7 @@ import { type Accounts, CONTACT_DETAILS } from "../accounts"
 
 async function createRecords(server: TestServer, { parent, childId }: Accounts) {
 	await server.callFunction(parent, "issueLoginCode", { childId })
-	// Reaching this status through childLogin would fill the project-wide limit that other test files share.
+	// Reaching this status through childLogin takes 51 wrong codes.
 	await server.updateDocument(loginCodesCollection, childId, { status: "awaitingOwner" })
 	return { photoUrl: await uploadTestPhoto(server, parent, "profilePhoto") }
 }

@@ -8,13 +8,13 @@ async function createRecords(server: TestServer, { parent, joinCode }: Accounts)
 }
 
 /** A join code is meant for people outside the school, and grants them nothing. */
-const JOIN_CODE = NO_FOREIGN_ID
+const JOIN_CODE_RESULTS = NO_FOREIGN_ID
 
 export const schoolAccess = defineAreaAccess("school", createRecords, {
 	findSchool: {
 		roles: ["parent", ...ALL_STAFF],
 		isReadOnly: true,
-		outsiders: JOIN_CODE,
+		outsiders: JOIN_CODE_RESULTS,
 		buildInput: ({ joinCode }) => ({ joinCode }),
 	},
 	registerSchool: {
@@ -32,7 +32,7 @@ export const schoolAccess = defineAreaAccess("school", createRecords, {
 	requestStaffAccess: {
 		roles: ALL_STAFF,
 		validCaller: "newStaff",
-		outsiders: JOIN_CODE,
+		outsiders: JOIN_CODE_RESULTS,
 		buildInput: ({ joinCode }) => ({ joinCode }),
 	},
 	cancelStaffRequest: {
