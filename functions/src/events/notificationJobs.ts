@@ -68,8 +68,8 @@ export async function runNotificationJob(
 	{ clock, database }: ServerContext,
 	{ id, eventId, kind }: EventNotificationJob,
 ): Promise<void> {
-	const event = await database.get(eventsCollection, eventId)
-	if (kind === "eventCancelled" || !isSlotClosed(event, clock.getNow())) {
+	const event = await database.find(eventsCollection, eventId)
+	if (event && (kind === "eventCancelled" || !isSlotClosed(event, clock.getNow()))) {
 		const { timeZone } = await database.get(schoolsCollection, event.schoolId)
 		const content = buildNotificationContent(kind, event, timeZone)
 		if (kind === "eventCreated") await notifyEnrolledAdults(database, event, content, id)
