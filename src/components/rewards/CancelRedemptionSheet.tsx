@@ -5,9 +5,9 @@ import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
 
-type Props = { gift: Gift; isVisible: boolean; onClose: () => void }
+type Props = { gift: Gift; onClose: () => void }
 
-export function CancelRedemptionSheet({ gift, isVisible, onClose }: Props): ReactElement {
+export function CancelRedemptionSheet({ gift, onClose }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 
@@ -18,7 +18,7 @@ export function CancelRedemptionSheet({ gift, isVisible, onClose }: Props): Reac
 
 	return (
 		<ConfirmSheet
-			isVisible={isVisible}
+			isVisible
 			illustration={gift.illustration}
 			title={gift.name}
 			message={t("rewards.gifts.cancelMessage")}

@@ -17,7 +17,7 @@ type Props = { gift: Gift; starBalance: number; onRedeem: () => void; onCancelRe
 export function GiftAction({ gift, starBalance, onRedeem, onCancelRequest }: Props): ReactElement {
 	const { t } = useLocale()
 	const { role } = useCurrentUser()
-	const shortfall = gift.starCost - starBalance
+	const starShortfall = gift.starCost - starBalance
 
 	if (gift.status === "reserved") {
 		return (
@@ -52,12 +52,12 @@ export function GiftAction({ gift, starBalance, onRedeem, onCancelRequest }: Pro
 		)
 	}
 
-	if (shortfall > 0 || role === "guardian") {
+	if (starShortfall > 0 || role === "guardian") {
 		return (
 			<Column gap="xs" style={styles.status}>
 				<ProgressBar value={starBalance} max={gift.starCost} accessibilityLabel={gift.name} />
 				<AppText size="caption" color="textSecondary">
-					{shortfall > 0 ? t("rewards.starsToGo", { count: shortfall }) : t("rewards.enoughStars")}
+					{starShortfall > 0 ? t("rewards.starsToGo", { count: starShortfall }) : t("rewards.enoughStars")}
 				</AppText>
 			</Column>
 		)

@@ -1,5 +1,8 @@
+import { useNavigation } from "@react-navigation/native"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
+import { GiftAction } from "./GiftAction"
 import type { Gift } from "@najma/domain"
-import type { ReactElement, ReactNode } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { illustrations } from "../../helpers/illustrations"
 import { theme } from "../../helpers/theme"
@@ -12,22 +15,21 @@ import { Row } from "../ui/Layout"
 import { StarPill } from "../ui/Pill"
 import { Touchable } from "../ui/Touchable"
 
-type Props = {
-	gift: Gift
-	onEdit?: () => void
-	/** The gift's action or status. */
-	children: ReactNode
-}
+/** Holds the gift and balance from the time of the tap, so that the user confirms the cost that they saw. */
+export type GiftSelection = { sheetName: "redeem" | "cancel"; gift: Gift; starBalance: number }
+type Props = { gift: Gift; starBalance: number; onSelect: (selection: GiftSelection) => void }
 
-export function GiftCard({ gift, onEdit, children }: Props): ReactElement {
+export const GiftCard = memo(function GiftCard({ gift, starBalance, onSelect }: Props): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
+	const canEdit = useCurrentUser().role === "parent" && gift.status === "available"
 	const [, tone] = illustrations[gift.illustration]
 
 	const summary = (
 		<>
-			<View style={[styles.picture, { backgroundColor: theme.tones[tone].fill }]}>
+			<View style={[styles.illustration, { backgroundColor: theme.tones[tone].fill }]}>
 				<Illustration name={gift.illustration} size={60} />
-				{onEdit && (
+				{canEdit && (
 					<View style={styles.editBadge}>
 						<Icon name="create-outline" size={18} color="textSecondary" />
 					</View>
@@ -44,11 +46,11 @@ export function GiftCard({ gift, onEdit, children }: Props): ReactElement {
 
 	return (
 		<Card style={styles.card}>
-			{onEdit ? (
+			{canEdit ? (
 				<Touchable
 					aria-label={t("rewards.gifts.editNamed", { gift: gift.name })}
 					accessibilityHint={t("common.stars", { count: gift.starCost })}
-					onPress={onEdit}
+					onPress={() => navigation.navigate("EditGift", { giftId: gift.id })}
 					style={styles.summary}
 				>
 					{summary}
@@ -56,15 +58,25 @@ export function GiftCard({ gift, onEdit, children }: Props): ReactElement {
 			) : (
 				<View style={styles.summary}>{summary}</View>
 			)}
-			{children}
+			<GiftAction
+				gift={gift}
+				starBalance={starBalance}
+				onRedeem={() => onSelect({ sheetName: "redeem", gift, starBalance })}
+				onCancelRequest={() => onSelect({ sheetName: "cancel", gift, starBalance })}
+			/>
 		</Card>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, gap: theme.spacing.sm, padding: theme.spacing.md },
 	summary: { flexGrow: 1, gap: theme.spacing.sm },
-	picture: { height: 96, alignItems: "center", justifyContent: "center", borderRadius: theme.radius.field },
+	illustration: {
+		height: 96,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: theme.radius.field,
+	},
 	editBadge: {
 		position: "absolute",
 		top: theme.spacing.xs,

@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
 import type { Goal } from "@najma/domain"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useGoalRewardFormat } from "../../hooks/rewards/useGoalRewardFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -10,15 +12,17 @@ import { Pill } from "../ui/Pill"
 import { ProgressBar } from "../ui/ProgressBar"
 import { IllustrationTile } from "../ui/Tile"
 
-type Props = { goal: Goal; starBalance: number; onPress?: () => void }
+type Props = { goal: Goal; starBalance: number }
 
-export function GoalCard({ goal, starBalance, onPress }: Props): ReactElement {
+export const GoalCard = memo(function GoalCard({ goal, starBalance }: Props): ReactElement {
 	const { t } = useLocale()
+	const navigation = useNavigation()
 	const formatReward = useGoalRewardFormat()
 	const isReached = goal.status !== "active"
+	const canEdit = useCurrentUser().role === "parent" && !isReached
 
 	return (
-		<Card onPress={onPress}>
+		<Card onPress={canEdit ? () => navigation.navigate("EditGoal", { goalId: goal.id }) : undefined}>
 			<Row>
 				<IllustrationTile name={goal.illustration} />
 				<Column fill>
@@ -31,7 +35,7 @@ export function GoalCard({ goal, starBalance, onPress }: Props): ReactElement {
 							: t("rewards.goals.progress", { starBalance, count: goal.targetStars })}
 					</AppText>
 				</Column>
-				{onPress && <Icon name="chevron-forward" size={18} color="inputBorder" />}
+				{canEdit && <Icon name="chevron-forward" size={18} color="inputBorder" />}
 			</Row>
 			<ProgressBar
 				value={isReached ? goal.targetStars : starBalance}
@@ -49,4 +53,4 @@ export function GoalCard({ goal, starBalance, onPress }: Props): ReactElement {
 			)}
 		</Card>
 	)
-}
+})

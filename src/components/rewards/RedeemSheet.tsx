@@ -8,9 +8,9 @@ import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { RowGroup } from "../ui/RowGroup"
 import { ValueRow } from "../ui/ValueRow"
 
-type Props = { gift: Gift; child: Child; isVisible: boolean; onClose: () => void }
+type Props = { gift: Gift; child: Child; starBalance: number; onClose: () => void }
 
-export function RedeemSheet({ gift, child, isVisible, onClose }: Props): ReactElement {
+export function RedeemSheet({ gift, child, starBalance, onClose }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const isChild = useCurrentUser().role === "child"
@@ -29,7 +29,7 @@ export function RedeemSheet({ gift, child, isVisible, onClose }: Props): ReactEl
 
 	return (
 		<ConfirmSheet
-			isVisible={isVisible}
+			isVisible
 			illustration={gift.illustration}
 			title={gift.name}
 			message={
@@ -41,8 +41,8 @@ export function RedeemSheet({ gift, child, isVisible, onClose }: Props): ReactEl
 			onClose={onClose}
 		>
 			<RowGroup variant="muted">
-				<ValueRow label={t("rewards.gifts.starsNow")} value={String(child.starBalance)} />
-				<ValueRow label={t("rewards.gifts.starsAfter")} value={String(child.starBalance - gift.starCost)} />
+				<ValueRow label={t("rewards.gifts.starsNow")} value={String(starBalance)} />
+				<ValueRow label={t("rewards.gifts.starsAfter")} value={String(starBalance - gift.starCost)} />
 			</RowGroup>
 		</ConfirmSheet>
 	)

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import type { QueueItem } from "../../hooks/tasks/useApprovals"
@@ -15,8 +15,11 @@ import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 
+// The item's fields are the props, because `useApprovalQueue` builds new item objects on each render.
+type Props = QueueItem & { onDecline: (item: QueueItem) => void }
+
 /** A task has one button, since it is rejected on its review screen. Other kinds get both decisions below the row. */
-export function ApprovalRow({ item, onDecline }: { item: QueueItem; onDecline: () => void }): ReactElement {
+export const ApprovalRow = memo(function ApprovalRow({ onDecline, ...item }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const { formatActionLabel } = useTaskText()
 	const { approveItem, openItem } = useQueueActions()
@@ -49,7 +52,7 @@ export function ApprovalRow({ item, onDecline }: { item: QueueItem; onDecline: (
 					<View>
 						<IllustrationTile name={item.illustration} />
 						<View style={styles.avatar}>
-							<Avatar person={item.child} size={22} />
+							<Avatar person={{ name: item.childName, photoUrl: item.childPhotoUrl }} size={22} />
 						</View>
 					</View>
 				}
@@ -66,14 +69,14 @@ export function ApprovalRow({ item, onDecline }: { item: QueueItem; onDecline: (
 						fill
 						requiresNetwork
 						disabled={isExpired}
-						onPress={onDecline}
+						onPress={() => onDecline(item)}
 					/>
 					<Button {...approveProps} label={t("common.approve")} size="small" fill />
 				</Row>
 			)}
 		</>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	avatar: {

@@ -2,7 +2,7 @@ import { AppError, getFirstName, joinDetails, type OperationOutput } from "@najm
 import * as Haptics from "expo-haptics"
 import { type ReactElement, useState } from "react"
 import { getErrorMessage } from "../../helpers/errorMessages"
-import { getQueueItemReward, getQueueItemTaskReference, type QueueItem } from "../../hooks/tasks/useApprovals"
+import { getQueueItemTaskReference, type QueueItem } from "../../hooks/tasks/useApprovals"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -17,7 +17,7 @@ import { ValueRow } from "../ui/ValueRow"
 type Failures = OperationOutput<"approveTasks">["failures"]
 
 type Props = {
-	/** The tasks as they were when the sheet opened, so that what is approved is what the total showed. */
+	/** A snapshot from when the sheet opened, so that the approved tasks match the displayed total. */
 	items: QueueItem[]
 	onClose: () => void
 }
@@ -25,28 +25,22 @@ type Props = {
 function ChildTotals({ items }: Pick<Props, "items">): ReactElement {
 	const { t } = useLocale()
 	const { formatRewards } = useTaskText()
-	const children = [...new Map(items.map(({ child }) => [child.id, child])).values()]
+	const itemPerChild = [...new Map(items.map((item) => [item.childId, item])).values()]
 	return (
 		<RowGroup variant="muted">
-			{children.map((child) => {
-				const childItems = items.filter(({ childId }) => childId === child.id)
-				const details = joinDetails(
-					t("tasks.count", { count: childItems.length }),
-					formatRewards(childItems.map(getQueueItemReward)),
-				)
+			{itemPerChild.map(({ childId, childName, childPhotoUrl }) => {
+				const childItems = items.filter((item) => item.childId === childId)
+				const details = joinDetails(t("tasks.count", { count: childItems.length }), formatRewards(childItems))
 				return (
 					<ListRow
-						key={child.id}
-						title={getFirstName(child.name)}
+						key={childId}
+						title={getFirstName(childName)}
 						subtitle={details}
-						leading={<Avatar person={child} size={40} />}
+						leading={<Avatar person={{ name: childName, photoUrl: childPhotoUrl }} size={40} />}
 					/>
 				)
 			})}
-			<ValueRow
-				label={t("tasks.queue.total")}
-				value={formatRewards(items.map(getQueueItemReward)) || t("tasks.noReward")}
-			/>
+			<ValueRow label={t("tasks.queue.total")} value={formatRewards(items) || t("tasks.noReward")} />
 		</RowGroup>
 	)
 }
@@ -64,7 +58,11 @@ function ApprovalResults({ items, failures }: Pick<Props, "items"> & { failures:
 				({ item, failure }) => {
 					const outcome = failure
 						? getErrorMessage(
-								new AppError(failure.code, `taskId=${failure.taskId} was refused`, failure.details),
+								new AppError(
+									failure.code,
+									`taskId=${failure.taskId} failed with code=${failure.code}`,
+									failure.details,
+								),
 								language,
 							)
 						: t("tasks.status.approved")
@@ -72,7 +70,7 @@ function ApprovalResults({ items, failures }: Pick<Props, "items"> & { failures:
 						<ListRow
 							key={item.id}
 							title={item.title[language]}
-							subtitle={joinDetails(getFirstName(item.child.name), outcome)}
+							subtitle={joinDetails(getFirstName(item.childName), outcome)}
 							leading={
 								failure ? (
 									<IconTile name="alert-circle" tone="red" />

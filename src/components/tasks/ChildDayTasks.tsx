@@ -24,11 +24,16 @@ function TaskGroup({
 	tasks: Task[]
 	formatDay?: (date: string) => string
 }): ReactElement {
+	const { findQueuedSubmission } = useSubmissions()
 	return (
 		<RowGroup>
 			{tasks.map((task) => (
 				<Animated.View key={task.id} entering={FadeIn}>
-					<ChildTaskRow task={task} dayLabel={formatDay?.(task.dueDate)} />
+					<ChildTaskRow
+						task={task}
+						queuedSubmission={findQueuedSubmission(task)}
+						dayLabel={formatDay?.(task.dueDate)}
+					/>
 				</Animated.View>
 			))}
 		</RowGroup>
@@ -39,7 +44,7 @@ function TaskGroup({
 export function ChildDayTasks({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const { today, formatDay } = useDateFormat(child.timeZone)
-	const { needsWork } = useSubmissions()
+	const { canSubmitTask } = useSubmissions()
 	const overdue = usePagedQuery({
 		...queryPastTasks(child.familyId, child.id, today, OPEN_TASK_STATUSES),
 		limit: OVERDUE_PAGE_SIZE,
@@ -52,8 +57,8 @@ export function ChildDayTasks({ child }: { child: Child }): ReactElement {
 	const tasks = result.data ?? []
 	const overdueTasks = overdue.data ?? []
 	const upcomingTasks = upcoming.data ?? []
-	const openTasks = tasks.filter(needsWork)
-	const doneTasks = tasks.filter((task) => !needsWork(task))
+	const openTasks = tasks.filter(canSubmitTask)
+	const doneTasks = tasks.filter((task) => !canSubmitTask(task))
 
 	return (
 		<>

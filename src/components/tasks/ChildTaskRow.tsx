@@ -1,8 +1,9 @@
-import { getRewardAmounts, joinDetails, type Task } from "@najma/domain"
+import { getRewardAmounts, isTaskOpen, joinDetails, type Task } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import { useSubmissions } from "../../hooks/tasks/useSubmissions"
+import type { SubmissionItem } from "../../hooks/tasks/useSubmissions"
+import { useSubmitTask } from "../../hooks/tasks/useSubmitTask"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -14,13 +15,17 @@ import { IllustrationTile } from "../ui/Tile"
 import { SubmissionPill } from "./SubmissionPill"
 import { RewardPills } from "./TaskPills"
 
-type Props = { task: Task; dayLabel?: string }
+type Props = { task: Task; queuedSubmission: SubmissionItem | undefined; dayLabel?: string }
 
-export const ChildTaskRow = memo(function ChildTaskRow({ task, dayLabel = "" }: Props): ReactElement {
+export const ChildTaskRow = memo(function ChildTaskRow({
+	task,
+	queuedSubmission,
+	dayLabel = "",
+}: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { formatRewards, formatActionLabel } = useTaskText()
-	const { needsWork, submitTask } = useSubmissions()
+	const submitTask = useSubmitTask()
 	const reward = getRewardAmounts(task)
 	const quotedNote = task.note && t("tasks.quote", { text: task.note })
 
@@ -33,7 +38,7 @@ export const ChildTaskRow = memo(function ChildTaskRow({ task, dayLabel = "" }: 
 		leading: <IllustrationTile name={task.illustration} />,
 		onPress: openTask,
 	}
-	if (!needsWork(task)) {
+	if (queuedSubmission || !isTaskOpen(task)) {
 		const hasEarnedStars = task.status === "approved" && reward.starCount > 0
 		const summary = hasEarnedStars ? t("tasks.status.approved") : formatRewards([reward])
 		return (
@@ -41,7 +46,11 @@ export const ChildTaskRow = memo(function ChildTaskRow({ task, dayLabel = "" }: 
 				{...rowProps}
 				subtitle={joinDetails(dayLabel, quotedNote || summary)}
 				trailing={
-					hasEarnedStars ? <StarPill count={reward.starCount} isCredit /> : <SubmissionPill task={task} />
+					hasEarnedStars ? (
+						<StarPill count={reward.starCount} isCredit />
+					) : (
+						<SubmissionPill task={task} queuedSubmission={queuedSubmission} />
+					)
 				}
 			/>
 		)

@@ -1,6 +1,6 @@
 import { canManageReward, isSeriesPaused, type TaskSeries } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -10,7 +10,11 @@ import { IconButton } from "../ui/IconButton"
 import { SeriesRow } from "./SeriesRow"
 
 /** A series that an adult can pause, resume and open, unless its reward is the owner's to manage. */
-export function ManagedSeriesRow({ series }: { series: TaskSeries }): ReactElement {
+export const ManagedSeriesRow = memo(function ManagedSeriesRow({
+	series,
+}: {
+	series: TaskSeries
+}): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
@@ -42,4 +46,4 @@ export function ManagedSeriesRow({ series }: { series: TaskSeries }): ReactEleme
 			onPress={() => navigation.navigate("EditTaskSeries", { seriesId: series.id })}
 		/>
 	)
-}
+})

@@ -23,7 +23,7 @@ export function OpenTaskActions({ task, child }: { task: Task; child: Child }): 
 		navigation.navigate("EditTask", { taskId: task.id })
 	}
 
-	// The edit can delete this task, so its screen is not one to come back to.
+	// Editing the series can delete `task`, so its route is replaced.
 	function editSeries(): void {
 		setIsChoosingScope(false)
 		navigation.dispatch(StackActions.replace("EditTaskSeries", { seriesId: task.seriesId }))
@@ -42,7 +42,12 @@ export function OpenTaskActions({ task, child }: { task: Task; child: Child }): 
 				fill
 				requiresNetwork
 				onPress={() =>
-					approveTask({ operation: "markTaskDone", input: getTaskReference(task), title: task.title, child })
+					approveTask({
+						operation: "markTaskDone",
+						input: getTaskReference(task),
+						title: task.title,
+						childName: child.name,
+					})
 				}
 			/>
 			<Sheet

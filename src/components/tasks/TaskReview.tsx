@@ -57,7 +57,7 @@ export function TaskReview({ task, child, positionLabel, onDecided }: Props): Re
 				operation: "approveTask",
 				input: { ...reference, ...decision },
 				title,
-				child,
+				childName: child.name,
 				onApproved: onDecided,
 			}),
 	})

@@ -75,7 +75,7 @@ export const TaskRow = memo(function TaskRow({
 								operation: isSubmitted ? "approveTask" : "markTaskDone",
 								input: getTaskReference(task),
 								title,
-								child: { name: childName },
+								childName,
 							})
 						}
 					/>

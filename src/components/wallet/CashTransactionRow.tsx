@@ -1,5 +1,5 @@
-import { type CashTransaction, formatMoney, isReversibleDeposit } from "@najma/domain"
-import type { ReactElement } from "react"
+import { type CashTransaction, formatMoney } from "@najma/domain"
+import { memo, type ReactElement } from "react"
 import type { Tone } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -8,7 +8,12 @@ import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IconTile } from "../ui/Tile"
 
-type Props = { cashTransaction: CashTransaction; timeText: string; now: Date; onPress: () => void }
+type Props = {
+	cashTransaction: CashTransaction
+	timeText: string
+	/** Omitted when the transaction has no action left. */
+	onSelect?: (cashTransaction: CashTransaction) => void
+}
 
 const STATUS_TONES = {
 	requested: "orange",
@@ -19,12 +24,15 @@ const STATUS_TONES = {
 	reversed: "neutral",
 } satisfies Record<string, Tone>
 
-export function CashTransactionRow({ cashTransaction, timeText, now, onPress }: Props): ReactElement {
+export const CashTransactionRow = memo(function CashTransactionRow({
+	cashTransaction,
+	timeText,
+	onSelect,
+}: Props): ReactElement {
 	const { t, language } = useLocale()
 	const { kind, status, ownerName, amountMinor, currency } = cashTransaction
 	const depositStatus = status === "completed" ? "paidIn" : "reversed"
 	const displayStatus = kind === "deposit" ? depositStatus : status
-	const hasAction = status === "requested" || isReversibleDeposit(cashTransaction, now)
 
 	return (
 		<ListRow
@@ -39,7 +47,7 @@ export function CashTransactionRow({ cashTransaction, timeText, now, onPress }: 
 					<Pill label={t(`wallet.office.statuses.${displayStatus}`)} tone={STATUS_TONES[displayStatus]} />
 				</Column>
 			}
-			onPress={hasAction ? onPress : undefined}
+			onPress={onSelect && (() => onSelect(cashTransaction))}
 		/>
 	)
-}
+})

@@ -1,6 +1,6 @@
 import { type Child, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { useMoneyFormat } from "../../hooks/wallet/useMoneyFormat"
 import { selectChild } from "../../stores/session"
@@ -9,7 +9,7 @@ import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 import { TransferButton } from "./TransferButton"
 
-export function ChildBalanceRow({ child }: { child: Child }): ReactElement {
+export const ChildBalanceRow = memo(function ChildBalanceRow({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const formatDisplayMoney = useMoneyFormat()
@@ -39,4 +39,4 @@ export function ChildBalanceRow({ child }: { child: Child }): ReactElement {
 			onPress={openChildWallet}
 		/>
 	)
-}
+})

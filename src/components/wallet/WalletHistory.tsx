@@ -1,14 +1,12 @@
-import { type AppError, joinDetails, queryWalletHistory, type WalletTransaction } from "@najma/domain"
+import { WalletEntryRow } from "./WalletEntryRow"
+import { type AppError, queryWalletHistory } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 import { EmptyState } from "../ui/EmptyState"
-import { ListRow } from "../ui/ListRow"
 import { PagedList } from "../ui/PagedList"
-import { IllustrationTile } from "../ui/Tile"
-import { SignedAmount } from "./SignedAmount"
 
 type Props = {
 	account: "parent" | "child"
@@ -21,27 +19,16 @@ type Props = {
 
 /** A wallet's ledger by day, newest first, below `header`. */
 export function WalletHistory({ account, ownerId, timeZone, header, headerError }: Props): ReactElement {
-	const { t, language } = useLocale()
+	const { t } = useLocale()
 	const { formatInstantDay, formatInstantTime } = useDateFormat(timeZone)
 	const entries = usePagedQuery(queryWalletHistory(useFamilyUser().familyId, account, ownerId))
-
-	function renderEntry(entry: WalletTransaction): ReactElement {
-		return (
-			<ListRow
-				title={entry.title[language]}
-				subtitle={joinDetails(entry.subtitle[language], formatInstantTime(entry.createdAt))}
-				leading={<IllustrationTile name={entry.illustration} />}
-				trailing={<SignedAmount amountMinor={entry.amountMinor} currency={entry.currency} />}
-			/>
-		)
-	}
 
 	return (
 		<PagedList
 			result={{ ...entries, error: entries.error ?? headerError }}
 			header={header}
 			getSectionTitle={({ createdAt }) => formatInstantDay(createdAt)}
-			renderRow={renderEntry}
+			renderRow={(entry) => <WalletEntryRow entry={entry} timeText={formatInstantTime(entry.createdAt)} />}
 			empty={
 				<EmptyState
 					isCompact

@@ -1,20 +1,11 @@
-import {
-	type Approval,
-	type Child,
-	queryApprovals,
-	type RewardAmounts,
-	type TaskReference,
-} from "@najma/domain"
+import { type Approval, type CurrencyCode, queryApprovals, type TaskReference } from "@najma/domain"
 import { useChildren } from "../family/useChildren"
 import { useFamilyUser } from "../useCurrentUser"
 import { combineResults, mapResult } from "../useLiveQuery"
 import { type PagedResult, usePagedQuery } from "../usePagedQuery"
 
-export type QueueItem = Approval & { child: Child }
-
-export function getQueueItemReward({ starCount, amountMinor, giftName, child }: QueueItem): RewardAmounts {
-	return { starCount, amountMinor, giftName, currency: child.currency }
-}
+/** Holds the child's fields by value, since the `Child` object changes with each of its counters. */
+export type QueueItem = Approval & { childName: string; childPhotoUrl: string | null; currency: CurrencyCode }
 
 export function getQueueItemTaskReference({ refId, childId, revision }: QueueItem): TaskReference {
 	return { taskId: refId, childId, revision }
@@ -30,7 +21,9 @@ export function useApprovalQueue(options: { kind?: "task"; pageSize?: number } =
 		({ approvals, children }) =>
 			approvals.flatMap((approval) => {
 				const child = children.find(({ id }) => id === approval.childId)
-				return child ? [{ ...approval, child }] : []
+				return child
+					? [{ ...approval, childName: child.name, childPhotoUrl: child.photoUrl, currency: child.currency }]
+					: []
 			}),
 	)
 	return { ...approvalsResult, ...itemsResult }

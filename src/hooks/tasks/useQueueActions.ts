@@ -41,7 +41,7 @@ export function useQueueActions(): QueueActions {
 				operation: "approveTask",
 				input: getQueueItemTaskReference(item),
 				title,
-				child: item.child,
+				childName: item.childName,
 			})
 		},
 		declineItem: (item) => decideRequest(item, false),

@@ -1,7 +1,7 @@
 import { getFirstName, HOUR_MS, joinDetails, MINUTE_MS } from "@najma/domain"
 import { useLocale } from "../useLocale"
 import { useNow } from "../useNow"
-import { getQueueItemReward, type QueueItem } from "./useApprovals"
+import type { QueueItem } from "./useApprovals"
 import { useTaskText } from "./useTaskText"
 
 type QueueItemDetails = {
@@ -17,9 +17,9 @@ const COUNTDOWN_TICK_MS = 1000
 export function useQueueItemDetails(item: QueueItem): QueueItemDetails {
 	const { t } = useLocale()
 	const { formatRewards } = useTaskText()
-	const { kind, child, expiresAt } = item
+	const { kind, childName, expiresAt } = item
 	const now = useNow(expiresAt === null ? HOUR_MS : COUNTDOWN_TICK_MS)
-	const details = joinDetails(getFirstName(child.name), formatRewards([getQueueItemReward(item)]))
+	const details = joinDetails(getFirstName(childName), formatRewards([item]))
 	const kindName = kind === "task" ? null : t(`tasks.queue.kind.${kind}`)
 	if (expiresAt === null) return { details, kindLabel: kindName, isExpired: false }
 

@@ -5,12 +5,10 @@ import type { LocalFile } from "../../services/mediaStore"
 import type { OutboxItem } from "../../stores/outbox"
 import { useCallFunction } from "../useCallFunction"
 import { useDebouncedValue } from "../useDebouncedValue"
-import { useIsOffline } from "../useIsOffline"
 import { useLocale } from "../useLocale"
 import { useOutbox, useOutboxItems } from "../useOutbox"
-import { useServices } from "../useServices"
 
-type SubmissionItem = OutboxItem<"submitTask">
+export type SubmissionItem = OutboxItem<"submitTask">
 type PhotoItem = OutboxItem<"attachTaskProof">
 
 type Submissions = {
@@ -19,22 +17,19 @@ type Submissions = {
 	findQueuedSubmission: (task: Task) => SubmissionItem | undefined
 	findQueuedPhoto: (task: Task) => PhotoItem | undefined
 	/** True for an open task, unless its submission is in the outbox. */
-	needsWork: (task: Task) => boolean
-	submitTask: (task: Task) => Promise<void>
+	canSubmitTask: (task: Task) => boolean
 	attachPhoto: (task: Task, photo: LocalFile) => Promise<void>
 	withdrawTask: (task: Task) => Promise<void>
 }
 
-/** The child's actions on a task. Submissions and photos go through the outbox, each on its own. */
+/** Reads and changes the child's submissions and photos in the outbox, where each is a separate item. */
 export function useSubmissions(): Submissions {
 	const { t } = useLocale()
-	const { clock } = useServices()
 	const callFunction = useCallFunction()
-	const isOffline = useIsOffline()
 	const { enqueueItem, removeItem } = useOutbox()
 	const submissionItems = useOutboxItems("submitTask")
 	const photoItems = useOutboxItems("attachTaskProof")
-	// The reply removes an item just before the task's snapshot arrives. Keeping it briefly stops the row flickering.
+	// The response removes an item just before the task's snapshot arrives. The debounce prevents a flicker.
 	const recentSubmissionItems = useDebouncedValue(submissionItems)
 
 	function findQueuedSubmission(task: Task): SubmissionItem | undefined {
@@ -58,12 +53,7 @@ export function useSubmissions(): Submissions {
 		failedItems: [...submissionItems, ...photoItems].filter(({ error }) => error !== null),
 		findQueuedSubmission,
 		findQueuedPhoto,
-		needsWork: (task) => isTaskOpen(task) && !findQueuedSubmission(task),
-		async submitTask(task) {
-			const input = { ...getTaskReference(task), doneAt: clock.getNow().toISOString() }
-			await enqueueItem({ id: `submit_${task.id}_${task.revision}`, operation: "submitTask", input })
-			showSuccessToast(t(isOffline ? "tasks.child.savedOffline" : "tasks.child.sent"))
-		},
+		canSubmitTask: (task) => isTaskOpen(task) && !findQueuedSubmission(task),
 		async attachPhoto(task, { uri }) {
 			await removeQueuedPhoto(task)
 			await enqueueItem({

@@ -1,4 +1,4 @@
-import { type Child, getFirstName, type OperationInput, type TaskReference } from "@najma/domain"
+import { getFirstName, type OperationInput, type TaskReference } from "@najma/domain"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../useCallFunction"
 import { useLocale } from "../useLocale"
@@ -9,7 +9,7 @@ type ApprovalRequest = {
 	operation: "approveTask" | "markTaskDone"
 	input: OperationInput<"approveTask">
 	title: string
-	child: Pick<Child, "name">
+	childName: string
 	/** Runs after the approval, which follows a top-up when the wallet was short. */
 	onApproved?: () => void
 }
@@ -29,7 +29,7 @@ export function useTaskApproval(): TaskApproval {
 		showSuccessToast(t("tasks.review.undone"))
 	}
 
-	function approveTask({ operation, input, title, child, onApproved }: ApprovalRequest): Promise<void> {
+	function approveTask({ operation, input, title, childName, onApproved }: ApprovalRequest): Promise<void> {
 		const approvedReference = { taskId: input.taskId, childId: input.childId, revision: input.revision + 1 }
 		return runFundedAction(
 			async () => {
@@ -40,7 +40,7 @@ export function useTaskApproval(): TaskApproval {
 				})
 				onApproved?.()
 			},
-			t("tasks.review.rewardOf", { name: getFirstName(child.name) }),
+			t("tasks.review.rewardOf", { name: getFirstName(childName) }),
 		)
 	}
 

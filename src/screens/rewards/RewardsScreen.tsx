@@ -47,16 +47,7 @@ function RewardsContent({ child }: { child: Child }): ReactElement {
 						{isOwner && <RewardRequests child={child} gifts={gifts} goals={goals} />}
 						<SectionHeader title={t("rewards.goals.title")} />
 						{goals.map((goal) => (
-							<GoalCard
-								key={goal.id}
-								goal={goal}
-								starBalance={child.starBalance}
-								onPress={
-									isOwner && goal.status === "active"
-										? () => navigation.navigate("EditGoal", { goalId: goal.id })
-										: undefined
-								}
-							/>
+							<GoalCard key={goal.id} goal={goal} starBalance={child.starBalance} />
 						))}
 						{goals.length === 0 && (
 							<EmptyState

@@ -1,5 +1,5 @@
-import { queryStarTransactions } from "@najma/domain"
-import type { ReactElement } from "react"
+import { queryStarTransactions, type StarTransaction } from "@najma/domain"
+import { memo, type ReactElement } from "react"
 import { RewardHistory } from "../../components/rewards/RewardHistory"
 import { StarBalanceCard } from "../../components/rewards/StarBalanceCard"
 import { ListRow } from "../../components/ui/ListRow"
@@ -7,8 +7,26 @@ import { Pill } from "../../components/ui/Pill"
 import { IllustrationTile } from "../../components/ui/Tile"
 import { useLanguage } from "../../hooks/useLocale"
 
-export function StarHistoryScreen(): ReactElement {
+const StarEntryRow = memo(function StarEntryRow({ entry }: { entry: StarTransaction }): ReactElement {
 	const language = useLanguage()
+	const isCredit = entry.starCount > 0
+	return (
+		<ListRow
+			title={entry.title[language]}
+			subtitle={entry.subtitle[language]}
+			leading={<IllustrationTile name={entry.illustration} />}
+			trailing={
+				<Pill
+					illustration="star"
+					tone={isCredit ? "gold" : "neutral"}
+					label={`${isCredit ? "+" : "−"}${Math.abs(entry.starCount)}`}
+				/>
+			}
+		/>
+	)
+})
+
+export function StarHistoryScreen(): ReactElement {
 	return (
 		<RewardHistory
 			subject="stars"
@@ -16,20 +34,7 @@ export function StarHistoryScreen(): ReactElement {
 			buildQuery={queryStarTransactions}
 			getInstant={({ createdAt }) => createdAt}
 			renderHeader={(child) => <StarBalanceCard child={child} />}
-			renderRow={({ title, subtitle, illustration, starCount }) => (
-				<ListRow
-					title={title[language]}
-					subtitle={subtitle[language]}
-					leading={<IllustrationTile name={illustration} />}
-					trailing={
-						<Pill
-							illustration="star"
-							tone={starCount > 0 ? "gold" : "neutral"}
-							label={`${starCount > 0 ? "+" : "−"}${Math.abs(starCount)}`}
-						/>
-					}
-				/>
-			)}
+			renderRow={(entry) => <StarEntryRow entry={entry} />}
 		/>
 	)
 }

@@ -37,9 +37,7 @@ export function ApprovalQueueScreen(): ReactElement {
 		>
 			<PagedList
 				result={queue}
-				renderRow={(item) => (
-					<ApprovalRow key={item.id} item={item} onDecline={() => setItemToDecline(item)} />
-				)}
+				renderRow={(item) => <ApprovalRow key={item.id} {...item} onDecline={setItemToDecline} />}
 				empty={
 					<EmptyState
 						illustration="partyPopper"
@@ -56,7 +54,7 @@ export function ApprovalQueueScreen(): ReactElement {
 					isDestructive
 					illustration={itemToDecline.illustration}
 					title={t("tasks.queue.declineTitle")}
-					message={joinDetails(getFirstName(itemToDecline.child.name), itemToDecline.title[language])}
+					message={joinDetails(getFirstName(itemToDecline.childName), itemToDecline.title[language])}
 					confirmLabel={t("common.decline")}
 					onConfirm={() => declineItem(itemToDecline)}
 					onClose={() => setItemToDecline(null)}

@@ -1,52 +1,19 @@
-import { assignmentsCollection, type Student } from "@najma/domain"
+import { AssignmentStudents } from "../../components/tasks/AssignmentStudents"
+import { assignmentsCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AssignmentCard } from "../../components/tasks/AssignmentCard"
 import { AppText } from "../../components/ui/AppText"
-import { Avatar } from "../../components/ui/Avatar"
 import { Button } from "../../components/ui/Button"
 import { DeleteButton } from "../../components/ui/DeleteButton"
-import { Icon } from "../../components/ui/Icon"
-import { ListRow } from "../../components/ui/ListRow"
 import { QueryScreen } from "../../components/ui/QueryScreen"
-import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
-import { SectionHeader } from "../../components/ui/SectionHeader"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useGradeStudents } from "../../hooks/school/useGradeStudents"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { combineResults, useLiveDocument } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
-
-function StudentSection({ students, isDone }: { students: Student[]; isDone: boolean }): ReactElement | null {
-	const { t } = useLocale()
-	if (students.length === 0) return null
-	return (
-		<>
-			<SectionHeader
-				title={t(isDone ? "tasks.assignments.done" : "tasks.assignments.notDone")}
-				caption={t("common.students", { count: students.length })}
-			/>
-			<RowGroup>
-				{students.map((student) => (
-					<ListRow
-						key={student.id}
-						title={student.name}
-						leading={<Avatar person={student} size={40} />}
-						trailing={
-							isDone ? (
-								<Icon name="checkmark-circle" size={26} color="green" />
-							) : (
-								<Icon name="time-outline" size={26} color="inputBorder" />
-							)
-						}
-					/>
-				))}
-			</RowGroup>
-		</>
-	)
-}
 
 export function AssignmentProgressScreen({
 	route,
@@ -94,13 +61,13 @@ export function AssignmentProgressScreen({
 					<AssignmentCard assignment={assignment} timeZone={school.timeZone}>
 						{assignment.instructions !== "" && <AppText>{assignment.instructions}</AppText>}
 					</AssignmentCard>
-					<StudentSection
+					<AssignmentStudents
 						isDone={false}
 						students={students.filter(
 							({ id }) => assignment.childIds.includes(id) && !assignment.doneChildIds.includes(id),
 						)}
 					/>
-					<StudentSection
+					<AssignmentStudents
 						isDone
 						students={students.filter(({ id }) => assignment.doneChildIds.includes(id))}
 					/>

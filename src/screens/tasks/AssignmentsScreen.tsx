@@ -1,6 +1,6 @@
-import { queryAssignments } from "@najma/domain"
+import { type Assignment, queryAssignments } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import {
 	type GradeScreenProps,
 	type GradeSelection,
@@ -13,6 +13,19 @@ import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
 import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
+
+type RowProps = { assignment: Assignment; timeZone: string }
+
+const AssignmentRow = memo(function AssignmentRow({ assignment, timeZone }: RowProps): ReactElement {
+	const navigation = useNavigation()
+	return (
+		<AssignmentCard
+			assignment={assignment}
+			timeZone={timeZone}
+			onPress={() => navigation.navigate("AssignmentProgress", { assignmentId: assignment.id })}
+		/>
+	)
+})
 
 function GradeAssignments({ school, grade, gradePicker }: GradeSelection): ReactElement {
 	const { t } = useLocale()
@@ -34,13 +47,7 @@ function GradeAssignments({ school, grade, gradePicker }: GradeSelection): React
 				result={result}
 				layout="cards"
 				header={gradePicker}
-				renderRow={(assignment) => (
-					<AssignmentCard
-						assignment={assignment}
-						timeZone={school.timeZone}
-						onPress={() => navigation.navigate("AssignmentProgress", { assignmentId: assignment.id })}
-					/>
-				)}
+				renderRow={(assignment) => <AssignmentRow assignment={assignment} timeZone={school.timeZone} />}
 				empty={
 					<EmptyState
 						illustration="notebook"

@@ -1,3 +1,4 @@
+import { useSubmitTask } from "../../hooks/tasks/useSubmitTask"
 import { type Child, type Task, tasksCollection } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
@@ -20,11 +21,12 @@ import type { LocalFile } from "../../services/mediaStore"
 
 type Props = { task: Task; child: Child }
 
-/** The photo stays on the phone until the child marks the task done. */
+/** The picked photo is uploaded only once the task is submitted. */
 function OpenTaskView({ task, child }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const { submitTask, attachPhoto } = useSubmissions()
+	const submitTask = useSubmitTask()
+	const { attachPhoto } = useSubmissions()
 	const [photo, setPhoto] = useState<LocalFile | null>(null)
 	const isRejected = task.status === "rejected"
 
@@ -68,7 +70,7 @@ function DoneTaskView({ task, child }: Props): ReactElement {
 	const queuedPhoto = findQueuedPhoto(task)
 	const photoUri = queuedPhoto?.upload?.uri ?? task.proofUrl
 	const isWaiting = task.status !== "approved"
-	// A submission that is being sent can be taken back only once the server has it.
+	// An in-flight submission cannot be withdrawn until the server has stored it.
 	const isSending = queuedSubmission !== undefined && !queuedSubmission.error && !isOffline
 
 	return (
@@ -88,7 +90,12 @@ function DoneTaskView({ task, child }: Props): ReactElement {
 			}
 		>
 			<FailedSubmissions taskId={task.id} />
-			<TaskCard task={task} child={child} photoUri={photoUri} statusPill={<SubmissionPill task={task} />} />
+			<TaskCard
+				task={task}
+				child={child}
+				photoUri={photoUri}
+				statusPill={<SubmissionPill task={task} queuedSubmission={queuedSubmission} />}
+			/>
 			{queuedPhoto && !queuedPhoto.error && (
 				<Notice
 					icon="cloud-upload"
@@ -103,11 +110,11 @@ function DoneTaskView({ task, child }: Props): ReactElement {
 
 export function ChildTaskScreen({ route }: StaticScreenProps<{ taskId: string }>): ReactElement {
 	const { t } = useLocale()
-	const { needsWork } = useSubmissions()
+	const { canSubmitTask } = useSubmissions()
 	return (
 		<QueryScreen title={t("tasks.task")} result={useChildRecord(tasksCollection, route.params.taskId)}>
 			{({ record: task, child }) =>
-				needsWork(task) ? (
+				canSubmitTask(task) ? (
 					<OpenTaskView key={task.id} task={task} child={child} />
 				) : (
 					<DoneTaskView task={task} child={child} />

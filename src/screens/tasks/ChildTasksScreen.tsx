@@ -1,3 +1,4 @@
+import { useSubmissions } from "../../hooks/tasks/useSubmissions"
 import { type Child, queryPastTasks, queryUpcomingTasks } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
@@ -18,6 +19,7 @@ function ChildTaskTabs({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const { today, formatDay } = useDateFormat(child.timeZone)
 	const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>("upcoming")
+	const { findQueuedSubmission } = useSubmissions()
 	const seriesResult = useTaskSeries(child)
 	const tasksResult = usePagedQuery(
 		tabName === "past"
@@ -55,7 +57,7 @@ function ChildTaskTabs({ child }: { child: Child }): ReactElement {
 					{...listProps}
 					result={tasksResult}
 					getSectionTitle={({ dueDate }) => formatDay(dueDate)}
-					renderRow={(task) => <ChildTaskRow task={task} />}
+					renderRow={(task) => <ChildTaskRow task={task} queuedSubmission={findQueuedSubmission(task)} />}
 				/>
 			)}
 		</Screen>

@@ -1,4 +1,9 @@
-import { type CashTransaction, querySchoolCashHistory, querySchoolPayoutRequests } from "@najma/domain"
+import {
+	type CashTransaction,
+	isReversibleDeposit,
+	querySchoolCashHistory,
+	querySchoolPayoutRequests,
+} from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { Button } from "../../components/ui/Button"
@@ -55,8 +60,9 @@ export function SchoolOfficeScreen(): ReactElement {
 					<CashTransactionRow
 						cashTransaction={row}
 						timeText={formatInstantTime(row.updatedAt)}
-						now={now}
-						onPress={() => setSelectedTransaction(row)}
+						onSelect={
+							row.status === "requested" || isReversibleDeposit(row, now) ? setSelectedTransaction : undefined
+						}
 					/>
 				)}
 				empty={
