@@ -4,12 +4,13 @@ import { pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { createTaskFixture } from "../support/tasks"
+import { getMiddayTimeZone } from "../support/timeZones"
 
 const server = connectAppServer()
 
 describe("acceptance check 3: the parent approves a submitted 10-star task", () => {
 	async function approveSubmittedTask() {
-		const fixture = await createTaskFixture(server)
+		const fixture = await createTaskFixture(server, getMiddayTimeZone())
 		const task = await fixture.createSubmittedTask()
 		await renderApp({ user: fixture.parent, path: "tasks" })
 		await screen.findByRole("tab", { name: "Approved, 0" })
@@ -34,7 +35,7 @@ describe("acceptance check 3: the parent approves a submitted 10-star task", () 
 
 describe("acceptance check 4: a 20.00 reward is approved while the parent wallet holds 5.00", () => {
 	async function approveUnfundedTask() {
-		const fixture = await createTaskFixture(server)
+		const fixture = await createTaskFixture(server, getMiddayTimeZone())
 		await fixture.setParentBalance(500)
 		const task = await fixture.createSubmittedTask({ reward: { type: "wallet", amountMinor: 2000 } })
 		await renderApp({ user: fixture.parent, path: `tasks/${task.id}` })
@@ -59,7 +60,7 @@ describe("acceptance check 4: a 20.00 reward is approved while the parent wallet
 
 describe("acceptance check 12: picking a day in the month calendar", () => {
 	it("lists only the tasks due that day", async () => {
-		const fixture = await createTaskFixture(server)
+		const fixture = await createTaskFixture(server, getMiddayTimeZone())
 		const { dueDate: today } = await fixture.createTask({ title: "Make my bed" })
 		const pickedDate = addDays(getMonthRange(today.slice(0, 7)).lastDate, 10)
 		await fixture.createTask({ title: "Water the plants", dueDate: pickedDate })

@@ -4,6 +4,7 @@ import { createTestChild, createTestFamily, createTestSchool, createTestStaff } 
 import { pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
+import { getMiddayTimeZone } from "../support/timeZones"
 
 const server = connectAppServer()
 
@@ -23,8 +24,12 @@ describe("the dashboard", () => {
 	})
 
 	it("shows a birthday card on the child's birthday", async () => {
-		const today = getLocalDate(new Date(), "Asia/Riyadh")
-		const { parent } = await createTestFamily(server, { child: { birthDate: `2016${today.slice(4)}` } })
+		const school = await createTestSchool(server, { timeZone: getMiddayTimeZone() })
+		const today = getLocalDate(new Date(), school.timeZone)
+		const { parent } = await createTestFamily(server, {
+			school,
+			child: { birthDate: `2016${today.slice(4)}` },
+		})
 
 		await renderApp({ user: parent })
 
@@ -40,7 +45,7 @@ describe("the dashboard", () => {
 		expect(await screen.findByText("Waiting for the school")).toBeOnTheScreen()
 	})
 
-	it("draws from saved data on a warm start while the server never answers", async () => {
+	it("renders cached data on a warm start while the server does not respond", async () => {
 		const { parent } = await createTestFamily(server, { child: { walletMinor: 4650 } })
 		await renderApp({ user: parent })
 		await screen.findByText("SAR 46.50")

@@ -142,7 +142,7 @@ describe("the child's rewards", () => {
 		expect(await screen.findByRole("button", { name: "Requested: Ice cream" })).toBeVisible()
 	})
 
-	it("shows the missing stars in place of Redeem", async () => {
+	it("shows the star shortfall instead of Redeem", async () => {
 		await fixture.createGift({ starCost: 100 })
 
 		await openRewards()

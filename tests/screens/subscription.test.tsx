@@ -26,7 +26,7 @@ describe("the subscription checkout", () => {
 
 	it("shows a refusal as a failed subscription", async () => {
 		const fixture = await createTestFamily(server)
-		await renderApp({ user: fixture.parent, path: "subscription", clock: createFakeClock(new Date()) })
+		await renderApp({ user: fixture.parent, path: "subscription" })
 
 		await completeCheckout("Subscribe", "Refuse payment")
 

@@ -6,8 +6,9 @@ import { fillField, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { createTaskFixture, type TaskFixture } from "../support/tasks"
+import { getMiddayTimeZone } from "../support/timeZones"
 
-// The phone is in New York throughout, while the school is in Riyadh.
+// The device's time zone is America/New_York in every test, whatever the school's is.
 jest.mock("expo-localization", () => ({
 	...jest.requireActual("expo-localization"),
 	getCalendars: () => [{ timeZone: "America/New_York" }],
@@ -17,7 +18,7 @@ const server = connectAppServer()
 let fixture: TaskFixture
 
 beforeEach(async () => {
-	fixture = await createTaskFixture(server)
+	fixture = await createTaskFixture(server, getMiddayTimeZone())
 })
 
 async function postAssignment(title = "Fractions") {

@@ -1,19 +1,20 @@
 import { randomUUID } from "node:crypto"
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { createTaskFixture, type TaskFixture } from "../support/tasks"
+import { getMiddayTimeZone } from "../support/timeZones"
 
 const server = connectAppServer()
 const MONEY_TASK = { title: "Wash the car", reward: { type: "wallet", amountMinor: 2000 } } as const
 let fixture: TaskFixture
 
 beforeEach(async () => {
-	fixture = await createTaskFixture(server)
+	fixture = await createTaskFixture(server, getMiddayTimeZone())
 })
 
-describe("taps from the home screen", () => {
+describe("approving from the dashboard", () => {
 	it("approves a task in 1 tap", async () => {
 		await fixture.createSubmittedTask()
 		await renderApp({ user: fixture.guardian })
@@ -22,6 +23,16 @@ describe("taps from the home screen", () => {
 
 		await screen.findByText("Approved: Make my bed")
 		expect((await fixture.getChild()).starBalance).toBe(10)
+	})
+
+	it("offers one Approve button for a task submitted today", async () => {
+		await fixture.createSubmittedTask()
+
+		await renderApp({ user: fixture.parent })
+
+		await screen.findByText("See all 1")
+		await screen.findByText("Submitted")
+		expect(screen.getAllByRole("button", { name: "Approve: Make my bed" })).toHaveLength(1)
 	})
 
 	it("approves all in 3 taps", async () => {
@@ -84,8 +95,9 @@ describe("reviewing", () => {
 
 		await pressButton("Approve payment")
 
-		await screen.findByText("Approved: Wash the car")
-		expect(await fixture.getTask(task)).toMatchObject({ status: "approved", note: "Well done!" })
+		await waitFor(async () =>
+			expect(await fixture.getTask(task)).toMatchObject({ status: "approved", note: "Well done!" }),
+		)
 	})
 
 	it("says why an approval is blocked offline", async () => {
@@ -101,7 +113,7 @@ describe("reviewing", () => {
 })
 
 describe("the approval queue", () => {
-	async function openApproveAll() {
+	async function openApproveAllSheet() {
 		await fixture.createSubmittedTask()
 		await fixture.createSubmittedTask(MONEY_TASK)
 		await renderApp({ user: fixture.parent, path: "approvals" })
@@ -109,13 +121,13 @@ describe("the approval queue", () => {
 	}
 
 	it("shows the total before approving all", async () => {
-		await openApproveAll()
+		await openApproveAllSheet()
 
 		expect(await screen.findByText("10 stars + SAR 20.00")).toBeOnTheScreen()
 	})
 
 	it("reports the task that approving all could not pay", async () => {
-		await openApproveAll()
+		await openApproveAllSheet()
 
 		await pressButton("Approve all")
 

@@ -5,12 +5,13 @@ import { pressButton } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
 import { createTaskFixture, type TaskFixture } from "../support/tasks"
+import { getMiddayTimeZone } from "../support/timeZones"
 
 const server = connectAppServer()
 let fixture: TaskFixture
 
 beforeEach(async () => {
-	fixture = await createTaskFixture(server)
+	fixture = await createTaskFixture(server, getMiddayTimeZone())
 })
 
 function waitForStoredTask(task: Task, expectedFields: object) {
@@ -118,9 +119,10 @@ describe("the celebration", () => {
 		await fixture.createApprovedTask()
 		const { setConnected } = await renderApp({ user: fixture.child })
 		await screen.findByRole("heading", { name: "You did it, Layla!" })
+		await screen.findByText("All done for today!", { includeHiddenElements: true })
 		await setConnected(false)
 		await pressButton("Yay!")
-		await screen.findByText("All done for today!")
+		await waitFor(() => expect(screen.queryByText("You did it, Layla!")).toBeNull())
 
 		await renderApp({ user: fixture.child, isOffline: true })
 
@@ -128,7 +130,7 @@ describe("the celebration", () => {
 		expect(screen.queryByText("You did it, Layla!")).toBeNull()
 	})
 
-	it("records its dismissal for the child's other phones", async () => {
+	it("records its dismissal for the child's other devices", async () => {
 		const task = await fixture.createApprovedTask()
 		await renderApp({ user: fixture.child })
 

@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto"
-import { type Child, DEEP_LINK_PREFIX, getLocalDate } from "@najma/domain"
+import { type Child, DEEP_LINK_PREFIX } from "@najma/domain"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { walletAdapters } from "../../src/adapters/wallet"
 import { createTestFamily, createTestStaff } from "../support/builders"
@@ -7,11 +6,13 @@ import { completeCheckout } from "../support/checkout"
 import { fillField, findHeading, pressButton, pressRole } from "../support/interactions"
 import { renderApp } from "../support/renderApp"
 import { connectAppServer } from "../support/server"
+import { createTaskFixture } from "../support/tasks"
+import { getMiddayTimeZone } from "../support/timeZones"
 import { buildMoneyRequest, createFundedFamily, createSavingsGoal, getBalances } from "../support/wallet"
 
 const server = connectAppServer()
 
-function expectBalances(child: Child, expectedBalances: Awaited<ReturnType<typeof getBalances>>) {
+function waitForBalances(child: Child, expectedBalances: Awaited<ReturnType<typeof getBalances>>) {
 	return waitFor(async () => expect(await getBalances(server, child)).toEqual(expectedBalances))
 }
 
@@ -77,7 +78,7 @@ describe("the low-balance sheet", () => {
 
 		await completeCheckout("Top up SAR 15.00", "Approve payment")
 
-		await expectBalances(child, { parentMinor: 0, childMinor: 2000, savingsMinor: 0 })
+		await waitForBalances(child, { parentMinor: 0, childMinor: 2000, savingsMinor: 0 })
 	})
 
 	it("finishes an action when both the child's and the parent's wallet are short", async () => {
@@ -91,19 +92,12 @@ describe("the low-balance sheet", () => {
 
 		await completeCheckout("Top up SAR 5.00", "Approve payment")
 
-		await expectBalances(child, { parentMinor: 0, childMinor: 0, savingsMinor: 1000 })
+		await waitForBalances(child, { parentMinor: 0, childMinor: 0, savingsMinor: 1000 })
 	})
 
 	it("lets a guardian ask the owner to top up", async () => {
-		const { parent, guardian, child } = await createFundedFamily(server, { parentMinor: 500 })
-		const { taskIds } = await server.callFunction(parent, "createTask", {
-			requestId: randomUUID(),
-			childIds: [child.id],
-			title: "Help wash the car",
-			dueDate: getLocalDate(server.clock.getNow(), child.timeZone),
-			reward: { type: "wallet", amountMinor: 2000 },
-		})
-		await server.callFunction(child, "submitTask", { taskId: taskIds[0]!, childId: child.id, revision: 0 })
+		const { parent, guardian, createSubmittedTask } = await createTaskFixture(server, getMiddayTimeZone())
+		await createSubmittedTask({ reward: { type: "wallet", amountMinor: 2000 } })
 		await renderApp({ user: guardian })
 		await pressButton(/^Approve/)
 
@@ -162,7 +156,7 @@ describe("the school office", () => {
 
 		await pressButton("Add to their wallet")
 
-		await expectBalances(child, { parentMinor: 10_000, childMinor: 0, savingsMinor: 0 })
+		await waitForBalances(child, { parentMinor: 10_000, childMinor: 0, savingsMinor: 0 })
 	})
 
 	it("removes a request from the list once it is paid out", async () => {

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto"
 import {
-	type Child,
 	childrenCollection,
 	getLocalDate,
 	getParentWalletId,
@@ -11,14 +10,14 @@ import {
 	tasksCollection,
 } from "@najma/domain"
 import { ONE_PIXEL_PNG_BASE64 } from "../../dev/fakes/samplePhoto"
-import { createTestFamily } from "./builders"
+import { createTestFamily, createTestSchool } from "./builders"
 import type { TestServer } from "./server"
 
 export type TaskFields = Partial<OperationInput<"createTask">>
 
 /** Creates a family with task actions bound to it. Each action runs a real handler and returns the stored task. */
-export async function createTaskFixture(server: TestServer, childFields: Partial<Child> = {}) {
-	const testFamily = await createTestFamily(server, { child: childFields })
+export async function createTaskFixture(server: TestServer, timeZone = "Asia/Riyadh") {
+	const testFamily = await createTestFamily(server, { school: await createTestSchool(server, { timeZone }) })
 	const { family, school, parent, child } = testFamily
 	const walletId = getParentWalletId(family.id, school.id)
 
