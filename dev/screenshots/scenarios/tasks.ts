@@ -51,6 +51,7 @@ export const scenarios: Scenario[] = [
 		path: "new-task",
 		runSteps: (page) => tapButton(page, /^School assignment/),
 	},
+	{ name: "form-edit", account: "parent", path: `${PLANTS_PATH}/edit` },
 	{ name: "form-homework-reward", account: "parent", path: "tasks/huda_bean_sara_layla/edit" },
 	{ name: "series", account: "parent", path: "repeating-tasks" },
 	{ name: "series-edit", account: "parent", path: "repeating-tasks/sara_automobile_sara_layla" },
@@ -105,5 +106,6 @@ export const scenarios: Scenario[] = [
 	},
 	{ name: "assignments", account: "teacher", path: "assignments", variants: ["empty"] },
 	{ name: "assignment-progress", account: "teacher", path: "assignments/huda_fractions" },
+	{ name: "assignment-edit", account: "teacher", path: "assignments/huda_bean/edit" },
 	{ name: "assignment-new", account: "teacher", path: "new-assignment/4B" },
 ]

@@ -1,7 +1,18 @@
-import type { Collection, CurrencyCode, User } from "@najma/domain"
+import {
+	childrenCollection,
+	getParentWalletId,
+	parentWalletsCollection,
+	savingsGoalsCollection,
+	schoolsCollection,
+	usersCollection,
+} from "@najma/domain"
 import type { Page } from "playwright-core"
-import { SEED_ACCOUNTS } from "../../seed/accounts"
+import { SEED_ACCOUNTS, SEED_SCHOOL_ID } from "../../seed/accounts"
+import { createSeedContext } from "../../seed/seedContext"
 import { type Scenario, tapButton } from "../scenario"
+import { addTemporaryDocument, overrideDocument, restoreSeed } from "../seedOverride"
+
+const { guardian, layla, noor } = SEED_ACCOUNTS
 
 async function submitAmount(
 	page: Page,
@@ -23,12 +34,27 @@ async function disableCardPayments(page: Page): Promise<void> {
 	await page.evaluate(() => (najmaPreview.services.paymentGateway.isAvailable = false))
 }
 
-function setGuardianCurrency(page: Page, currency: CurrencyCode | null): Promise<void> {
-	return page.evaluate(
-		({ userId, fields }) =>
-			najmaPreview.services.backend.updateDocument({ name: "users" } as Collection<User>, userId, fields),
-		{ userId: SEED_ACCOUNTS.guardian.id, fields: { currency } },
-	)
+async function approveUnfundedTask(page: Page): Promise<void> {
+	const { familyId } = await createSeedContext().database.get(childrenCollection, layla.id)
+	await overrideDocument(parentWalletsCollection, getParentWalletId(familyId, SEED_SCHOOL_ID), {
+		balanceMinor: 500,
+	})
+	await tapButton(page, "Approve: Help wash the car")
+	await page.getByText("Balance too low").waitFor()
+}
+
+async function reachSavingsGoal(page: Page): Promise<void> {
+	const { savingsMinor } = await createSeedContext().database.get(childrenCollection, layla.id)
+	await overrideDocument(savingsGoalsCollection, layla.id, { targetMinor: savingsMinor })
+	await page.getByRole("button", { name: "Collect" }).waitFor()
+}
+
+async function addSecondSchool(page: Page): Promise<void> {
+	const seededSchool = await createSeedContext().database.get(schoolsCollection, SEED_SCHOOL_ID)
+	const school = { ...seededSchool, id: "second_school", name: { en: "Al Rowad School", ar: "مدرسة الرواد" } }
+	await addTemporaryDocument(schoolsCollection, school)
+	await overrideDocument(childrenCollection, noor.id, { schoolId: school.id })
+	await page.getByRole("radio", { name: school.name.en }).waitFor()
 }
 
 export const scenarios: Scenario[] = [
@@ -37,6 +63,13 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "wallet",
 		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
+	},
+	{
+		name: "two-schools",
+		account: "parent",
+		path: "wallet",
+		runSteps: addSecondSchool,
+		revertSteps: restoreSeed,
 	},
 	{ name: "no-children", account: "newParent", path: "wallet" },
 	{
@@ -92,6 +125,13 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => disableCardPayments(page).then(() => openLowBalanceSheet(page)),
 	},
 	{
+		name: "low-balance-guardian",
+		account: "guardian",
+		path: "approvals",
+		runSteps: approveUnfundedTask,
+		revertSteps: restoreSeed,
+	},
+	{
 		name: "low-child-balance",
 		account: "parent",
 		path: "wallet/child",
@@ -104,8 +144,11 @@ export const scenarios: Scenario[] = [
 		name: "display-currency",
 		account: "guardian",
 		path: "wallet",
-		runSteps: (page) => setGuardianCurrency(page, "KWD"),
-		revertSteps: (page) => setGuardianCurrency(page, null),
+		async runSteps(page) {
+			await overrideDocument(usersCollection, guardian.id, { currency: "KWD" })
+			await page.getByText("KWD", { exact: true }).waitFor()
+		},
+		revertSteps: restoreSeed,
 		variants: ["narrow", "stress"],
 	},
 	{ name: "child-for-owner", account: "parent", path: "wallet/child", variants: ["narrow", "stress"] },
@@ -128,6 +171,20 @@ export const scenarios: Scenario[] = [
 		account: "layla",
 		path: "wallet",
 		runSteps: (page) => tapButton(page, /Roller skates/).then(() => tapButton(page, "End this goal")),
+	},
+	{
+		name: "savings-reached",
+		account: "layla",
+		path: "wallet",
+		runSteps: reachSavingsGoal,
+		revertSteps: restoreSeed,
+	},
+	{
+		name: "savings-collect",
+		account: "layla",
+		path: "wallet",
+		runSteps: (page) => reachSavingsGoal(page).then(() => tapButton(page, "Collect")),
+		revertSteps: restoreSeed,
 	},
 	{ name: "savings-new", account: "omar", path: "wallet/savings-goal" },
 	{ name: "currency", account: "parent", path: "currency", variants: ["tall"] },

@@ -2,6 +2,7 @@ import { type Child, formatDate, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
+import { BirthdayCard } from "../../components/home/BirthdayCard"
 import { NotificationBell } from "../../components/notifications/NotificationBell"
 import { ChildDayTasks } from "../../components/tasks/ChildDayTasks"
 import { FailedSubmissions } from "../../components/tasks/FailedSubmissions"
@@ -41,14 +42,14 @@ function ChildToday({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const isStreakInHeader = !useIsNarrow()
-	const days = t("common.days", { count: child.streakDayCount })
-	const streakLabel = t("tasks.child.streak", { days })
+	const dayCountText = t("common.days", { count: child.streakDayCount })
+	const streakLabel = t("tasks.child.streak", { days: dayCountText })
 	const streakPill = child.streakDayCount > 0 && (
 		<Pill
 			size="large"
 			tone="orange"
 			illustration="fire"
-			label={isStreakInHeader ? days : streakLabel}
+			label={isStreakInHeader ? dayCountText : streakLabel}
 			accessibilityLabel={streakLabel}
 		/>
 	)
@@ -65,6 +66,7 @@ function ChildToday({ child }: { child: Child }): ReactElement {
 			}
 		>
 			{!isStreakInHeader && streakPill}
+			<BirthdayCard child={child} />
 			<MyStarsCard child={child} />
 			<FailedSubmissions />
 			<ChildDayTasks child={child} />
