@@ -9,6 +9,7 @@ export const rewards = {
 	starsToGo_other: "بقيت {{count}} نجمة",
 	enoughStars: "النجوم تكفي",
 	ideas: "أفكار",
+	offlineMessage: "طلب الهدايا يحتاج إلى اتصال",
 	requests: {
 		title: "بانتظار موافقتك",
 		goal: "تحقّق الهدف · المكافأة: {{reward}}",

@@ -5,6 +5,7 @@ export const wallet = {
 	amount: "المبلغ",
 	available: "المتاح {{amount}}",
 	savedAmount: "المدخر {{amount}}",
+	offlineMessage: "عمليات المحفظة تحتاج إلى اتصال",
 	child: {
 		spendable: "متاح للصرف",
 		limitLeft: "بقي {{amount}} من حد اليوم",

@@ -5,6 +5,7 @@ export const rewards = {
 	starsToGo_other: "{{count}} more stars",
 	enoughStars: "Enough stars",
 	ideas: "Ideas",
+	offlineMessage: "Redeeming needs a connection",
 	requests: {
 		title: "Waiting for you",
 		goal: "Goal reached · reward: {{reward}}",

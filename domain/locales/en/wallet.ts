@@ -5,6 +5,7 @@ export const wallet = {
 	amount: "Amount",
 	available: "{{amount}} available",
 	savedAmount: "{{amount}} saved",
+	offlineMessage: "Moving money needs a connection",
 	child: {
 		spendable: "Ready to spend",
 		limitLeft: "{{amount}} left of today’s limit",

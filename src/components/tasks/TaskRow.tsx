@@ -19,10 +19,17 @@ import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
-import { OverduePill } from "./TaskPills"
+import { OverduePill, TaskStatusPill } from "./TaskPills"
 
 // Not the whole child, whose counters change with every task and would render each row again.
-type Props = { task: Task; childName: string; timeZone: string; showsDate?: boolean }
+type Props = {
+	task: Task
+	childName: string
+	timeZone: string
+	showsDate?: boolean
+	/** Shows the status of a submitted or approved task, and no Approve button. */
+	showsStatus?: boolean
+}
 
 /** A task in an adult's list. Its button approves a submitted task, or marks an open one done. */
 export const TaskRow = memo(function TaskRow({
@@ -30,6 +37,7 @@ export const TaskRow = memo(function TaskRow({
 	childName,
 	timeZone,
 	showsDate = false,
+	showsStatus = false,
 }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
@@ -39,12 +47,17 @@ export const TaskRow = memo(function TaskRow({
 	const { approveTask } = useTaskApproval()
 	const { title } = task
 	const isSubmitted = task.status === "submitted"
-	const canApprove = isSubmitted || (isTaskOpen(task) && canManageReward(role, task))
+	const canApprove = isSubmitted ? !showsStatus : isTaskOpen(task) && canManageReward(role, task)
 	const details = joinDetails(
 		showsDate && formatDay(task.dueDate),
 		formatOrigin(task),
 		formatRewards([getRewardAmounts(task)]),
 	)
+
+	function renderStatus(): ReactElement | null {
+		if (showsStatus && !isTaskOpen(task)) return <TaskStatusPill status={task.status} />
+		return task.status === "approved" ? <Icon name="checkmark-done" color="green" /> : null
+	}
 
 	return (
 		<ListRow
@@ -58,7 +71,7 @@ export const TaskRow = memo(function TaskRow({
 				</>
 			}
 			leading={<IllustrationTile name={task.illustration} />}
-			trailing={task.status === "approved" ? <Icon name="checkmark-done" color="green" /> : undefined}
+			trailing={renderStatus()}
 			action={
 				canApprove && (
 					<IconButton

@@ -12,7 +12,7 @@ import { TaskRow } from "./TaskRow"
 
 const MAX_ROW_COUNT = 5
 
-/** A child's first tasks of today for the dashboard, those still to do first. */
+/** The dashboard's list of a child's tasks due today, open ones first. `ApprovalQueueCard` approves submitted ones. */
 export function TodayTasksSection({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
@@ -42,7 +42,13 @@ export function TodayTasksSection({ child }: { child: Child }): ReactElement {
 						{[...tasks.filter(isTaskOpen), ...tasks.filter((task) => !isTaskOpen(task))]
 							.slice(0, MAX_ROW_COUNT)
 							.map((task) => (
-								<TaskRow key={task.id} task={task} childName={child.name} timeZone={child.timeZone} />
+								<TaskRow
+									key={task.id}
+									task={task}
+									childName={child.name}
+									timeZone={child.timeZone}
+									showsStatus
+								/>
 							))}
 					</RowGroup>
 				)}

@@ -28,6 +28,7 @@ export function ParentWalletCard({ wallet, canTopUp }: Props): ReactElement {
 				{canTopUp && (
 					<Button
 						fill
+						requiresNetwork
 						size="small"
 						icon="add"
 						label={t("wallet.topUp.action")}
@@ -37,6 +38,7 @@ export function ParentWalletCard({ wallet, canTopUp }: Props): ReactElement {
 				{wallet.balanceMinor > 0 && (
 					<Button
 						fill
+						requiresNetwork
 						size="small"
 						variant="surface"
 						icon="cash-outline"

@@ -39,6 +39,7 @@ export function SavingsGoalCard({ child, goal, canManage }: Props): ReactElement
 
 	const mainButton = isFunded ? (
 		<Button
+			requiresNetwork
 			size="small"
 			variant="success"
 			label={t("wallet.savings.collect")}
@@ -46,6 +47,7 @@ export function SavingsGoalCard({ child, goal, canManage }: Props): ReactElement
 		/>
 	) : (
 		<Button
+			requiresNetwork
 			size="small"
 			variant="secondary"
 			label={t("wallet.savings.deposit.action")}

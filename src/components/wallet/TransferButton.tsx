@@ -41,6 +41,7 @@ export function TransferButton({ child, direction, ...buttonProps }: Props): Rea
 		<>
 			<Button
 				{...buttonProps}
+				requiresNetwork
 				label={t(`wallet.transfer.${direction}.action`)}
 				accessibilityLabel={title}
 				onPress={() => setIsSheetVisible(true)}

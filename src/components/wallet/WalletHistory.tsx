@@ -1,4 +1,3 @@
-import { WalletEntryRow } from "./WalletEntryRow"
 import { type AppError, queryWalletHistory } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
@@ -7,6 +6,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 import { EmptyState } from "../ui/EmptyState"
 import { PagedList } from "../ui/PagedList"
+import { WalletEntryRow } from "./WalletEntryRow"
 
 type Props = {
 	account: "parent" | "child"

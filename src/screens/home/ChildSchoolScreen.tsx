@@ -17,7 +17,7 @@ const SHORTCUTS = [
 	{ name: "store", illustration: "sandwich", screen: "ChildStore" },
 	{ name: "events", illustration: "partyPopper", screen: "Events" },
 	{ name: "classes", illustration: "laptop", screen: "Classes" },
-	{ name: "announcements", illustration: "bell", screen: "Announcements" },
+	{ name: "announcements", illustration: "megaphone", screen: "Announcements" },
 ] as const
 
 export function ChildSchoolScreen(): ReactElement {
@@ -45,4 +45,6 @@ export function ChildSchoolScreen(): ReactElement {
 	)
 }
 
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1, alignItems: "center", gap: theme.spacing.sm } })
+const styles = StyleSheet.create({
+	shortcut: { flexGrow: 1, alignItems: "center", gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xs },
+})

@@ -9,6 +9,7 @@ import { QueryView } from "../../components/ui/QueryView"
 import { Screen } from "../../components/ui/Screen"
 import { SkeletonBlock } from "../../components/ui/Skeleton"
 import { useSelectedChild } from "../../hooks/family/useChildren"
+import { useLocale } from "../../hooks/useLocale"
 
 function DashboardSkeleton(): ReactElement {
 	return (
@@ -30,10 +31,12 @@ function DashboardSkeleton(): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
+	const { t } = useLocale()
 	const result = useSelectedChild()
 	return (
 		<Screen
 			title={<Greeting timeZone={result.data?.timeZone} isFirstRun={result.data === null} />}
+			offlineMessage={t("tasks.queue.offlineMessage")}
 			headerActions={<NotificationBell />}
 		>
 			<QueryView result={result} skeleton={<DashboardSkeleton />}>

@@ -31,7 +31,11 @@ function ChildRewardsContent({ child }: { child: Child }): ReactElement {
 	)
 
 	return (
-		<Screen title={t("rewards.title")} headerActions={balanceButton}>
+		<Screen
+			title={t("rewards.title")}
+			headerActions={balanceButton}
+			offlineMessage={t("rewards.offlineMessage")}
+		>
 			<QueryView result={result} skeleton={<RewardsSkeleton />}>
 				{({ gifts, goals }) => (
 					<>

@@ -58,7 +58,7 @@ function ChildWallet({ child }: { child: Child }): ReactElement {
 		</Row>
 	)
 	return (
-		<Screen title={title} isScrollable={false} footer={footer}>
+		<Screen title={title} isScrollable={false} offlineMessage={t("wallet.offlineMessage")} footer={footer}>
 			<WalletHistory
 				account="child"
 				ownerId={child.id}

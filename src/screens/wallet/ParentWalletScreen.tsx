@@ -64,7 +64,7 @@ function ParentWallets({ wallets }: { wallets: ParentWallet[] }): ReactElement {
 		</>
 	)
 	return (
-		<Screen title={t("wallet.title")} isScrollable={false}>
+		<Screen title={t("wallet.title")} isScrollable={false} offlineMessage={t("wallet.offlineMessage")}>
 			<WalletHistory
 				account="parent"
 				ownerId={wallet.id}
