@@ -9,7 +9,7 @@ import { Card } from "../ui/Card"
 import { Illustration } from "../ui/Illustration"
 import { Column } from "../ui/Layout"
 
-/** Draws nothing except on the day that the child turns a year older. */
+/** Renders nothing except on the date on which the child's age increases. */
 export function BirthdayCard({ child }: { child: Child }): ReactElement | null {
 	const { t } = useLocale()
 	const today = useToday(child.timeZone)

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native"
-import { useCurrentUser } from "../../hooks/useCurrentUser"
-import { GiftAction } from "./GiftAction"
 import type { Gift } from "@najma/domain"
+import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { illustrations } from "../../helpers/illustrations"
 import { theme } from "../../helpers/theme"
+import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
@@ -14,6 +13,7 @@ import { Illustration } from "../ui/Illustration"
 import { Row } from "../ui/Layout"
 import { StarPill } from "../ui/Pill"
 import { Touchable } from "../ui/Touchable"
+import { GiftAction } from "./GiftAction"
 
 /** Holds the gift and balance from the time of the tap, so that the user confirms the cost that they saw. */
 export type GiftSelection = { sheetName: "redeem" | "cancel"; gift: Gift; starBalance: number }

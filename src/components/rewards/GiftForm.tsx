@@ -8,6 +8,7 @@ import {
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useChildren } from "../../hooks/family/useChildren"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -38,6 +39,7 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 		},
 		onSubmit: saveGift,
 	})
+	const giftName = useWatch({ control: form.control, name: "name" })
 
 	async function saveGift(fields: GiftFields): Promise<void> {
 		if (gift) await callFunction("updateGift", { ...fields, giftId: gift.id })
@@ -75,11 +77,13 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 		>
 			{!gift && (
 				<SuggestionRow
+					label={t("rewards.ideas")}
 					suggestions={GIFT_SUGGESTIONS.map(({ illustration, starCost }) => ({
 						illustration,
 						name: t(`rewards.giftIdeas.${illustration}`),
 						starCount: starCost,
 					}))}
+					selectedName={giftName}
 					onSelect={applySuggestion}
 				/>
 			)}

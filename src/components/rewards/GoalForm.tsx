@@ -11,6 +11,7 @@ import {
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -34,6 +35,7 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 		fieldsByErrorCode: { "goal-target-too-low": "targetStars", "gift-unavailable": "reward.giftId" },
 		onSubmit: saveGoal,
 	})
+	const goalTitle = useWatch({ control: form.control, name: "title" })
 	const name = getFirstName(child.name)
 
 	async function saveGoal(fields: GoalFields): Promise<void> {
@@ -72,11 +74,13 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 		>
 			{!goal && (
 				<SuggestionRow
+					label={t("rewards.ideas")}
 					suggestions={GOAL_SUGGESTIONS.map(({ illustration, extraStars }) => ({
 						illustration,
 						name: t(`rewards.goalIdeas.${illustration}`),
 						starCount: getSuggestedTarget(child.starBalance, extraStars),
 					}))}
+					selectedName={goalTitle}
 					onSelect={applySuggestion}
 				/>
 			)}

@@ -1,8 +1,7 @@
 import { type Child, GOAL_REWARD_OPTIONS, type GoalFields, type GoalFormValues } from "@najma/domain"
 import type { ReactElement } from "react"
 import { type Control, useWatch } from "react-hook-form"
-import { useOpenGifts } from "../../hooks/rewards/useOpenGifts"
-import { mapResult } from "../../hooks/useLiveQuery"
+import { useSelectableGifts } from "../../hooks/rewards/useSelectableGifts"
 import { useLocale } from "../../hooks/useLocale"
 import { ChipField } from "../form/ChipField"
 import { MoneyField } from "../form/MoneyField"
@@ -21,9 +20,7 @@ type Props = {
 export function GoalRewardFields({ control, child, reservedGiftId }: Props): ReactElement {
 	const { t } = useLocale()
 	const rewardType = useWatch({ control, name: "reward.type" })
-	const selectableGifts = mapResult(useOpenGifts(child.id), (gifts) =>
-		gifts.filter(({ id, status }) => status === "available" || id === reservedGiftId),
-	)
+	const selectableGifts = useSelectableGifts(child.id, reservedGiftId)
 
 	return (
 		<>
@@ -64,7 +61,7 @@ export function GoalRewardFields({ control, child, reservedGiftId }: Props): Rea
 							options={gifts.map((gift) => ({
 								value: gift.id,
 								label: gift.name,
-								leading: <IllustrationTile name={gift.illustration} size={30} />,
+								leading: <IllustrationTile name={gift.illustration} size={32} />,
 							}))}
 						/>
 					)}

@@ -2,7 +2,6 @@ import type { IllustrationName } from "@najma/domain"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
-import { useLocale } from "../../hooks/useLocale"
 import { Field } from "../form/Field"
 import { AppText } from "../ui/AppText"
 import { ScrollRow } from "../ui/Chip"
@@ -12,23 +11,28 @@ import { Touchable } from "../ui/Touchable"
 
 export type Suggestion = { name: string; illustration: IllustrationName; starCount: number }
 
-type Props = { suggestions: Suggestion[]; onSelect: (suggestion: Suggestion) => void }
+type Props = {
+	label: string
+	suggestions: Suggestion[]
+	selectedName: string
+	onSelect: (suggestion: Suggestion) => void
+}
 
-/** Ready-made gifts or goals. One tap fills the form. */
-export function SuggestionRow({ suggestions, onSelect }: Props): ReactElement {
-	const { t } = useLocale()
+/** Predefined tasks, gifts or goals. One tap fills the form. */
+export function SuggestionRow({ label, suggestions, selectedName, onSelect }: Props): ReactElement {
 	return (
-		<Field label={t("rewards.ideas")}>
+		<Field label={label}>
 			<ScrollRow>
 				{suggestions.map((suggestion) => (
 					<Touchable
-						key={suggestion.illustration}
+						key={suggestion.name}
 						aria-label={suggestion.name}
+						aria-selected={suggestion.name === selectedName}
 						onPress={() => onSelect(suggestion)}
-						style={styles.card}
+						style={[styles.card, suggestion.name === selectedName && styles.selected]}
 					>
-						<IllustrationTile name={suggestion.illustration} size={56} />
-						<AppText bold size="small" align="center" style={styles.name}>
+						<IllustrationTile name={suggestion.illustration} />
+						<AppText bold size="caption" align="center" style={styles.name}>
 							{suggestion.name}
 						</AppText>
 						<StarPill count={suggestion.starCount} />
@@ -44,10 +48,12 @@ const styles = StyleSheet.create({
 		width: 104,
 		alignItems: "center",
 		gap: theme.spacing.xs,
-		paddingHorizontal: theme.spacing.sm,
-		paddingVertical: theme.spacing.md,
-		borderRadius: theme.radius.card,
+		padding: theme.spacing.sm,
+		borderWidth: 2,
+		borderColor: theme.colors.surface,
+		borderRadius: theme.radius.button,
 		backgroundColor: theme.colors.surface,
 	},
+	selected: { borderColor: theme.colors.accent, backgroundColor: theme.tones.pink.fill },
 	name: { marginVertical: "auto" },
 })

@@ -41,6 +41,8 @@ export function AssignmentLinkField({ form, child }: { form: TaskFormState; chil
 		form.setValue("title", task.title, { shouldValidate: true })
 		form.setValue("instructions", task.instructions)
 		form.setValue("illustration", task.illustration)
+		// A linked form hides the repeat fields, so an error in them could not be shown.
+		form.setValue("repeat.frequency", "once")
 	}
 
 	if (schoolTasks.length === 0 && !result.hasNextPage && linkedTaskId === null)

@@ -15,7 +15,13 @@ const StudentRow = memo(function StudentRow({ student, isDone }: RowProps): Reac
 		<ListRow
 			title={student.name}
 			leading={<Avatar person={student} size={40} />}
-			trailing={isDone ? <Icon name="checkmark-circle" size={26} color="green" /> : <Icon name="time-outline" size={26} color="inputBorder" />}
+			trailing={
+				isDone ? (
+					<Icon name="checkmark-circle" size={26} color="green" />
+				) : (
+					<Icon name="time-outline" size={26} color="inputBorder" />
+				)
+			}
 		/>
 	)
 })

@@ -58,11 +58,9 @@ export function TaskForm({ mode, title, child, draft, onSave, deletion }: Props)
 	const { control } = form
 	const today = useToday(firstChild.timeZone)
 	const [linkedTaskId, childIds] = useWatch({ control, name: ["linkedTaskId", "childIds"] })
-	const linkField = isNew && childIds.length === 1 && (
-		<AssignmentLinkField key="link" form={form} child={firstChild} />
-	)
+	const linkField = isNew && childIds.length === 1 && <AssignmentLinkField form={form} child={firstChild} />
 	const rewardFields = (
-		<TaskRewardFields key="reward" form={form} child={firstChild} savedReward={draft.reward} />
+		<TaskRewardFields form={form} child={firstChild} reservedGiftId={draft.reward?.giftId ?? null} />
 	)
 
 	if (linkedTaskId !== null) {

@@ -1,11 +1,10 @@
-import type { Child, TaskReward } from "@najma/domain"
+import type { Child } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
-import { useAvailableGifts } from "../../hooks/rewards/useAvailableGifts"
+import { useSelectableGifts } from "../../hooks/rewards/useSelectableGifts"
 import type { TaskFormState } from "../../hooks/tasks/useTaskForm"
 import { useFamilyUser } from "../../hooks/useCurrentUser"
-import { mapResult } from "../../hooks/useLiveQuery"
 import { useLocale } from "../../hooks/useLocale"
 import { ChipField } from "../form/ChipField"
 import { MoneyField } from "../form/MoneyField"
@@ -19,32 +18,21 @@ import { IllustrationTile } from "../ui/Tile"
 type Props = {
 	form: TaskFormState
 	child: Child
-	/** The reward being edited. Its gift is reserved, so the available gifts do not include it. */
-	savedReward?: TaskReward
+	/** The gift that the edited task already holds. */
+	reservedGiftId: string | null
 }
 
 const OWNER_REWARD_TYPES = ["points", "wallet", "gift", "none"] as const
 const GUARDIAN_REWARD_TYPES = ["points", "none"] as const
 
-function GiftChoiceField({ form, child, savedReward }: Props): ReactElement {
+function GiftChoiceField({ form, child, reservedGiftId }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const reservedOptions =
-		savedReward?.giftId && savedReward.giftName
-			? [{ value: savedReward.giftId, label: savedReward.giftName }]
-			: []
-	const optionsResult = mapResult(useAvailableGifts(child.id), (gifts) => [
-		...reservedOptions,
-		...gifts.map(({ id, name, illustration }) => ({
-			value: id,
-			label: name,
-			leading: <IllustrationTile name={illustration} size={32} />,
-		})),
-	])
+	const selectableGifts = useSelectableGifts(child.id, reservedGiftId)
 
 	return (
 		<QueryView
-			result={optionsResult}
+			result={selectableGifts}
 			isCompact
 			empty={
 				<Notice message={t("tasks.form.noGifts")}>
@@ -58,13 +46,17 @@ function GiftChoiceField({ form, child, savedReward }: Props): ReactElement {
 				</Notice>
 			}
 		>
-			{(options) => (
+			{(gifts) => (
 				<ChipField
 					control={form.control}
 					name="reward.giftId"
 					label={t("tasks.form.gift")}
 					hint={t("tasks.form.giftHint")}
-					options={options}
+					options={gifts.map((gift) => ({
+						value: gift.id,
+						label: gift.name,
+						leading: <IllustrationTile name={gift.illustration} size={32} />,
+					}))}
 				/>
 			)}
 		</QueryView>

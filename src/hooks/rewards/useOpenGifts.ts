@@ -3,7 +3,7 @@ import { useFamilyUser } from "../useCurrentUser"
 import { combineResults, type LiveResult, mapResult, useLiveQuery } from "../useLiveQuery"
 
 /** Returns the shared gifts and those of `childId` that are not granted yet, cheapest first. */
-export function useOpenGifts(childId: string | null): LiveResult<Gift[]> {
+export function useOpenGifts(childId: string): LiveResult<Gift[]> {
 	const { familyId } = useFamilyUser()
 	const results = combineResults<{ sharedGifts: Gift[]; childGifts: Gift[] }>({
 		sharedGifts: useLiveQuery(queryOpenGifts(familyId, null)),

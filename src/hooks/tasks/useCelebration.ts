@@ -13,21 +13,21 @@ const DISMISSED_KEYS: StoredValue<string[]> = {
 	schema: z.array(z.string()),
 }
 
-/** Older approvals, as for a child who has only now got a phone, are not celebrated. */
+/** Limits the first celebration of a child who signs in long after their tasks were approved. */
 const MAX_AGE_DAYS = 7
 
 function getApprovalKey({ id, revision }: Task): string {
 	return `${id}_${revision}`
 }
 
-/** Returns the approvals that the child has not seen. The server records a dismissal, so no phone repeats it. */
+/** Returns the approvals that the child has not seen. A dismissal is stored on the server, for every device. */
 export function useCelebration(child: Child): { tasks: Task[]; dismissCelebration: () => Promise<void> } {
 	const sinceDate = addDays(useToday(child.timeZone), -MAX_AGE_DAYS)
 	const { data: approvedTasks = [] } = useLiveQuery(
 		queryUncelebratedTasks(child.familyId, child.id, sinceDate),
 	)
 	const { enqueueItem } = useOutbox()
-	// Cached rows can predate a dismissal, so the phone also remembers which of them it has shown.
+	// Cached rows can predate a dismissal, so the dismissed keys are also stored locally.
 	const [dismissedKeys, saveDismissedKeys] = useStoredValue(DISMISSED_KEYS)
 	const tasks =
 		dismissedKeys === undefined

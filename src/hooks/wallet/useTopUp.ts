@@ -41,7 +41,7 @@ export function useTopUp(onVerified: () => unknown): {
 
 	async function runTopUp(request: TopUpRequest): Promise<void> {
 		const { schoolId, currency, amountMinor } = request
-		// Each attempt is a payment of its own. One that is never paid moves nothing and expires.
+		// Each attempt has its own requestId. An unpaid top-up changes no balance and expires.
 		const { topUpId } = await callFunction("startTopUp", { requestId: randomUUID(), schoolId, amountMinor })
 		const finalState = await collectPayment(topUpId, request).catch((error: unknown): TopUpState => {
 			console.warn(`topUpId=${topUpId}: the checkout failed`, error)

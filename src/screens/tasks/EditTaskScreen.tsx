@@ -3,7 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { TaskForm } from "../../components/tasks/TaskForm"
 import { QueryScreen } from "../../components/ui/QueryScreen"
-import { useChildRecord } from "../../hooks/tasks/useTasks"
+import { useChildRecord } from "../../hooks/tasks/useChildRecord"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { TaskForm } from "../../components/tasks/TaskForm"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
-import { useChildRecord } from "../../hooks/tasks/useTasks"
+import { useChildRecord } from "../../hooks/tasks/useChildRecord"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 
@@ -25,7 +25,7 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 		<QueryScreen title={title} result={useChildRecord(taskSeriesCollection, seriesId)}>
 			{({ record: { content, reward, schedule }, child }) => (
 				<TaskForm
-					// A cached copy of the series shows first, so the form starts again if the live one differs.
+					// The cached series renders first, so the form remounts if the live one differs.
 					key={JSON.stringify([content, reward, schedule])}
 					mode="editSeries"
 					title={title}

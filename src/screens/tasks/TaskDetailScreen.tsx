@@ -5,7 +5,7 @@ import { TaskOverview } from "../../components/tasks/TaskOverview"
 import { TaskReview } from "../../components/tasks/TaskReview"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { useApprovalQueue, useSubmittedTaskCount } from "../../hooks/tasks/useApprovals"
-import { useChildRecord } from "../../hooks/tasks/useTasks"
+import { useChildRecord } from "../../hooks/tasks/useChildRecord"
 import { useLocale } from "../../hooks/useLocale"
 
 export function TaskDetailScreen({ route }: StaticScreenProps<{ taskId: string }>): ReactElement {

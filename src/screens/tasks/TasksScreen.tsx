@@ -52,7 +52,7 @@ function HeaderActions({ child, selectedDate, onSelectDate }: ActionsProps): Rea
 
 export function TasksScreen(): ReactElement {
 	const { t } = useLocale()
-	// Held above the gate, so that the date stays selected while the parent compares children.
+	// Held above SelectedChildGate, which remounts its content for each child.
 	const [selectedDate, setSelectedDate] = useState<string | null>(null)
 
 	return (
