@@ -61,8 +61,8 @@ export const rewards = {
 		delete: "حذف الهدية",
 		deleteMessage: "لن تبقى معروضة، ولن تتغيّر النجوم.",
 		deleted: "حُذفت الهدية",
-		offerAgain: "إتاحة مجددًا",
-		offerAgainNamed: "إتاحة {{gift}} مجددًا",
+		offerAgain: "إعادة عرضها",
+		offerAgainNamed: "إعادة عرض {{gift}}",
 		offeredAgain: "الهدية متاحة من جديد",
 	},
 	goals: {

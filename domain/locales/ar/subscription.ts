@@ -2,7 +2,8 @@ export const subscription = {
 	title: "نجمة بلس",
 	badge: "بلس",
 	summary: "مصروف تلقائي وتقارير شهرية",
-	seePlans: "عرض نجمة بلس",
+	seePlans: "باقات نجمة بلس",
+	renew: "تجديد نجمة بلس",
 	subscribe: "اشتراك",
 	restore: "استعادة الاشتراك",
 

@@ -3,6 +3,7 @@ export const subscription = {
 	badge: "Plus",
 	summary: "Allowance and monthly reports",
 	seePlans: "See Najma Plus",
+	renew: "Renew Najma Plus",
 	subscribe: "Subscribe",
 	restore: "Restore purchase",
 

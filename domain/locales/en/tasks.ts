@@ -191,6 +191,7 @@ export const tasks = {
 		myStars: "My stars",
 		toGo: "{{starCount}} to go",
 		toDo: "To do today",
+		markDone: "Mark done",
 		catchUp: "Catch up",
 		done: "Done",
 		comingUp: "Coming up",

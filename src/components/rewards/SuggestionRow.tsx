@@ -1,6 +1,6 @@
 import type { IllustrationName } from "@najma/domain"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Field } from "../form/Field"
 import { AppText } from "../ui/AppText"
@@ -18,8 +18,11 @@ type Props = {
 	onSelect: (suggestion: Suggestion) => void
 }
 
+const CARD_WIDTH = 100
+
 /** Predefined tasks, gifts or goals. One tap fills the form. */
 export function SuggestionRow({ label, suggestions, selectedName, onSelect }: Props): ReactElement {
+	const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, theme.maxFontScale)
 	return (
 		<Field label={label}>
 			<ScrollRow>
@@ -29,7 +32,7 @@ export function SuggestionRow({ label, suggestions, selectedName, onSelect }: Pr
 						aria-label={suggestion.name}
 						aria-selected={suggestion.name === selectedName}
 						onPress={() => onSelect(suggestion)}
-						style={[styles.card, suggestion.name === selectedName && styles.selected]}
+						style={[styles.card, { width }, suggestion.name === selectedName && styles.selected]}
 					>
 						<IllustrationTile name={suggestion.illustration} />
 						<AppText bold size="caption" align="center" style={styles.name}>
@@ -45,7 +48,6 @@ export function SuggestionRow({ label, suggestions, selectedName, onSelect }: Pr
 
 const styles = StyleSheet.create({
 	card: {
-		width: 104,
 		alignItems: "center",
 		gap: theme.spacing.xs,
 		padding: theme.spacing.sm,

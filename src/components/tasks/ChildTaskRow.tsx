@@ -5,9 +5,11 @@ import { StyleSheet } from "react-native"
 import type { SubmissionItem } from "../../hooks/tasks/useSubmissions"
 import { useSubmitTask } from "../../hooks/tasks/useSubmitTask"
 import { useTaskText } from "../../hooks/tasks/useTaskText"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
+import { IconButton } from "../ui/IconButton"
 import { Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill, StarPill } from "../ui/Pill"
@@ -26,6 +28,7 @@ export const ChildTaskRow = memo(function ChildTaskRow({
 	const navigation = useNavigation()
 	const { formatRewards, formatActionLabel } = useTaskText()
 	const submitTask = useSubmitTask()
+	const isNarrow = useIsNarrow()
 	const reward = getRewardAmounts(task)
 	const quotedNote = task.note && t("tasks.quote", { text: task.note })
 
@@ -65,6 +68,11 @@ export const ChildTaskRow = memo(function ChildTaskRow({
 		)
 	}
 	const details = joinDetails(dayLabel, task.source === "school" && t("tasks.homework"))
+	const submitProps = {
+		accessibilityLabel: formatActionLabel(t("tasks.child.markDone"), task.title),
+		variant: "secondary",
+		onPress: () => submitTask(task),
+	} as const
 	return (
 		<ListRow
 			{...rowProps}
@@ -79,13 +87,11 @@ export const ChildTaskRow = memo(function ChildTaskRow({
 				</Row>
 			}
 			action={
-				<Button
-					label={t("tasks.markDone")}
-					accessibilityLabel={formatActionLabel(t("tasks.markDone"), task.title)}
-					variant="secondary"
-					size="small"
-					onPress={() => submitTask(task)}
-				/>
+				isNarrow ? (
+					<IconButton {...submitProps} icon="checkmark" />
+				) : (
+					<Button {...submitProps} label={t("tasks.child.markDone")} size="small" />
+				)
 			}
 		/>
 	)

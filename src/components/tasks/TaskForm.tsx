@@ -15,11 +15,9 @@ import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
 import { Avatar } from "../ui/Avatar"
 import type { Deletion } from "../ui/DeleteButton"
-import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
-import { RowGroup } from "../ui/RowGroup"
-import { IllustrationTile } from "../ui/Tile"
 import { AssignmentLinkField } from "./AssignmentLinkField"
+import { LinkedTaskCard } from "./LinkedTaskCard"
 import { TaskRewardFields } from "./TaskRewardFields"
 import { TaskScheduleFields } from "./TaskScheduleFields"
 import { TemplatePicker } from "./TemplatePicker"
@@ -60,19 +58,19 @@ export function TaskForm({ mode, title, child, draft, onSave, deletion }: Props)
 	const [linkedTaskId, childIds] = useWatch({ control, name: ["linkedTaskId", "childIds"] })
 	const linkField = isNew && childIds.length === 1 && <AssignmentLinkField form={form} child={firstChild} />
 	const rewardFields = (
-		<TaskRewardFields form={form} child={firstChild} reservedGiftId={draft.reward?.giftId ?? null} />
+		<TaskRewardFields
+			form={form}
+			child={firstChild}
+			allowsGift={mode !== "editSeries"}
+			reservedGiftId={draft.reward?.giftId ?? null}
+		/>
 	)
 
 	if (linkedTaskId !== null) {
 		return (
 			<FormScreen title={title} form={form} submitLabel={t("tasks.form.saveReward")}>
-				<RowGroup>
-					<ListRow
-						title={form.getValues("title")}
-						subtitle={t("tasks.form.linkMessage")}
-						leading={<IllustrationTile name="school" />}
-					/>
-				</RowGroup>
+				<LinkedTaskCard taskId={linkedTaskId} child={firstChild} />
+				<Notice icon="school" message={t("tasks.form.linkMessage")} />
 				{rewardFields}
 				{linkField}
 			</FormScreen>

@@ -18,6 +18,8 @@ import { IllustrationTile } from "../ui/Tile"
 type Props = {
 	form: TaskFormState
 	child: Child
+	/** False for a series, since a gift is one item. */
+	allowsGift: boolean
 	/** The gift that the edited task already holds. */
 	reservedGiftId: string | null
 }
@@ -68,7 +70,8 @@ export function TaskRewardFields(props: Props): ReactElement {
 	const { role } = useFamilyUser()
 	const { control } = props.form
 	const rewardType = useWatch({ control, name: "reward.type" })
-	const rewardTypes = role === "parent" ? OWNER_REWARD_TYPES : GUARDIAN_REWARD_TYPES
+	const roleRewardTypes = role === "parent" ? OWNER_REWARD_TYPES : GUARDIAN_REWARD_TYPES
+	const rewardTypes = roleRewardTypes.filter((type) => type !== "gift" || props.allowsGift)
 
 	return (
 		<>

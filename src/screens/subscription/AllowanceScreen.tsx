@@ -21,7 +21,10 @@ function PlusRequiredView({ child, isPaused }: { child: Child; isPaused: boolean
 				satellites={["crown", "spiralCalendar", "purse"]}
 				title={t(`subscription.allowance.${variant}Title`)}
 				message={t(`subscription.allowance.${variant}Message`)}
-				action={{ label: t("subscription.seePlans"), onPress: () => navigation.navigate("Subscription") }}
+				action={{
+					label: t(isPaused ? "subscription.renew" : "subscription.seePlans"),
+					onPress: () => navigation.navigate("Subscription"),
+				}}
 			>
 				{isPaused && <StopAllowanceButton child={child} />}
 			</EmptyState>

@@ -42,7 +42,7 @@ function OpenTaskView({ task, child }: Props): ReactElement {
 			offlineMessage={t("tasks.child.offlineMessage")}
 			footer={
 				<Button
-					label={t(isRejected ? "tasks.child.sendAgain" : "tasks.markDone")}
+					label={t(isRejected ? "tasks.child.sendAgain" : "tasks.child.markDone")}
 					icon="checkmark"
 					onPress={submitWithPhoto}
 				/>
