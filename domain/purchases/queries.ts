@@ -1,4 +1,4 @@
-import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE } from "../common/collections"
+import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE, MAX_QUERY_LIMIT } from "../common/collections"
 import { type MealOrder, mealOrdersCollection } from "./mealOrder"
 import { MAX_AWAITING_PURCHASES, type Purchase, purchasesCollection } from "./purchase"
 import { type StoreAccount, storeAccountsCollection } from "./storeAccount"
@@ -22,7 +22,7 @@ export function queryAwaitingPurchases(familyId: string, childId: string): Query
 	return { ...query, where: [...query.where, ["status", "==", "awaiting"]], limit: MAX_AWAITING_PURCHASES }
 }
 
-/** A child's awaiting and uncollected purchases. One transaction closes them all, so the limit is not a page size. */
+/** A child's awaiting and uncollected purchases. */
 export function queryOpenPurchases(schoolId: string, childId: string): Query<Purchase> {
 	return {
 		collection: purchasesCollection,
@@ -31,7 +31,7 @@ export function queryOpenPurchases(schoolId: string, childId: string): Query<Pur
 			["childId", "==", childId],
 			["status", "in", ["awaiting", "approved"]],
 		],
-		limit: 10_000,
+		limit: MAX_QUERY_LIMIT,
 	}
 }
 
@@ -83,7 +83,7 @@ export function queryChildMealOrders(familyId: string, childId: string): Query<M
 	}
 }
 
-/** A child's placed meals from `localDate` on. One transaction cancels them all, so the limit is not a page size. */
+/** A child's placed meals from `localDate` on. */
 export function queryUpcomingMealOrders(
 	familyId: string,
 	childId: string,
@@ -93,7 +93,7 @@ export function queryUpcomingMealOrders(
 	return {
 		...query,
 		where: [...query.where, ["status", "==", "placed"], ["date", ">=", localDate]],
-		limit: 10_000,
+		limit: MAX_QUERY_LIMIT,
 	}
 }
 

@@ -1,3 +1,4 @@
+import { requireSameOrder } from "./requireSameOrder"
 import {
 	childrenCollection,
 	getRequestDocumentId,
@@ -18,7 +19,10 @@ export function buyStoreItems(
 			transaction.find(purchasesCollection, purchaseId),
 			transaction.get(childrenCollection, caller.id),
 		])
-		if (existingPurchase) return getPurchaseResult(existingPurchase)
+		if (existingPurchase) {
+			requireSameOrder(existingPurchase, { childId: child.id, items })
+			return getPurchaseResult(existingPurchase)
+		}
 
 		const request = { purchaseId, child, channel: "app", wasCardRead: false, items } as const
 		return getPurchaseResult(await createPurchase(transaction, request))

@@ -1,3 +1,4 @@
+import { requireSameOrder } from "./requireSameOrder"
 import {
 	AppError,
 	countDaysBetween,
@@ -41,7 +42,10 @@ export async function placeMealOrder(
 			transaction.find(mealOrdersCollection, mealOrderId),
 			getFamilyChild(transaction, caller, childId),
 		])
-		if (existingOrder) return
+		if (existingOrder) {
+			requireSameOrder(existingOrder, { childId, date, items })
+			return
+		}
 		requireConfirmedEnrollment(child)
 
 		const [school, catalogueItems] = await Promise.all([

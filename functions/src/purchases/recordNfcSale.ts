@@ -1,3 +1,4 @@
+import { requireSameOrder } from "./requireSameOrder"
 import {
 	cataloguesCollection,
 	childrenCollection,
@@ -42,7 +43,10 @@ export async function recordNfcSale(
 	const purchaseId = getRequestDocumentId(caller.id, requestId)
 	const child = await getSchoolDocument(transaction, caller, childrenCollection, childId)
 	const existingPurchase = await transaction.find(purchasesCollection, purchaseId)
-	if (existingPurchase) return getPurchaseResult(existingPurchase)
+	if (existingPurchase) {
+		requireSameOrder(existingPurchase, { childId, items })
+		return getPurchaseResult(existingPurchase)
+	}
 
 	const wasCardRead = cardNumber !== null
 	if (wasCardRead) requireUsableCard(await transaction.find(storeAccountsCollection, childId), cardNumber)

@@ -45,6 +45,15 @@ describe("placeMealOrder", () => {
 			store.orderMeal(WEDNESDAY, { items: [{ itemId: "mondayPasta", qty: 1 }] }),
 		).rejects.toMatchObject({ code: "item-unavailable" })
 	})
+
+	it("refuses a repeated request id with another date", async () => {
+		const store = await createTestStore(server)
+		await store.orderMeal(WEDNESDAY, { requestId: "lunch" })
+
+		await expect(store.orderMeal("2027-03-11", { requestId: "lunch" })).rejects.toMatchObject({
+			code: "order-already-placed",
+		})
+	})
 })
 
 describe("cancelMealOrder", () => {

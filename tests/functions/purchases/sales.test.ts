@@ -120,6 +120,15 @@ describe("recordNfcSale", () => {
 			"purchaseMade",
 		])
 	})
+
+	it("refuses a repeated sale id with another quantity", async () => {
+		const store = await createTestStore(server)
+		await store.sellItem("juice", { requestId: "sale" })
+
+		const retry = store.sellItem("juice", { requestId: "sale", items: [{ itemId: "juice", qty: 2 }] })
+
+		await expect(retry).rejects.toMatchObject({ code: "order-already-placed" })
+	})
 })
 
 describe("the daily limit", () => {
@@ -173,6 +182,18 @@ describe("buyStoreItems", () => {
 		await server.callFunction(store.child, "buyStoreItems", input)
 
 		expect(await store.getChild()).toMatchObject({ walletMinor: 4650 })
+	})
+
+	it("refuses a repeated request id with another item", async () => {
+		const { child } = await createTestStore(server)
+		await server.callFunction(child, "buyStoreItems", input)
+
+		const retry = server.callFunction(child, "buyStoreItems", {
+			...input,
+			items: [{ itemId: "paints", qty: 1 }],
+		})
+
+		await expect(retry).rejects.toMatchObject({ code: "order-already-placed" })
 	})
 })
 
