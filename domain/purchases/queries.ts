@@ -1,4 +1,4 @@
-import { LIST_PAGE_SIZE, type Query, WRITE_PAGE_SIZE, MAX_QUERY_LIMIT } from "../common/collections"
+import { LIST_PAGE_SIZE, MAX_QUERY_LIMIT, type Query, WRITE_PAGE_SIZE } from "../common/collections"
 import { type MealOrder, mealOrdersCollection } from "./mealOrder"
 import { MAX_AWAITING_PURCHASES, type Purchase, purchasesCollection } from "./purchase"
 import { type StoreAccount, storeAccountsCollection } from "./storeAccount"

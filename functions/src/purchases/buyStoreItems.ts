@@ -1,4 +1,3 @@
-import { requireSameOrder } from "./requireSameOrder"
 import {
 	childrenCollection,
 	getRequestDocumentId,
@@ -8,6 +7,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { createPurchase, getPurchaseResult } from "./createPurchase"
+import { requireSameOrder } from "./requireSameOrder"
 
 export function buyStoreItems(
 	{ requestId, items }: HandlerInput<"buyStoreItems">,

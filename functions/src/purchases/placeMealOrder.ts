@@ -1,4 +1,3 @@
-import { requireSameOrder } from "./requireSameOrder"
 import {
 	AppError,
 	countDaysBetween,
@@ -18,6 +17,7 @@ import type { FamilyContext } from "../core/context"
 import { getFamilyChild, requireConfirmedEnrollment } from "../core/guards"
 import { requireBeforeMealCutoff } from "./mealTransitions"
 import { buildStoreOrder, chargeOrder } from "./orderPayments"
+import { requireSameOrder } from "./requireSameOrder"
 import { getCatalogueItems } from "./storeDocuments"
 
 function requireOrderableDate(school: School, date: string, now: Date): void {

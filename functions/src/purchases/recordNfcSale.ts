@@ -1,4 +1,3 @@
-import { requireSameOrder } from "./requireSameOrder"
 import {
 	cataloguesCollection,
 	childrenCollection,
@@ -15,6 +14,7 @@ import type { DocumentReader } from "../core/documentReader"
 import { getSchoolDocument } from "../core/guards"
 import type { Transaction } from "../core/transaction"
 import { createPurchase, getPurchaseResult } from "./createPurchase"
+import { requireSameOrder } from "./requireSameOrder"
 import { requireUsableCard } from "./requireUsableCard"
 
 type Input = HandlerInput<"recordNfcSale">

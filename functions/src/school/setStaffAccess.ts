@@ -19,14 +19,15 @@ export async function setStaffAccess(
 ): Promise<void> {
 	const { auth, caller, database } = context
 	const permissions = PERMISSIONS.filter((permission) => input.permissions.includes(permission))
-	const grades = permissions.includes("teacher") ? [...new Set(input.grades)] : []
+	const requestedGrades = permissions.includes("teacher") ? input.grades : []
 
 	const updatedMember = await database.runTransaction(async (transaction) => {
 		const [member, school] = await Promise.all([
 			getSchoolDocument(transaction, caller, usersCollection, input.userId),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		for (const grade of grades) requireSchoolGrade(school, grade)
+		for (const grade of requestedGrades) requireSchoolGrade(school, grade)
+		const grades = school.grades.filter((grade) => requestedGrades.includes(grade))
 		if (!permissions.includes("admin")) await requireAnotherAdmin(transaction, member)
 
 		if (isPendingStaff(member)) {

@@ -203,6 +203,20 @@ describe("a staff request", () => {
 	})
 })
 
+describe("setStaffAccess", () => {
+	it("stores a teacher's grades in the school's order", async () => {
+		const { admin, teacher } = await createTestClass(server)
+
+		await server.callFunction(admin, "setStaffAccess", {
+			userId: teacher.id,
+			permissions: ["teacher"],
+			grades: ["5A", "4B"],
+		})
+
+		expect((await getProfile(teacher)).grades).toEqual(["4B", "5A"])
+	})
+})
+
 describe("removeStaff", () => {
 	it("clears the member's access", async () => {
 		const { admin, teacher } = await createTestClass(server)
