@@ -27,14 +27,30 @@ const HADDAD_CHILDREN: SeedChild[] = [
 	{ ...noor, grade: "6A", age: 11, style: { top: "bob", backgroundColor: "dfd3ff" } },
 ]
 
-const CLASSMATES: { name: string; style: AvatarStyle }[] = [
-	{ name: "Adam Khalil", style: { top: "shortFlat", backgroundColor: "cfe0ff" } },
-	{ name: "Maryam Idris", style: { top: "straight02", backgroundColor: "ffe9ad" } },
-	{ name: "Rana Saleh", style: { top: "bob", backgroundColor: "dfd3ff" } },
-	{ name: "Tariq Nasser", style: { top: "shortCurly", backgroundColor: "c7f0e4" } },
-	{ name: "Yusuf Amin", style: { top: "shortWaved", backgroundColor: "cfe0ff" } },
-	{ name: "Ziad Farouk", style: { top: "shortRound", backgroundColor: "ffe9ad" } },
-	{ name: "جود العتيبي", style: { top: "longButNotTooLong", backgroundColor: "dfd3ff" } },
+const CLASSMATES: { name: string; parentName: string; style: AvatarStyle }[] = [
+	{ name: "Adam Khalil", parentName: "Amal Khalil", style: { top: "shortFlat", backgroundColor: "cfe0ff" } },
+	{
+		name: "Maryam Idris",
+		parentName: "Salma Idris",
+		style: { top: "straight02", backgroundColor: "ffe9ad" },
+	},
+	{ name: "Rana Saleh", parentName: "Hind Saleh", style: { top: "bob", backgroundColor: "dfd3ff" } },
+	{
+		name: "Tariq Nasser",
+		parentName: "Dalal Nasser",
+		style: { top: "shortCurly", backgroundColor: "c7f0e4" },
+	},
+	{ name: "Yusuf Amin", parentName: "Rasha Amin", style: { top: "shortWaved", backgroundColor: "cfe0ff" } },
+	{
+		name: "Ziad Farouk",
+		parentName: "Ghada Farouk",
+		style: { top: "shortRound", backgroundColor: "ffe9ad" },
+	},
+	{
+		name: "جود العتيبي",
+		parentName: "نورة العتيبي",
+		style: { top: "longButNotTooLong", backgroundColor: "dfd3ff" },
+	},
 ]
 
 async function seedChild(context: SeedContext, owner: Person, child: SeedChild): Promise<void> {
@@ -96,8 +112,8 @@ export async function seedFamily(context: SeedContext): Promise<void> {
 	context.setTime(-135, "18:00")
 	await seedEnrolledFamily(context, parent, HADDAD_CHILDREN)
 	await seedGuardian(context)
-	for (const [index, classmate] of CLASSMATES.entries()) {
-		const owner = { id: `parent${index}`, name: `Amal ${classmate.name.split(" ")[1]}` }
+	for (const [index, { parentName, ...classmate }] of CLASSMATES.entries()) {
+		const owner = { id: `parent${index}`, name: parentName }
 		await seedEnrolledFamily(context, owner, [{ ...classmate, id: `${owner.id}_child`, grade: "4B", age: 9 }])
 	}
 

@@ -6,7 +6,7 @@ import {
 	queryFamilyChildren,
 	queryFamilyInvitations,
 } from "@najma/domain"
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { createAccountStorage } from "../../src/services/accountStorage"
 import { loadOutbox } from "../../src/stores/outbox"
@@ -50,6 +50,17 @@ describe("adding the first child", () => {
 				photoUrl: expect.stringContaining("childPhoto"),
 			},
 		])
+	})
+
+	it("fills in the same school for the next child", async () => {
+		await renderFilledForm()
+		await pressButton("Add child")
+		await screen.findByText(/Omar is added/)
+
+		await pressRole("tab", "Settings")
+		await pressButton("Add a child")
+
+		expect(await screen.findByRole("radio", { name: "5A" })).not.toBeChecked()
 	})
 
 	it("can be sent again after the photo fails to upload", async () => {
@@ -148,6 +159,21 @@ describe("guardians", () => {
 		const mailUrl = decodeURIComponent(openUrl.mock.lastCall![0])
 		expect(mailUrl).toMatch(/^mailto:nadia@example\.com\?/)
 		expect(mailUrl).toContain(formatCode(invitation!.code))
+	})
+
+	it("closes an invitation's sheet once its code is used", async () => {
+		const [{ parent }, { parent: invitee }] = await Promise.all([
+			createEmptyTestFamily(server),
+			createEmptyTestFamily(server),
+		])
+		const { code } = await inviteTestGuardian(server, parent, invitee.email)
+		await renderApp({ user: parent, path: "guardians" })
+		await pressButton(invitee.email!)
+		await screen.findByText("Send by email")
+
+		await server.callFunction(invitee, "acceptInvitation", { code })
+
+		await waitFor(() => expect(screen.queryByText("Send by email")).toBeNull())
 	})
 
 	it("shows the family's child after an invitation is accepted", async () => {

@@ -7,7 +7,7 @@ import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 
-type Props = { invitation: Invitation; onOpen: (invitation: Invitation) => void }
+type Props = { invitation: Invitation; onOpen: (email: string) => void }
 
 export const InvitationRow = memo(function InvitationRow({ invitation, onOpen }: Props): ReactElement {
 	const { t } = useLocale()
@@ -22,7 +22,7 @@ export const InvitationRow = memo(function InvitationRow({ invitation, onOpen }:
 			title={invitation.email}
 			subtitle={subtitle}
 			leading={<IllustrationTile name="envelope" />}
-			onPress={() => onOpen(invitation)}
+			onPress={() => onOpen(invitation.email)}
 		/>
 	)
 })

@@ -13,7 +13,7 @@ import { HeroCard } from "../ui/Card"
 import { Column } from "../ui/Layout"
 import { Sheet } from "../ui/Sheet"
 
-type Props = { invitation: Invitation; onRenew: (invitation: Invitation) => void; onClose: () => void }
+type Props = { invitation: Invitation; onClose: () => void }
 
 function InvitationCode({ invitation }: Pick<Props, "invitation">): ReactElement {
 	const { t } = useLocale()
@@ -45,7 +45,7 @@ function InvitationCode({ invitation }: Pick<Props, "invitation">): ReactElement
 	)
 }
 
-export function InvitationSheet({ invitation, onRenew, onClose }: Props): ReactElement {
+export function InvitationSheet({ invitation, onClose }: Props): ReactElement {
 	const { t } = useLocale()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
@@ -53,7 +53,7 @@ export function InvitationSheet({ invitation, onRenew, onClose }: Props): ReactE
 	const { email } = invitation
 
 	async function renewInvitation(): Promise<void> {
-		onRenew(await callFunction("inviteGuardian", { email, requestId }))
+		await callFunction("inviteGuardian", { email, requestId })
 	}
 
 	async function cancelInvitation(): Promise<void> {

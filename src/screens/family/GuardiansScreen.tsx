@@ -18,7 +18,7 @@ import { useLocale } from "../../hooks/useLocale"
 type ListProps = {
 	guardians: User[]
 	invitations: Invitation[]
-	onOpenInvitation: (invitation: Invitation) => void
+	onOpenInvitation: (email: string) => void
 }
 
 function GuardianList({ guardians, invitations, onOpenInvitation }: ListProps): ReactElement {
@@ -65,11 +65,13 @@ export function GuardiansScreen(): ReactElement {
 		invitations: useLiveQuery(queryFamilyInvitations(familyId)),
 	})
 	const [isInviting, setIsInviting] = useState(false)
-	const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null)
+	const [selectedEmail, setSelectedEmail] = useState<string | null>(null)
+	// Taken from the live list, so that the sheet shows a renewed code and closes once the code is used.
+	const selectedInvitation = result.data?.invitations.find(({ email }) => email === selectedEmail)
 
-	function openNewInvitation(invitation: Invitation): void {
+	function openNewInvitation({ email }: Invitation): void {
 		setIsInviting(false)
-		setSelectedInvitation(invitation)
+		setSelectedEmail(email)
 	}
 
 	return (
@@ -80,7 +82,7 @@ export function GuardiansScreen(): ReactElement {
 			}
 		>
 			<QueryView result={result}>
-				{(members) => <GuardianList {...members} onOpenInvitation={setSelectedInvitation} />}
+				{(members) => <GuardianList {...members} onOpenInvitation={setSelectedEmail} />}
 			</QueryView>
 			{isInviting && (
 				<InviteGuardianSheet onCreate={openNewInvitation} onClose={() => setIsInviting(false)} />
@@ -88,8 +90,8 @@ export function GuardiansScreen(): ReactElement {
 			{selectedInvitation && (
 				<InvitationSheet
 					invitation={selectedInvitation}
-					onRenew={setSelectedInvitation}
-					onClose={() => setSelectedInvitation(null)}
+
+					onClose={() => setSelectedEmail(null)}
 				/>
 			)}
 		</Screen>
