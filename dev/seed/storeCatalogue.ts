@@ -18,7 +18,7 @@ const STORE_ITEMS: SeedItem[] = [
 	["juice", "Apple juice", "عصير تفاح", 350, "beverageBox"],
 	["water", "Water", "ماء", 100, "droplet"],
 	["milk", "Milk", "حليب", 250, "glassOfMilk", ["milk"]],
-	["sandwich", "Cheese sandwich", "شطيرة جبن", 600, "sandwich", ["milk", "gluten"]],
+	["sandwich", "Cheese sandwich", "ساندويتش جبن", 600, "sandwich", ["milk", "gluten"]],
 	["croissant", "Zaatar croissant", "كرواسون زعتر", 450, "croissant", ["gluten", "sesame"]],
 	["cookie", "Oat cookie", "بسكويت شوفان", 200, "cookie", ["gluten", "eggs"]],
 	["apple", "Apple", "تفاحة", 150, "redApple"],
@@ -27,7 +27,7 @@ const STORE_ITEMS: SeedItem[] = [
 ]
 
 const MEALS: SeedItem[] = [
-	["wrap", "Chicken wrap", "لفافة دجاج", 900, "stuffedFlatbread", ["gluten"]],
+	["wrap", "Chicken wrap", "راب دجاج", 900, "stuffedFlatbread", ["gluten"]],
 	["falafel", "Falafel box", "علبة فلافل", 800, "falafel", ["sesame"]],
 	["kabsa", "Chicken kabsa", "كبسة دجاج", 1200, "curryRice", ["treeNuts"], [0, 2, 4]],
 	["pasta", "Tomato pasta", "مكرونة بالطماطم", 1000, "spaghetti", ["gluten", "milk"], [1, 3]],

@@ -31,7 +31,7 @@ describe("a parent", () => {
 		await renderApp({ user: store.parent, path: "store" })
 		await screen.findByText("Over today’s limit")
 
-		await pressButton("Approve")
+		await pressButton("Approve: Watercolour set")
 
 		expect(await screen.findByText("SAR 18.00 of SAR 10.00 spent today")).toBeOnTheScreen()
 	})
@@ -43,7 +43,7 @@ describe("a parent", () => {
 		await screen.findByText("Over today’s limit")
 		await setConnected(false)
 
-		await pressButton("Approve")
+		await pressButton("Approve: Watercolour set")
 
 		expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
 		expect(await store.getChild()).toMatchObject({ walletMinor: 5000 })
@@ -171,7 +171,7 @@ describe("a clerk", () => {
 		})
 		await renderApp({ user: clerk, path: "sales/uncollected" })
 
-		await pressButton("Hand over")
+		await pressButton(/^Hand over: .*Layla Haddad/)
 
 		expect(await screen.findByText("Nothing to hand over")).toBeOnTheScreen()
 	})
@@ -183,7 +183,7 @@ describe("a clerk", () => {
 		await server.updateDocument(mealOrdersCollection, mealOrderId, { date: today })
 		await renderApp({ user: store.clerk, path: "sales/meals" })
 
-		await pressButton("Serve")
+		await pressButton(/^Serve/)
 
 		expect(await screen.findByText("1 of 1 served")).toBeOnTheScreen()
 	})

@@ -78,7 +78,5 @@ export async function createTestStore(
 				...input,
 			}),
 		getChild: () => server.database.get(childrenCollection, child.id),
-		listNotificationKinds: async (user: { id: string }) =>
-			(await server.listNotifications(user)).map(({ kind }) => kind).sort(),
 	}
 }

@@ -8,7 +8,7 @@ export const notifications = {
 	push: {
 		title: "إشعارات الهاتف",
 		promptTitle: "كل جديد في لحظته",
-		promptMessage: "تصلك الأخبار على هذا الهاتف حتى والتطبيق مغلق.",
+		promptMessage: "يصلك الإشعار ولو كان التطبيق مغلقًا.",
 		turnOn: "تفعيل",
 		turnedOn: "تم تفعيل الإشعارات",
 		granted: "مفعّلة",

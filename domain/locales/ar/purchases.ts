@@ -9,7 +9,12 @@ export const purchases = {
 	title: "المتجر والمقصف",
 	offline: "الدفع يحتاج إلى اتصال",
 	status: {
-		awaiting: "بقي {{minutes}} د",
+		awaiting_zero: "انتهت المهلة",
+		awaiting_one: "بقيت دقيقة",
+		awaiting_two: "بقيت دقيقتان",
+		awaiting_few: "بقيت {{count}} دقائق",
+		awaiting_many: "بقيت {{count}} دقيقة",
+		awaiting_other: "بقيت {{count}} دقيقة",
 		approved: "جاهز للاستلام",
 		completed: "مكتمل",
 		declined: "مرفوض",
@@ -23,7 +28,7 @@ export const purchases = {
 	allergens: {
 		contains: "يحتوي على {{allergens}}",
 		orderContains: "تنبيه حساسية: يحتوي هذا الطلب على {{allergens}}",
-		allergicTo: "حساسية من {{allergens}}",
+		allergicTo: "حساسية الطعام: {{allergens}}",
 	},
 	spending: {
 		balance: "رصيد {{name}}",
@@ -44,7 +49,7 @@ export const purchases = {
 	lunch: {
 		title: "طلب الغداء",
 		menuTitle: "قائمة الغداء",
-		submit: "طلب ليوم {{weekday}}",
+		submit: "طلب غداء {{weekday}}",
 		ordered: "تم طلب غداء يوم {{weekday}}",
 		cancel: "إلغاء الطلب",
 		cutoffHint: "الطلب والإلغاء متاحان حتى 8:00 صباحًا من اليوم نفسه.",
@@ -55,12 +60,11 @@ export const purchases = {
 	settings: {
 		title: "الحد اليومي والحساسية",
 		dailyLimit: "الحد اليومي",
-		dailyLimitHint:
-			"أي شراء يتجاوزه ينتظر موافقتك، والقيمة 0 تعني طلب موافقتك دائمًا. لا تُحسب منه طلبات الغداء.",
+		dailyLimitHint: "أي شراء يتجاوزه ينتظر موافقتك، والصفر يعني أن نسألك كل مرة. لا تُحسب منه طلبات الغداء.",
 		lowBalance: "تنبيه انخفاض الرصيد",
-		lowBalanceHint: "ننبّهك عندما يقل الرصيد عن هذا المبلغ، والقيمة 0 توقف التنبيه.",
+		lowBalanceHint: "ننبّهك عندما يقل الرصيد عن هذا المبلغ، والصفر يوقف التنبيه.",
 		allergies: "الحساسية",
-		allergiesHint: "يظهر تنبيه على الأطعمة المطابقة لك ولطفلك وللمقصف.",
+		allergiesHint: "ننبّهك وننبّه طفلك والمقصف إلى أي طعام يحتوي عليها.",
 		saved: "تم حفظ الإعدادات",
 	},
 	card: {
@@ -106,7 +110,7 @@ export const purchases = {
 		updated: "آخر تحديث",
 		mealDate: "غداء يوم",
 		channel: "طريقة الشراء",
-		identifiedBy: "التعرّف عبر",
+		identifiedBy: "طريقة التحقق",
 		byName: "الاسم، من دون البطاقة",
 		channels: { nfc: "NFC", app: "التطبيق" },
 		purchaseHints: {
@@ -158,8 +162,8 @@ export const purchases = {
 		title: "بيع جديد",
 		cancel: "إلغاء هذا البيع",
 		offline: "البيع يحتاج إلى اتصال",
-		charge: "خصم من {{name}}",
-		charged: "تم خصم {{total}} من {{name}}",
+		charge: "خصم من رصيد {{name}}",
+		charged: "تم خصم {{total}} من رصيد {{name}}",
 		alreadyPaid: "مدفوع مسبقًا",
 		awaitingTitle: "التسليم بعد الموافقة",
 		awaitingMessage:
@@ -191,7 +195,7 @@ export const purchases = {
 		count_few: "{{count}} عمليات بيع",
 		count_many: "{{count}} عملية بيع",
 		count_other: "{{count}} عملية بيع",
-		emptyTitle: "لا مبيعات اليوم بعد",
+		emptyTitle: "لا مبيعات حتى الآن",
 		emptyMessage: "تظهر كل عملية بيع هنا، ويمكن ردّ مبلغها حتى نهاية اليوم.",
 	},
 	catalogue: {

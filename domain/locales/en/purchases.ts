@@ -5,7 +5,8 @@ export const purchases = {
 	title: "Store & cafeteria",
 	offline: "Payments need a connection",
 	status: {
-		awaiting: "{{minutes}} min left",
+		awaiting_one: "{{count}} min left",
+		awaiting_other: "{{count}} min left",
 		approved: "To collect",
 		completed: "Completed",
 		declined: "Declined",
@@ -201,7 +202,6 @@ export const purchases = {
 			emptyTitle: "No dishes yet",
 			emptyMessage: "Parents order from the dishes of each school day.",
 		},
-
 		price: "Price",
 		onSale: "On sale",
 		onSaleHint: "Clear this while it’s sold out.",

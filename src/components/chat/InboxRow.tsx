@@ -75,7 +75,7 @@ export const InboxRow = memo(function InboxRow({ entry, onOpen }: Props): ReactE
 						</AppText>
 					)}
 				</Row>
-				<AppText size={preview ? "caption" : "small"} color="textSecondary" numberOfLines={1}>
+				<AppText size={preview ? "caption" : "small"} color="textSecondary" numberOfLines={2}>
 					{formatContactRelation(entry, t)}
 				</AppText>
 				{preview && (

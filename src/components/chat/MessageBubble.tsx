@@ -7,10 +7,10 @@ import type { ThreadMessage } from "../../hooks/chat/useThreadMessages"
 import { useLocale } from "../../hooks/useLocale"
 import { useOutbox } from "../../hooks/useOutbox"
 import { AppText } from "../ui/AppText"
+import { AutoDirectionText } from "../ui/AutoDirectionText"
 import { Button } from "../ui/Button"
 import { Column, Row } from "../ui/Layout"
 import { MessageStateIcon } from "./MessageStateIcon"
-import { MessageText } from "./MessageText"
 
 type BubbleColors = { fill: string; text: ColorName; caption: ColorName }
 
@@ -51,7 +51,7 @@ export const MessageBubble = memo(function MessageBubble({
 					.join(t("common.listSeparator"))}
 				style={[styles.bubble, { backgroundColor: colors.fill }]}
 			>
-				<MessageText text={text} color={colors.text} />
+				<AutoDirectionText text={text} color={colors.text} />
 				<Row gap="xs" justify="flex-end">
 					<AppText size="caption" color={colors.caption}>
 						{isUnsent ? t(`chat.states.${state}`) : timeText}

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
+import { AutoDirectionText } from "../ui/AutoDirectionText"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Layout"
 import { Pill } from "../ui/Pill"
@@ -42,16 +43,22 @@ export const AnnouncementCard = memo(function AnnouncementCard({
 				)}
 			</Row>
 			<Column gap="xs">
-				<AppText bold size={isPreview ? "subtitle" : "title"}>
-					{title}
-				</AppText>
-				<AppText
-					color={isPreview ? "textSecondary" : "text"}
-					numberOfLines={isPreview ? 3 : undefined}
+				<AutoDirectionText
+					text={title}
+					bold
+					size={isPreview ? "subtitle" : "title"}
 					selectable={!isPreview}
-				>
-					{isPreview ? body.replace(/\s+/g, " ") : body}
-				</AppText>
+				/>
+				{isPreview ? (
+					<AutoDirectionText
+						text={body.replace(/\s+/g, " ")}
+						color="textSecondary"
+						numberOfLines={3}
+						selectable={false}
+					/>
+				) : (
+					<AutoDirectionText text={body} />
+				)}
 			</Column>
 		</Card>
 	)

@@ -5,7 +5,6 @@ import { theme } from "../../helpers/theme"
 import { useOpenNotification } from "../../hooks/notifications/useNotifications"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
-import { Column } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { IllustrationTile } from "../ui/Tile"
 
@@ -17,22 +16,23 @@ export const NotificationRow = memo(function NotificationRow({
 }: Props): ReactElement {
 	const { t, language } = useLocale()
 	const openNotification = useOpenNotification()
+	const isUnread = notification.readAt === null
 
 	return (
 		<ListRow
 			title={notification.title[language]}
-			subtitle={notification.body[language]}
-			leading={<IllustrationTile name={notification.illustration} />}
-			trailing={
-				<Column align="flex-end" gap="xs">
-					<AppText size="caption" color="textSecondary">
+			subtitle={
+				<>
+					<AppText size="small" color="textSecondary" numberOfLines={2}>
+						{notification.body[language]}
+					</AppText>
+					<AppText size="caption" bold={isUnread} color={isUnread ? "pink" : "textSecondary"}>
 						{timeText}
 					</AppText>
-					{notification.readAt === null && (
-						<View aria-label={t("notifications.unread")} style={styles.unreadDot} />
-					)}
-				</Column>
+				</>
 			}
+			leading={<IllustrationTile name={notification.illustration} />}
+			trailing={isUnread && <View aria-label={t("notifications.unread")} style={styles.unreadDot} />}
 			onPress={() => openNotification(notification)}
 		/>
 	)
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
 	unreadDot: {
 		width: 10,
 		height: 10,
+		marginHorizontal: theme.spacing.xs,
 		borderRadius: theme.radius.pill,
 		backgroundColor: theme.colors.primary,
 	},

@@ -1,6 +1,7 @@
-import type { MealOrder, Purchase } from "@najma/domain"
+import { joinDetails, type MealOrder, type Purchase, summarizeOrderLines } from "@najma/domain"
 import type { ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useOrderChild } from "../../hooks/purchases/useOrderChild"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { Button } from "../ui/Button"
@@ -9,9 +10,11 @@ type Props = { order: Purchase | MealOrder; size?: "small" }
 
 /** Hands over a paid purchase, or serves a meal. */
 export function HandOverButton({ order, size }: Props): ReactElement {
-	const { t } = useLocale()
+	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
+	const { data: child } = useOrderChild(order.childId)
 	const isPurchase = "channel" in order
+	const label = t(isPurchase ? "purchases.handOver.action" : "purchases.meals.serve")
 
 	async function completeOrder(): Promise<void> {
 		if (isPurchase) await callFunction("handOverPurchase", { purchaseId: order.id })
@@ -23,7 +26,8 @@ export function HandOverButton({ order, size }: Props): ReactElement {
 		// A recycled list row must not keep the previous order's progress.
 		<Button
 			key={order.id}
-			label={t(isPurchase ? "purchases.handOver.action" : "purchases.meals.serve")}
+			label={label}
+			accessibilityLabel={`${label}: ${joinDetails(summarizeOrderLines(order.items, language), child?.name ?? null)}`}
 			variant={size === "small" ? "secondary" : "primary"}
 			size={size}
 			requiresNetwork

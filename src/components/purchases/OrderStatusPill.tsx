@@ -34,6 +34,8 @@ export function OrderStatusPill({ order }: { order: Purchase | MealOrder }): Rea
 	const now = useNow(order.status === "awaiting" ? COUNTDOWN_INTERVAL_MS : MINUTE_MS)
 	const isPurchase = "channel" in order
 	const status = isPurchase ? getPurchaseDisplayStatus(order, now) : getMealDisplayStatus(order, now)
-	const minutes = isPurchase ? getDecisionMinutesLeft(order, now) : 0
-	return <Pill {...STATUS_STYLES[status]} label={t(`purchases.status.${status}`, { minutes })} />
+	const remainingMinutes = isPurchase ? getDecisionMinutesLeft(order, now) : 0
+	return (
+		<Pill {...STATUS_STYLES[status]} label={t(`purchases.status.${status}`, { count: remainingMinutes })} />
+	)
 }

@@ -17,6 +17,7 @@ export function PurchaseDecisionButtons({
 	const { t, language } = useLocale()
 	const callFunction = useCallFunction()
 	const runFundedAction = useFundedAction()
+	const summary = summarizeOrderLines(purchase.items, language)
 
 	async function decidePurchase(isApproved: boolean): Promise<void> {
 		await callFunction("decidePurchase", { purchaseId: purchase.id, isApproved })
@@ -27,6 +28,7 @@ export function PurchaseDecisionButtons({
 		<Row gap="sm">
 			<Button
 				label={t("common.decline")}
+				accessibilityLabel={`${t("common.decline")}: ${summary}`}
 				variant="surface"
 				size={size}
 				fill
@@ -35,12 +37,11 @@ export function PurchaseDecisionButtons({
 			/>
 			<Button
 				label={t("common.approve")}
+				accessibilityLabel={`${t("common.approve")}: ${summary}`}
 				size={size}
 				fill
 				requiresNetwork
-				onPress={() =>
-					runFundedAction(() => decidePurchase(true), summarizeOrderLines(purchase.items, language))
-				}
+				onPress={() => runFundedAction(() => decidePurchase(true), summary)}
 			/>
 		</Row>
 	)

@@ -5,13 +5,17 @@ import { AppText } from "./AppText"
 
 const MAX_SHOWN_COUNT = 9
 
+export function formatBadgeCount(count: number): string {
+	return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)
+}
+
 /** A count on the top corner of its parent, whose accessibility label must include it. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
 	if (count === 0) return null
 	return (
 		<View aria-hidden style={styles.badge}>
 			<AppText bold size="caption" color="textInverse" align="center" allowFontScaling={false}>
-				{count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+				{formatBadgeCount(count)}
 			</AppText>
 		</View>
 	)

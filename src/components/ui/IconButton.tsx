@@ -5,7 +5,7 @@ import { useAction } from "../../hooks/useAction"
 import { useIsOffline } from "../../hooks/useIsOffline"
 import { useLocale } from "../../hooks/useLocale"
 import { type ButtonVariant, buttonVariants } from "./buttonVariants"
-import { CountBadge } from "./CountBadge"
+import { CountBadge, formatBadgeCount } from "./CountBadge"
 import { Icon, type IconName } from "./Icon"
 import { Touchable } from "./Touchable"
 
@@ -35,7 +35,11 @@ export function IconButton({
 
 	return (
 		<Touchable
-			aria-label={badgeCount > 0 ? t("common.labelWithNewCount", { label, newCount: badgeCount }) : label}
+			aria-label={
+				badgeCount > 0
+					? t("common.labelWithNewCount", { label, newCount: formatBadgeCount(badgeCount) })
+					: label
+			}
 			aria-busy={isPending}
 			disabled={disabled || isPending}
 			onPress={() => runAction()}

@@ -13,9 +13,10 @@ export type Shortcut = { label: string; illustration: IllustrationName; onPress:
 
 export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
 	const isNarrow = useIsNarrow()
+	const columnCount = isNarrow || shortcuts.length % 3 === 0 ? 3 : 4
 	return (
 		<Card style={styles.card}>
-			<Grid columnCount={isNarrow ? 3 : 4} gap="xs">
+			<Grid columnCount={columnCount} gap="xs">
 				{shortcuts.map(({ label, illustration, onPress }) => (
 					<Touchable key={label} onPress={onPress} style={styles.shortcut}>
 						<IllustrationTile name={illustration} size={56} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "./AppText"
-import { CountBadge } from "./CountBadge"
+import { CountBadge, formatBadgeCount } from "./CountBadge"
 import { Icon, type IconName } from "./Icon"
 import { Touchable } from "./Touchable"
 
@@ -32,7 +32,11 @@ export function TabButton({
 		<Touchable
 			role="tab"
 			aria-selected={isSelected}
-			aria-label={badgeCount > 0 ? t("common.labelWithNewCount", { label, newCount: badgeCount }) : label}
+			aria-label={
+				badgeCount > 0
+					? t("common.labelWithNewCount", { label, newCount: formatBadgeCount(badgeCount) })
+					: label
+			}
 			onPress={onPress}
 			style={styles.tab}
 		>

@@ -2,9 +2,9 @@ import { type ChatReport, chatReportsCollection } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import { MessageText } from "../../components/chat/MessageText"
 import { REPORT_STATUS_STYLES } from "../../components/chat/reportStatus"
 import { AppText } from "../../components/ui/AppText"
+import { AutoDirectionText } from "../../components/ui/AutoDirectionText"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { Column, Row } from "../../components/ui/Layout"
@@ -43,7 +43,7 @@ function ReportDetails({ report }: { report: ChatReport }): ReactElement {
 						label={t(`chat.reports.statuses.${report.status}`)}
 					/>
 				</Row>
-				{report.note !== "" && <MessageText text={report.note} />}
+				{report.note !== "" && <AutoDirectionText text={report.note} />}
 			</Card>
 			<RowGroup>
 				<ValueRow label={t("chat.reports.reporter")} value={report.reporterName} />
@@ -62,7 +62,7 @@ function ReportDetails({ report }: { report: ChatReport }): ReactElement {
 								{formatInstant(sentAt)}
 							</AppText>
 						</Row>
-						<MessageText text={text} />
+						<AutoDirectionText text={text} />
 					</Column>
 				))}
 			</RowGroup>

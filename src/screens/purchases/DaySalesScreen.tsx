@@ -32,7 +32,7 @@ function SalesTotal({ school, purchases }: { school: School; purchases: Purchase
 						{t("purchases.daySales.count", { count: sales.length })}
 					</AppText>
 				</Column>
-				<Illustration name="moneyBag" size={64} />
+				<Illustration name="coin" size={64} />
 			</Row>
 		</HeroCard>
 	)
