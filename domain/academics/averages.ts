@@ -1,6 +1,6 @@
 import type { Subject } from "../school/school"
 import type { AttendanceTotals } from "./attendance"
-import type { Mark } from "./marks"
+import type { Assessment, Mark } from "./marks"
 
 type Score = Pick<Mark, "score" | "maxScore">
 
@@ -19,6 +19,10 @@ function getScorePercent({ score, maxScore }: Score): number {
 /** Returns the mean of the marks' percentages, so each counts equally whatever it is out of; null for no marks. */
 export function getMeanPercent(marks: Score[]): number | null {
 	return getMean(marks.map(getScorePercent))
+}
+
+export function summarizeMarks(marks: Score[]): Pick<Assessment, "markCount" | "meanPercent"> {
+	return { markCount: marks.length, meanPercent: getMeanPercent(marks) }
 }
 
 /** Averages one term's marks. In `meanPercent` each subject that has a mark counts equally. */

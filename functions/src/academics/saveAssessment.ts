@@ -4,7 +4,6 @@ import {
 	assessmentsCollection,
 	getChildScope,
 	getFirstName,
-	getMeanPercent,
 	getRequestDocumentId,
 	type HandlerInput,
 	type Mark,
@@ -16,6 +15,7 @@ import {
 	schoolsCollection,
 	type Student,
 	type Subject,
+	summarizeMarks,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
@@ -129,8 +129,7 @@ export async function saveAssessment(input: Input, { caller, database }: StaffCo
 			id: assessmentId,
 			schoolId,
 			grade,
-			markCount: marks.length,
-			meanPercent: getMeanPercent(marks),
+			...summarizeMarks(marks),
 		})
 		await Promise.all(notifications)
 	})

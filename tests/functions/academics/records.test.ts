@@ -211,6 +211,24 @@ describe("deleteAssessment", () => {
 	})
 })
 
+describe("deleting a child", () => {
+	it("removes their mark from the assessment's summary", async () => {
+		const { teacher, parent, child, assessmentId } = await createMarkedClass()
+		const [classmate] = await addTestStudents(server, child, 1)
+		await server.callFunction(teacher, "saveAssessment", {
+			...buildQuizInput(classmate!.id, 5),
+			assessmentId,
+		})
+
+		await server.callFunction(parent, "removeChild", { childId: child.id })
+
+		expect(await server.database.get(assessmentsCollection, assessmentId)).toMatchObject({
+			markCount: 1,
+			meanPercent: 50,
+		})
+	})
+})
+
 describe("getTermResults", () => {
 	it("includes the marks from before a move to another grade", async () => {
 		const { school, child, admin } = await createMarkedClass()
