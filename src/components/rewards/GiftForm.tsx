@@ -37,6 +37,7 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 			starCost: gift ? String(gift.starCost) : "",
 			childId: gift?.childId ?? null,
 		},
+		syncsDefaultValues: gift !== null,
 		onSubmit: saveGift,
 	})
 	const giftName = useWatch({ control: form.control, name: "name" })

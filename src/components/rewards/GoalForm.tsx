@@ -32,6 +32,7 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 	const form = useZodForm({
 		schema: createGoalFormSchema(child.currency),
 		defaultValues: getGoalFormValues(goal),
+		syncsDefaultValues: goal !== null,
 		fieldsByErrorCode: { "goal-target-too-low": "targetStars", "gift-unavailable": "reward.giftId" },
 		onSubmit: saveGoal,
 	})

@@ -54,6 +54,7 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 			amountMinor: allowance ? formatAmount(allowance.amountMinor, child.currency) : "",
 			schedule: { ...schedule, monthDay: String(schedule.monthDay) },
 		},
+		syncsDefaultValues: true,
 		async onSubmit(fields) {
 			await callFunction("setAllowance", { ...fields, childId: child.id })
 			showSuccessToast(t("subscription.allowance.saved"))

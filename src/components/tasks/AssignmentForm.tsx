@@ -51,6 +51,7 @@ export function AssignmentForm({ title, submitLabel, timeZone, assignment, onSav
 			illustration: "notebook",
 			dueDate: addDays(today, 1),
 		},
+		syncsDefaultValues: assignment !== undefined,
 		onSubmit: onSave,
 		fieldsByErrorCode: { "task-date-past": "dueDate", "task-date-too-far": "dueDate" },
 	})

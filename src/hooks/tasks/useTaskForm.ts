@@ -100,6 +100,7 @@ export function useTaskForm(
 	const form = useZodForm({
 		schema: useMemo(() => createTaskFormSchema(currency), [currency]),
 		defaultValues: buildDefaultValues(child.id, draft),
+		syncsDefaultValues: draft.content !== undefined,
 		onSubmit,
 		fieldsByErrorCode: {
 			"task-date-past": "dueDate",

@@ -25,8 +25,6 @@ export function EditTaskSeriesScreen({ route }: StaticScreenProps<{ seriesId: st
 		<QueryScreen title={title} result={useChildRecord(taskSeriesCollection, seriesId)}>
 			{({ record: { content, reward, schedule }, child }) => (
 				<TaskForm
-					// The cached series renders first, so the form remounts if the live one differs.
-					key={JSON.stringify([content, reward, schedule])}
 					mode="editSeries"
 					title={title}
 					child={child}

@@ -47,6 +47,7 @@ function SavingsGoalForm({ child, goal }: { child: Child; goal: SavingsGoal | nu
 			illustration: goal?.illustration ?? "moneyBag",
 			targetMinor: goal ? formatAmount(goal.targetMinor, child.currency) : "",
 		},
+		syncsDefaultValues: true,
 		async onSubmit(fields) {
 			await callFunction("setSavingsGoal", { ...fields, childId: child.id })
 			showSuccessToast(t("wallet.savings.saved"))
