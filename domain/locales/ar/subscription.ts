@@ -64,7 +64,7 @@ export const subscription = {
 		stopped: "تم إيقاف المصروف",
 		offerTitle: "مصروف لا يتأخر ولا يُنسى",
 		offerMessage: "مع نجمة بلس ينتقل المصروف من محفظتك إلى محافظ أطفالك كل أسبوع أو كل شهر.",
-		pausedTitle: "هذا المصروف متوقف مؤقتًا",
+		pausedTitle: "مصروف {{name}} متوقف مؤقتًا",
 		pausedMessage: "يعود في أول موعد دفع بعد تجديد نجمة بلس.",
 	},
 	notifications: {

@@ -44,6 +44,7 @@ export const tasks = {
 	tile: {
 		label: "مهام اليوم",
 		remaining: "بقي {{openCount}} من {{totalCount}}",
+		toApprove: "{{submittedCount}} للمراجعة",
 		nothingDue: "لا مهام",
 		allDone: "اكتملت كلها",
 		todayTitle: "مهام اليوم",

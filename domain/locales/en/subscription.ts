@@ -77,7 +77,7 @@ export const subscription = {
 		stopped: "Allowance stopped",
 		offerTitle: "Never forget pocket money",
 		offerMessage: "With Najma Plus, an allowance moves from your wallet to theirs every week or month.",
-		pausedTitle: "This allowance is paused",
+		pausedTitle: "{{name}}’s allowance is paused",
 		pausedMessage: "It starts again on the next pay day after you renew Najma Plus.",
 	},
 	notifications: {

@@ -40,6 +40,7 @@ export const tasks = {
 	tile: {
 		label: "Tasks due",
 		remaining: "{{openCount}} left of {{totalCount}}",
+		toApprove: "{{submittedCount}} to approve",
 		nothingDue: "Nothing due",
 		allDone: "All done",
 		todayTitle: "Today’s tasks",

@@ -50,7 +50,13 @@ export function PlanChoiceView(props: Props): ReactElement {
 
 	const footer = selectedProduct && !products.error && (
 		<>
-			{outcome && <Notice tone={OUTCOME_TONES[outcome]} message={t(`subscription.outcomes.${outcome}`)} />}
+			{outcome && (
+				<Notice
+					tone={OUTCOME_TONES[outcome]}
+					icon={outcome === "failed" ? "alert-circle" : undefined}
+					message={t(`subscription.outcomes.${outcome}`)}
+				/>
+			)}
 			<Button
 				requiresNetwork
 				disabled={isOffline}

@@ -20,7 +20,8 @@ import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { FullScreenModal } from "../ui/FullScreenModal"
-import { Column } from "../ui/Layout"
+import { Illustration } from "../ui/Illustration"
+import { Column, Row } from "../ui/Layout"
 import { NextGoalProgress } from "./NextGoalProgress"
 import { StarBurst } from "./StarBurst"
 
@@ -36,16 +37,15 @@ function getRewardIllustration(rewards: RewardAmounts[]): IllustrationName {
 function EarnedStars({ starCount }: { starCount: number }): ReactElement {
 	const { t } = useLocale()
 	return (
-		<AppText
-			bold
-			color="starProgress"
-			align="center"
-			allowFontScaling={false}
-			aria-label={t("common.stars", { count: starCount })}
-			style={styles.starCount}
-		>
-			{`+${useCountUp(starCount)}`}
-		</AppText>
+		<Row accessible aria-label={t("common.stars", { count: starCount })} gap="sm" justify="center">
+			<Illustration name="star" size={44} />
+			<AppText
+				bold
+				color="starProgress"
+				allowFontScaling={false}
+				style={styles.starCount}
+			>{`+${useCountUp(starCount)}`}</AppText>
+		</Row>
 	)
 }
 

@@ -16,9 +16,10 @@ export function TasksTile({ child }: { child: Child }): ReactElement {
 		if (!tasks) return t("common.loading")
 		const { doneCount, totalCount } = getTaskProgress(tasks)
 		if (totalCount === 0) return t("tasks.tile.nothingDue")
-		return doneCount === totalCount
-			? t("tasks.tile.allDone")
-			: t("tasks.tile.remaining", { openCount: totalCount - doneCount, totalCount })
+		if (doneCount < totalCount)
+			return t("tasks.tile.remaining", { openCount: totalCount - doneCount, totalCount })
+		const submittedCount = tasks.filter(({ status }) => status === "submitted").length
+		return submittedCount > 0 ? t("tasks.tile.toApprove", { submittedCount }) : t("tasks.tile.allDone")
 	}
 
 	return (

@@ -1,4 +1,4 @@
-import type { Child } from "@najma/domain"
+import { type Child, getFirstName } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
@@ -19,7 +19,7 @@ function PlusRequiredView({ child, isPaused }: { child: Child; isPaused: boolean
 			<EmptyState
 				illustration="coin"
 				satellites={["crown", "spiralCalendar", "purse"]}
-				title={t(`subscription.allowance.${variant}Title`)}
+				title={t(`subscription.allowance.${variant}Title`, { name: getFirstName(child.name) })}
 				message={t(`subscription.allowance.${variant}Message`)}
 				action={{
 					label: t(isPaused ? "subscription.renew" : "subscription.seePlans"),
