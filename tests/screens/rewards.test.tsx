@@ -37,7 +37,7 @@ describe("the parent's rewards", () => {
 
 		await pressButton("Delete gift")
 
-		expect(await screen.findByText("No gifts yet")).toBeVisible()
+		expect(await screen.findByText("No gifts on offer")).toBeVisible()
 	})
 
 	it("shows the money reward of a new goal", async () => {
@@ -77,7 +77,7 @@ describe("the parent's rewards", () => {
 
 		await pressButton("Approve Ice cream")
 
-		await screen.findByText("No gifts yet")
+		await screen.findByText("No gifts on offer")
 		expect(await fixture.findGift(giftId)).toMatchObject({ status: "granted" })
 	})
 

@@ -1,4 +1,4 @@
-import { getActiveFilters } from "@najma/domain"
+import { addDays, formatDate, getActiveFilters, getMonthRange, tasksCollection } from "@najma/domain"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { createFakeClock } from "../../dev/fakes/fakeClock"
 import { createTestChild, createTestStaff } from "../support/builders"
@@ -97,6 +97,16 @@ describe("the task form", () => {
 		expect(screen.queryByRole("radio", { name: "Fractions" })).toBeNull()
 	})
 
+	it("updates an unedited field when the stored task changes", async () => {
+		const task = await fixture.createTask()
+		await renderApp({ user: fixture.parent, path: `tasks/${task.id}/edit` })
+		await screen.findByDisplayValue("Make my bed")
+
+		await server.updateDocument(tasksCollection, task.id, { title: "Tidy my room" })
+
+		expect(await screen.findByDisplayValue("Tidy my room")).toBeOnTheScreen()
+	})
+
 	it("edits a repeating task from now on", async () => {
 		const task = await fixture.createTask({ repeat: { frequency: "daily" } })
 		await renderApp({ user: fixture.parent, path: `tasks/${task.id}` })
@@ -141,6 +151,18 @@ describe("the Tasks screen", () => {
 
 		expect(screen.getByText("Feed the cat")).toBeOnTheScreen()
 		expect(screen.queryByText("Make my bed")).toBeNull()
+	})
+
+	it("counts a repeating task in the summary of a later date", async () => {
+		const { dueDate: today } = await fixture.createTask({ repeat: { frequency: "daily" } })
+		const laterDate = addDays(getMonthRange(today.slice(0, 7)).lastDate, 10)
+		await renderApp({ user: fixture.parent, path: "tasks" })
+		await pressButton("Show calendar")
+		await pressButton("Next month")
+
+		await pressButton(`${formatDate(laterDate, "en")}, 0 of 1 done`)
+
+		expect(await screen.findByRole("heading", { name: /^10 .+ · 0 of 1 done$/ })).toBeOnTheScreen()
 	})
 
 	it("shows a date picked at 00:30 in Riyadh unchanged in New York", async () => {

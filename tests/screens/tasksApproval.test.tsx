@@ -30,7 +30,7 @@ describe("approving from the dashboard", () => {
 
 		await renderApp({ user: fixture.parent })
 
-		await screen.findByText("See all 1")
+		await screen.findByText("Waiting for you")
 		await screen.findByText("Submitted")
 		expect(screen.getAllByRole("button", { name: "Approve: Make my bed" })).toHaveLength(1)
 	})

@@ -1,4 +1,5 @@
 import {
+	cashTransactionsCollection,
 	childrenCollection,
 	getParentWalletId,
 	parentWalletsCollection,
@@ -12,7 +13,7 @@ import { createSeedContext } from "../../seed/seedContext"
 import { type Scenario, tapButton } from "../scenario"
 import { addTemporaryDocument, overrideDocument, restoreSeed } from "../seedOverride"
 
-const { guardian, layla, noor } = SEED_ACCOUNTS
+const { parent, guardian, layla, noor } = SEED_ACCOUNTS
 
 async function submitAmount(
 	page: Page,
@@ -55,6 +56,24 @@ async function addSecondSchool(page: Page): Promise<void> {
 	await addTemporaryDocument(schoolsCollection, school)
 	await overrideDocument(childrenCollection, noor.id, { schoolId: school.id })
 	await page.getByRole("radio", { name: school.name.en }).waitFor()
+}
+
+async function addPayoutRequest(page: Page): Promise<void> {
+	const { familyId } = await createSeedContext().database.get(childrenCollection, layla.id)
+	await addTemporaryDocument(cashTransactionsCollection, {
+		id: "screenshot",
+		familyId,
+		schoolId: SEED_SCHOOL_ID,
+		ownerId: parent.id,
+		ownerName: parent.name,
+		kind: "payout",
+		status: "requested",
+		amountMinor: 7500,
+		currency: "SAR",
+		staffId: null,
+		updatedAt: new Date().toISOString(),
+	})
+	await page.getByText("set aside for you").waitFor()
 }
 
 export const scenarios: Scenario[] = [
@@ -105,6 +124,13 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => disableCardPayments(page).then(() => tapButton(page, "Top up")),
 	},
 	{ name: "withdraw", account: "parent", path: "wallet", runSteps: (page) => tapButton(page, "Withdraw") },
+	{
+		name: "withdraw-requested",
+		account: "parent",
+		path: "wallet",
+		runSteps: addPayoutRequest,
+		revertSteps: restoreSeed,
+	},
 	{
 		name: "transfer",
 		account: "parent",

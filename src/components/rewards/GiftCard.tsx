@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native"
 import { illustrations } from "../../helpers/illustrations"
 import { theme } from "../../helpers/theme"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
@@ -22,6 +23,7 @@ type Props = { gift: Gift; starBalance: number; onSelect: (selection: GiftSelect
 export const GiftCard = memo(function GiftCard({ gift, starBalance, onSelect }: Props): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
+	const isNarrow = useIsNarrow()
 	const canEdit = useCurrentUser().role === "parent" && gift.status === "available"
 	const [, tone] = illustrations[gift.illustration]
 
@@ -36,7 +38,7 @@ export const GiftCard = memo(function GiftCard({ gift, starBalance, onSelect }: 
 				)}
 			</View>
 			<Row wrap gap="xs" justify="space-between">
-				<AppText bold numberOfLines={3}>
+				<AppText bold numberOfLines={3} style={isNarrow && styles.fullWidth}>
 					{gift.name}
 				</AppText>
 				<StarPill count={gift.starCost} />
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: theme.radius.field,
 	},
+	fullWidth: { width: "100%" },
 	editBadge: {
 		position: "absolute",
 		top: theme.spacing.xs,

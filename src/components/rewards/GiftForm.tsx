@@ -20,6 +20,7 @@ import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
 import { Avatar } from "../ui/Avatar"
+import { Illustration } from "../ui/Illustration"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
 /** Edits `gift`, or creates one when it is null. */
@@ -89,7 +90,13 @@ export function GiftForm({ gift }: { gift: Gift | null }): ReactElement {
 				/>
 			)}
 			<TextField control={form.control} name="name" label={t("rewards.gifts.name")} />
-			<TextField control={form.control} name="starCost" kind="integer" label={t("rewards.gifts.starCost")} />
+			<TextField
+				control={form.control}
+				name="starCost"
+				kind="integer"
+				leading={<Illustration name="star" size={22} />}
+				label={t("rewards.gifts.starCost")}
+			/>
 			<IllustrationField control={form.control} name="illustration" options={GIFT_ILLUSTRATIONS} />
 			{children.length > 1 && (
 				<ChipField

@@ -20,6 +20,7 @@ import { useZodForm } from "../../hooks/useZodForm"
 import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { IllustrationField } from "../form/IllustrationField"
 import { TextField } from "../form/TextField"
+import { Illustration } from "../ui/Illustration"
 import { GoalRewardFields } from "./GoalRewardFields"
 import { type Suggestion, SuggestionRow } from "./SuggestionRow"
 
@@ -90,6 +91,7 @@ export function GoalForm({ child, goal }: { child: Child; goal: Goal | null }): 
 				control={form.control}
 				name="targetStars"
 				kind="integer"
+				leading={<Illustration name="star" size={22} />}
 				label={t("rewards.goals.targetStars")}
 				hint={t("rewards.goals.targetHint", { name, stars: t("common.stars", { count: child.starBalance }) })}
 			/>

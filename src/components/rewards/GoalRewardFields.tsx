@@ -6,6 +6,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { ChipField } from "../form/ChipField"
 import { MoneyField } from "../form/MoneyField"
 import { TextField } from "../form/TextField"
+import { Illustration } from "../ui/Illustration"
 import { Notice } from "../ui/Notice"
 import { QueryView } from "../ui/QueryView"
 import { IllustrationTile } from "../ui/Tile"
@@ -38,6 +39,7 @@ export function GoalRewardFields({ control, child, reservedGiftId }: Props): Rea
 					control={control}
 					name="reward.starCount"
 					kind="integer"
+					leading={<Illustration name="star" size={22} />}
 					label={t("rewards.goals.rewardStars")}
 				/>
 			)}

@@ -13,12 +13,13 @@ import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import * as z from "zod"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useAllowanceDeletion } from "../../hooks/subscription/useAllowanceDeletion"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { useZodForm } from "../../hooks/useZodForm"
 import { ChipField } from "../form/ChipField"
-import { FormScreen } from "../form/FormScreen"
+import { DeletableFormScreen } from "../form/DeletableFormScreen"
 import { MoneyField } from "../form/MoneyField"
 import { TextField } from "../form/TextField"
 import { WeekdayField } from "../form/WeekdayField"
@@ -26,7 +27,6 @@ import { Avatar } from "../ui/Avatar"
 import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
 import { RowGroup } from "../ui/RowGroup"
-import { StopAllowanceButton } from "./StopAllowanceButton"
 
 type Props = { child: Child; allowance: Allowance | null }
 
@@ -47,6 +47,7 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
 	const { formatInstantDay } = useDateFormat(child.timeZone)
+	const deletion = useAllowanceDeletion(child)
 	const schedule = { frequency: "weekly" as const, weekday: 0, monthDay: 1, ...allowance?.schedule }
 	const form = useZodForm({
 		schema: z.object({ amountMinor: createMoneyTextSchema(child.currency), schedule: scheduleFormSchema }),
@@ -70,8 +71,9 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 	}
 
 	return (
-		<FormScreen
+		<DeletableFormScreen
 			form={form}
+			deletion={allowance && deletion}
 			title={t("subscription.allowance.title")}
 			submitLabel={t(allowance ? "common.save" : "subscription.allowance.start")}
 		>
@@ -115,7 +117,6 @@ export function AllowanceForm({ child, allowance }: Props): ReactElement {
 			<Notice
 				message={t("subscription.allowance.notice", { time: formatTime(ALLOWANCE_PAYMENT_TIME, language) })}
 			/>
-			{allowance && <StopAllowanceButton child={child} />}
-		</FormScreen>
+		</DeletableFormScreen>
 	)
 }

@@ -73,16 +73,18 @@ export function ApprovalQueueCard(): ReactElement | null {
 			{([item]) =>
 				item && (
 					<HeroCard style={styles.card}>
-						<Row justify="space-between">
+						<Row justify="space-between" style={styles.header}>
 							<AppText role="heading" size="small" color="textInverseSecondary">
 								{t("tasks.queue.title")}
 							</AppText>
-							<Touchable onPress={() => navigation.navigate("ApprovalQueue")} style={styles.seeAll}>
-								<AppText bold size="small" color="textInverse">
-									{t("tasks.queue.seeAll", { totalCount })}
-								</AppText>
-								<Icon name="chevron-forward" size={16} color="textInverse" />
-							</Touchable>
+							{totalCount > 1 && (
+								<Touchable onPress={() => navigation.navigate("ApprovalQueue")} style={styles.seeAll}>
+									<AppText bold size="small" color="textInverse">
+										{t("tasks.queue.seeAll", { totalCount })}
+									</AppText>
+									<Icon name="chevron-forward" size={16} color="textInverse" />
+								</Touchable>
+							)}
 						</Row>
 						<FirstItem key={item.id} item={item} />
 					</HeroCard>
@@ -94,6 +96,7 @@ export function ApprovalQueueCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
 	card: { gap: 0, paddingTop: 0, paddingBottom: theme.spacing.lg, paddingHorizontal: theme.spacing.lg },
+	header: { minHeight: theme.size.touchTarget },
 	seeAll: {
 		minHeight: theme.size.touchTarget,
 		flexDirection: "row",

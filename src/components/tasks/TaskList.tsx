@@ -8,7 +8,6 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useTaskList } from "../../hooks/tasks/useTaskList"
-import { useDayTasks } from "../../hooks/tasks/useTasks"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { ChildPicker } from "../family/ChildPicker"
@@ -38,9 +37,8 @@ export function TaskList({ child, selectedDate, onSelectDate }: Props): ReactEle
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const { today, formatDay } = useDateFormat(child.timeZone)
-	const { rows, counts, status, selectStatus } = useTaskList(child, selectedDate)
+	const { rows, dayRows, counts, status, selectStatus } = useTaskList(child, selectedDate)
 	const summaryDate = selectedDate ?? today
-	const { data: summaryTasks } = useDayTasks(child, summaryDate)
 	const addTaskAction = {
 		label: t("tasks.list.addTask"),
 		onPress: () => navigation.navigate("NewTask", { dueDate: summaryDate }),
@@ -60,7 +58,7 @@ export function TaskList({ child, selectedDate, onSelectDate }: Props): ReactEle
 							onSelectDate={onSelectDate}
 						/>
 					)}
-					<DaySummary dayLabel={formatDay(summaryDate)} tasks={summaryTasks} />
+					<DaySummary dayLabel={formatDay(summaryDate)} rows={dayRows} />
 					<SegmentedTabs
 						tabs={TASK_STATUSES.map((value) => ({
 							value,

@@ -1,4 +1,4 @@
-import { type Child, getFirstName, isTaskOpen } from "@najma/domain"
+import { type Child, getFirstName, type TaskStatus } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useDayTasks } from "../../hooks/tasks/useTasks"
@@ -11,6 +11,7 @@ import { SectionHeader } from "../ui/SectionHeader"
 import { TaskRow } from "./TaskRow"
 
 const MAX_ROW_COUNT = 5
+const STATUS_ORDER: TaskStatus[] = ["rejected", "pending", "submitted", "approved"]
 
 /** The dashboard's list of a child's tasks due today, open ones first. `ApprovalQueueCard` approves submitted ones. */
 export function TodayTasksSection({ child }: { child: Child }): ReactElement {
@@ -39,7 +40,7 @@ export function TodayTasksSection({ child }: { child: Child }): ReactElement {
 			>
 				{(tasks) => (
 					<RowGroup>
-						{[...tasks.filter(isTaskOpen), ...tasks.filter((task) => !isTaskOpen(task))]
+						{STATUS_ORDER.flatMap((status) => tasks.filter((task) => task.status === status))
 							.slice(0, MAX_ROW_COUNT)
 							.map((task) => (
 								<TaskRow

@@ -3,7 +3,8 @@ import { memo, type ReactElement } from "react"
 import type { Tone } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
-import { Column } from "../ui/Layout"
+import { Icon } from "../ui/Icon"
+import { Column, Row } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IconTile } from "../ui/Tile"
@@ -42,10 +43,13 @@ export const CashTransactionRow = memo(function CashTransactionRow({
 				<IconTile name={kind === "deposit" ? "arrow-down" : "arrow-up"} tone={STATUS_TONES[displayStatus]} />
 			}
 			trailing={
-				<Column align="flex-end" gap="xs">
-					<AppText bold>{formatMoney(amountMinor, currency, language)}</AppText>
-					<Pill label={t(`wallet.office.statuses.${displayStatus}`)} tone={STATUS_TONES[displayStatus]} />
-				</Column>
+				<Row gap="sm">
+					<Column align="flex-end" gap="xs">
+						<AppText bold>{formatMoney(amountMinor, currency, language)}</AppText>
+						<Pill label={t(`wallet.office.statuses.${displayStatus}`)} tone={STATUS_TONES[displayStatus]} />
+					</Column>
+					{onSelect && <Icon name="chevron-forward" size={18} color="inputBorder" />}
+				</Row>
 			}
 			onPress={onSelect && (() => onSelect(cashTransaction))}
 		/>

@@ -76,7 +76,12 @@ export function SavingsGoalCard({ child, goal, canManage }: Props): ReactElement
 				title={goal.title}
 				message={progressText}
 			>
-				<Button variant="secondary" icon="pencil" label={t("wallet.savings.edit")} onPress={editGoal} />
+				<Button
+					variant="secondary"
+					icon="create-outline"
+					label={t("wallet.savings.edit")}
+					onPress={editGoal}
+				/>
 				<Button
 					variant="dangerLink"
 					label={t("wallet.savings.close")}

@@ -1,23 +1,25 @@
 import {
 	type Child,
 	queryApprovedTaskHistory,
-	queryDayTasks,
 	queryTaskBacklog,
-	queryTaskSeries,
 	type Task,
 	type TaskSeries,
 	type TaskStatus,
 	willSeriesCreateTask,
 } from "@najma/domain"
 import { useState } from "react"
-import { combineResults, type LiveResult, mapResult, useLiveQuery } from "../useLiveQuery"
+import { combineResults, type LiveResult, mapResult } from "../useLiveQuery"
+import { useToday } from "../useNow"
 import { usePagedQuery } from "../usePagedQuery"
+import { useDayTasks, useTaskSeries } from "./useTasks"
 
 /** A later date lists the series that will create a task on it among its pending tasks. */
-type TaskListRow = Task | TaskSeries
+export type TaskListRow = Task | TaskSeries
 
 type TaskList = {
 	rows: LiveResult<TaskListRow[]> & { loadNextPage?: () => void }
+	/** The rows of every status that are due on `selectedDate`, or today when it is null. */
+	dayRows: TaskListRow[] | undefined
 	counts: Record<TaskStatus, number> | undefined
 	status: TaskStatus
 	selectStatus: (status: TaskStatus) => void
@@ -35,20 +37,18 @@ function countRowsByStatus(rows: TaskListRow[]): Record<TaskStatus, number> {
 	return counts
 }
 
-function useDayRows({ familyId, id }: Child, date: string | null): LiveResult<TaskListRow[]> {
-	const result = combineResults({
-		tasks: useLiveQuery(date === null ? null : queryDayTasks(familyId, id, date)),
-		childSeries: useLiveQuery(date === null ? null : queryTaskSeries(familyId, id)),
-	})
+function useDayRows(child: Child, date: string): LiveResult<TaskListRow[]> {
+	const result = combineResults({ tasks: useDayTasks(child, date), childSeries: useTaskSeries(child) })
 	return mapResult(result, ({ tasks, childSeries }) => [
 		...tasks,
-		...childSeries.filter((series) => date !== null && willSeriesCreateTask(series, date)),
+		...childSeries.filter((series) => willSeriesCreateTask(series, date)),
 	])
 }
 
 /** Returns one status tab of the tasks due on `selectedDate`, or of all the child's tasks when it is null. */
 export function useTaskList(child: Child, selectedDate: string | null): TaskList {
-	const dayRows = useDayRows(child, selectedDate)
+	const today = useToday(child.timeZone)
+	const dayRows = useDayRows(child, selectedDate ?? today)
 	const counts = selectedDate === null ? child.taskCounts : dayRows.data && countRowsByStatus(dayRows.data)
 
 	// Each date opens on its most urgent tab, which then stays selected while its rows are decided.
@@ -71,6 +71,7 @@ export function useTaskList(child: Child, selectedDate: string | null): TaskList
 			selectedDate === null
 				? allRows
 				: mapResult(dayRows, (rows) => rows.filter((row) => getRowStatus(row) === status)),
+		dayRows: dayRows.data,
 		counts,
 		status,
 		selectStatus: (nextStatus) => setSelection({ date: selectedDate, status: nextStatus }),

@@ -3,19 +3,24 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { AllowanceForm } from "../../components/subscription/AllowanceForm"
-import { StopAllowanceButton } from "../../components/subscription/StopAllowanceButton"
+import { DeleteButton } from "../../components/ui/DeleteButton"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { Screen } from "../../components/ui/Screen"
 import { useAllowance } from "../../hooks/subscription/useAllowance"
+import { useAllowanceDeletion } from "../../hooks/subscription/useAllowanceDeletion"
 import { useLocale } from "../../hooks/useLocale"
 
 function PlusRequiredView({ child, isPaused }: { child: Child; isPaused: boolean }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
+	const deletion = useAllowanceDeletion(child)
 	const variant = isPaused ? "paused" : "offer"
 	return (
-		<Screen title={t("subscription.allowance.title")}>
+		<Screen
+			title={t("subscription.allowance.title")}
+			headerActions={isPaused && <DeleteButton {...deletion} />}
+		>
 			<EmptyState
 				illustration="coin"
 				satellites={["crown", "spiralCalendar", "purse"]}
@@ -25,9 +30,7 @@ function PlusRequiredView({ child, isPaused }: { child: Child; isPaused: boolean
 					label: t(isPaused ? "subscription.renew" : "subscription.seePlans"),
 					onPress: () => navigation.navigate("Subscription"),
 				}}
-			>
-				{isPaused && <StopAllowanceButton child={child} />}
-			</EmptyState>
+			/>
 		</Screen>
 	)
 }

@@ -8,12 +8,16 @@ import {
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { FormScreen } from "../../components/form/FormScreen"
 import { IllustrationField } from "../../components/form/IllustrationField"
 import { MoneyField } from "../../components/form/MoneyField"
 import { TextField } from "../../components/form/TextField"
+import { Illustration } from "../../components/ui/Illustration"
+import { Column } from "../../components/ui/Layout"
 import { Notice } from "../../components/ui/Notice"
+import { OrbitIllustration } from "../../components/ui/OrbitIllustration"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
@@ -55,12 +59,19 @@ function SavingsGoalForm({ child, goal }: { child: Child; goal: SavingsGoal | nu
 		},
 	})
 
+	const illustration = useWatch({ control: form.control, name: "illustration" })
+
 	return (
 		<FormScreen
 			form={form}
 			title={t(goal ? "wallet.savings.title" : "wallet.savings.newTitle")}
 			submitLabel={t(goal ? "common.save" : "wallet.savings.create")}
 		>
+			<Column align="center">
+				<OrbitIllustration size={184} satellites={["coin", "sparkles", "bullseye"]}>
+					<Illustration name={illustration} size={64} />
+				</OrbitIllustration>
+			</Column>
 			<TextField
 				control={form.control}
 				name="title"
