@@ -13,9 +13,9 @@ export function WalletWorkRows(): ReactElement | null {
 	const navigation = useNavigation()
 	const { schoolId, permissions } = useStaffUser()
 	const isAdmin = permissions.includes("admin")
-	const summary = mapResult(
-		useRowCountText(isAdmin ? querySchoolPayoutRequests(schoolId) : null),
-		(countText) => (countText ? t("wallet.office.waiting", { countText }) : t("wallet.office.workRow")),
+	const requestCount = useRowCountText(isAdmin ? querySchoolPayoutRequests(schoolId) : null)
+	const summary = mapResult(requestCount, (countText) =>
+		countText ? t("wallet.office.waiting", { countText }) : t("wallet.office.workRow"),
 	)
 
 	if (!isAdmin) return null
@@ -25,6 +25,7 @@ export function WalletWorkRows(): ReactElement | null {
 				illustration="dollarBanknote"
 				title={t("wallet.office.title")}
 				summary={summary}
+				hasPendingWork={Boolean(requestCount.data)}
 				onPress={() => navigation.navigate("SchoolOffice")}
 			/>
 		</RowGroup>
