@@ -37,6 +37,11 @@ export function querySubjectNotifications(subjectId: string): Query<Notification
 	}
 }
 
+export function queryUnreadSubjectNotifications(subjectId: string, createdAt: string): Query<Notification> {
+	const query = querySubjectNotifications(subjectId)
+	return { ...query, where: [...query.where, ["createdAt", "==", createdAt], ["readAt", "==", null]] }
+}
+
 /** Returns what one grade sees, or every announcement of the school when `grade` is null. */
 export function queryAnnouncements(schoolId: string, grade: string | null): Query<Announcement> {
 	return {

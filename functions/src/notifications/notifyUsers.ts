@@ -18,7 +18,7 @@ export type NotificationContent = {
 	childId?: string
 	/** Any other user or child whom the text names, so that deleting them deletes the notification. */
 	namedIds?: string[]
-	/** Set it so that `deleteRecordNotifications` finds the notification. */
+	/** Set it so that the notification can be found when that record is deleted. */
 	quotedRecord?: QuotedRecord
 	/** The values of the ":name" segments in the kind's path. */
 	linkParams?: Record<string, string>

@@ -11,6 +11,7 @@ import {
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
+import { getApprovalRecord } from "../tasks/approvalQueue"
 
 /** Notifies the recipients of `kind`: the family's owner, the child, or both. */
 export async function notifyAboutOrder(
@@ -28,6 +29,7 @@ export async function notifyAboutOrder(
 	notifyUsers(transaction, userIds, {
 		kind,
 		childId: child.id,
+		quotedRecord: kind === "purchaseAwaiting" ? getApprovalRecord("purchase", order.id) : undefined,
 		linkParams: { purchaseId: order.id, mealOrderId: order.id },
 		renderText: (t, language) => ({
 			title: t(`purchases.notifications.${kind}`, { name: getFirstName(child.name) }),

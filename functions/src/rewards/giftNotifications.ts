@@ -1,6 +1,7 @@
 import { getFirstName, type Gift, joinDetails, type Translate, type User } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
+import { getApprovalRecord } from "../tasks/approvalQueue"
 
 function formatGiftWithCost(gift: Gift, t: Translate): string {
 	return joinDetails(gift.name, t("common.stars", { count: gift.starCost }))
@@ -22,6 +23,7 @@ export function notifyGiftRequest(
 	notifyUsers(transaction, [ownerId], {
 		kind,
 		childId: child.id,
+		quotedRecord: kind === "giftRequested" ? getApprovalRecord("gift", gift.id) : undefined,
 		renderText: (t) => ({
 			title: t(`rewards.notifications.${kind}`, { name: getFirstName(child.name) }),
 			body: formatGiftWithCost(gift, t),

@@ -9,6 +9,7 @@ import {
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
+import { getApprovalRecord } from "../tasks/approvalQueue"
 
 function formatGoalWithTarget(goal: Goal, t: Translate): string {
 	return joinDetails(goal.title, t("common.stars", { count: goal.targetStars }))
@@ -36,6 +37,7 @@ export function notifyGoalReached(
 		notifyUsers(transaction, [...userIds], {
 			kind: goal.reward ? "goalRewardAwaiting" : "goalReached",
 			childId: child.id,
+			quotedRecord: goal.reward ? getApprovalRecord("goal", goal.id) : undefined,
 			renderText: (t) => ({
 				title: t(titleKey, { name: getFirstName(child.name) }),
 				body: goal.reward

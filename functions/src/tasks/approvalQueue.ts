@@ -1,9 +1,17 @@
-import { type Approval, type ApprovalKind, approvalsCollection, childrenCollection } from "@najma/domain"
+import {
+	type Approval,
+	type ApprovalKind,
+	approvalsCollection,
+	childrenCollection,
+	queryUnreadSubjectNotifications,
+} from "@najma/domain"
+import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
+import { getRecordSubjectId, type QuotedRecord } from "../notifications/quotedRecords"
 
 type ApprovalSubject = Pick<Approval, "kind" | "refId" | "childId">
 
-function getApprovalId({ kind, refId }: ApprovalSubject): string {
+function getApprovalId({ kind, refId }: Pick<Approval, "kind" | "refId">): string {
 	return `${kind}_${refId}`
 }
 
@@ -36,4 +44,19 @@ export async function enqueueApproval(
 export async function dequeueApproval(transaction: Transaction, subject: ApprovalSubject): Promise<void> {
 	transaction.delete(approvalsCollection, getApprovalId(subject))
 	await changeApprovalCount(transaction, subject.childId, subject.kind, -1)
+}
+
+/** Returns the `quotedRecord` of the notifications that announce a new row. */
+export function getApprovalRecord(kind: ApprovalKind, refId: string): QuotedRecord {
+	return { collection: approvalsCollection, id: getApprovalId({ kind, refId }) }
+}
+
+/** Marks a deleted row's notifications as read. A later request reuses the row's id, so `createdAt` must match too. */
+export function markApprovalNotificationsRead(
+	{ clock, database }: ServerContext,
+	{ kind, refId, createdAt }: Approval,
+): Promise<void> {
+	const subjectId = getRecordSubjectId(getApprovalRecord(kind, refId))
+	const readAt = clock.getNow().toISOString()
+	return database.updateMatches(queryUnreadSubjectNotifications(subjectId, createdAt), () => ({ readAt }))
 }

@@ -1,4 +1,7 @@
+import { approvalsCollection } from "@najma/domain"
+import { onDocumentDeleted } from "firebase-functions/firestore"
 import type { ServerArea } from "../core/area"
+import { markApprovalNotificationsRead } from "./approvalQueue"
 import { approveTask } from "./approveTask"
 import { approveTasks } from "./approveTasks"
 import { attachTaskProof } from "./attachTaskProof"
@@ -50,4 +53,10 @@ export const tasksArea: ServerArea<"tasks"> = {
 		generateSeriesTasks: { schedule: EVERY_QUARTER_HOUR, run: generateSeriesTasks },
 		refreshDueStreaks: { schedule: EVERY_QUARTER_HOUR, run: refreshDueStreaks },
 	},
+	// A trigger, so that a decision waits for no query.
+	createExtraFunctions: (context) => ({
+		markApprovalNotificationsRead: onDocumentDeleted(`${approvalsCollection.name}/{approvalId}`, (event) =>
+			markApprovalNotificationsRead(context, approvalsCollection.schema.parse(event.data?.data())),
+		),
+	}),
 }

@@ -12,6 +12,7 @@ import {
 } from "@najma/domain"
 import type { Transaction } from "../core/transaction"
 import { notifyUsers } from "../notifications/notifyUsers"
+import { getApprovalRecord } from "./approvalQueue"
 
 type TaskNotification = {
 	kind: Extract<NotificationKind, `task${string}` | "assignmentPosted">
@@ -30,6 +31,7 @@ export function notifyAboutTask(
 		kind,
 		childId: task.childId,
 		namedIds: namedUser.id === task.childId ? [] : [namedUser.id],
+		quotedRecord: kind === "taskSubmitted" ? getApprovalRecord("task", task.id) : undefined,
 		linkParams: { taskId: task.id },
 		renderText(t, language) {
 			const reward = formatRewardTotal([getRewardAmounts(task)], t, (amountMinor, currency) =>

@@ -1,10 +1,14 @@
-import { queryApprovals } from "@najma/domain"
+import { MINUTE_MS, queryApprovals } from "@najma/domain"
+import { markApprovalNotificationsRead } from "../../../functions/src/tasks/approvalQueue"
 import type { TestFamily } from "../../support/builders"
 import { createRewardsFixture } from "../../support/rewards"
-import { createTestServer } from "../../support/server"
+import { createTestServer, TEST_NOW } from "../../support/server"
 import { createTestStore } from "../../support/store"
+import { createTaskFixture } from "../../support/tasks"
 
 const server = createTestServer()
+
+beforeEach(() => server.clock.setTime(TEST_NOW))
 
 function listQueueRows({ family }: TestFamily) {
 	return server.database.list(queryApprovals(family.id, null))
@@ -61,5 +65,60 @@ describe("deciding a goal reward by its queue row", () => {
 
 		expect(await listQueueRows(fixture)).toEqual([])
 		expect((await fixture.getChild()).approvalCounts.goal).toBe(0)
+	})
+})
+
+describe("markApprovalNotificationsRead", () => {
+	async function queueTask() {
+		const fixture = await createTaskFixture(server)
+		await fixture.createSubmittedTask()
+		return fixture
+	}
+
+	async function queuePurchase() {
+		const store = await createTestStore(server)
+		await store.sellItem("paints")
+		return store
+	}
+
+	async function queueGift() {
+		const fixture = await createRewardsFixture(server, 30)
+		await fixture.createRequestedGift()
+		return fixture
+	}
+
+	async function queueGoalReward() {
+		const fixture = await createRewardsFixture(server)
+		await fixture.createReachedGoal({ type: "points", starCount: 10 })
+		return fixture
+	}
+
+	it.each([
+		["taskSubmitted", queueTask],
+		["purchaseAwaiting", queuePurchase],
+		["giftRequested", queueGift],
+		["goalRewardAwaiting", queueGoalReward],
+	])("marks the owner's %s as read", async (kind, queueRequest) => {
+		const fixture = await queueRequest()
+		const [row] = await listQueueRows(fixture)
+
+		await markApprovalNotificationsRead(server, row!)
+
+		expect(await server.listNotifications(fixture.parent)).toMatchObject([{ kind, readAt: TEST_NOW }])
+	})
+
+	it("leaves the notification of a later submission unread", async () => {
+		const fixture = await createTaskFixture(server)
+		const task = await fixture.createSubmittedTask()
+		const [firstRow] = await listQueueRows(fixture)
+		server.clock.advanceTime(MINUTE_MS)
+		await fixture.submitTask(await fixture.decideTask("rejectTask", task))
+
+		await markApprovalNotificationsRead(server, firstRow!)
+
+		expect(await server.listNotifications(fixture.parent)).toMatchObject([
+			{ readAt: null },
+			{ readAt: "2027-03-09T07:01:00.000Z" },
+		])
 	})
 })
