@@ -65,6 +65,14 @@ export function queryScheduledClasses(schoolId: string, teacherId: string | null
 	}
 }
 
+/** Excludes cancelled classes. Null `grades` matches every grade. */
+export function queryScheduledGradeClasses(schoolId: string, grades: string[] | null): Query<VirtualClass> {
+	return {
+		...buildUpcomingQuery(virtualClassesCollection, schoolId, ["isCancelled", "==", false]),
+		optionalWhere: [["grade", "in", grades]],
+	}
+}
+
 export function queryEndedClasses(now: string): Query<VirtualClass> {
 	return buildEndedQuery(virtualClassesCollection, now)
 }

@@ -2,8 +2,8 @@ import {
 	queryEventRegistrations,
 	queryFamilyRegistrations,
 	queryPastEvents,
-	queryScheduledClasses,
 	queryScheduledEvents,
+	queryScheduledGradeClasses,
 	queryUpcomingClasses,
 	queryUpcomingEvents,
 } from "@najma/domain"
@@ -21,7 +21,7 @@ describe("virtualClasses and events", () => {
 
 	it.each([
 		["queryUpcomingClasses", queryUpcomingClasses("school", "4B")],
-		["queryScheduledClasses", queryScheduledClasses("school", "teacher")],
+		["queryScheduledGradeClasses", queryScheduledGradeClasses("school", ["4B"])],
 	])("limits %s to the school's members", async (_name, classQuery) => {
 		expect(await rules.listQueryReaders(classQuery)).toEqual(SCHOOL_MEMBERS)
 	})
