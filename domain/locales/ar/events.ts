@@ -17,7 +17,7 @@ export const events = {
 		description: "تفاصيل للعائلات (اختياري)",
 	},
 	validation: {
-		endTime: "يجب أن تلي النهايةُ البداية",
+		endTime: "يجب أن تكون النهاية بعد البداية",
 		meetingUrl: "يلزم رابط يبدأ بـ \u2066https://\u2069",
 	},
 	classes: {
@@ -77,8 +77,8 @@ export const events = {
 		fullMessage: "حُجزت كل المقاعد. إذا ألغت عائلة تسجيلها فسيظهر المقعد هنا فورًا.",
 		cancel: "إلغاء التسجيل",
 		cancelNamed: "إلغاء تسجيل {{name}}",
-		cancelTitle: "التخلي عن مقعد {{name}}؟",
-		cancelMessage: "سيصبح متاحًا لعائلة أخرى فورًا.",
+		cancelTitle: "إلغاء تسجيل {{name}}؟",
+		cancelMessage: "يصبح المقعد متاحًا لعائلة أخرى فورًا.",
 		keep: "إبقاء المقعد",
 		cancelled: "أُلغي التسجيل",
 	},
@@ -121,7 +121,7 @@ export const eventsErrors = {
 	"insufficient-seats": "المقاعد لا تكفي الجميع. المتبقي: {{freeSeatCount}}",
 	"registration-closed": "أُغلق التسجيل في هذه الفعالية.",
 	"capacity-below-registered": "عدد المسجّلين أكبر من هذا العدد",
-	"start-in-past": "يرجى اختيار وقت لم يمضِ",
+	"start-in-past": "يرجى اختيار وقت لاحق",
 	"time-slot-closed": "انتهى هذا الموعد أو أُلغي.",
 	"class-not-open": "يُتاح الانضمام قبل البداية بعشر دقائق.",
 }
