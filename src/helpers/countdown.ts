@@ -1,6 +1,6 @@
-import { countDaysBetween, DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, type Translate } from "@najma/domain"
+import { countDaysBetween, DAY_MS, getLocalDate, MINUTE_MS, type Translate } from "@najma/domain"
 
-/** Formats the time until `startsAt` in calendar days, then hours and minutes, and in the last hour as "mm:ss". */
+/** Formats the time until `startsAt` in calendar days, then hours and minutes, then minutes, rounded up. */
 export function formatCountdown(startsAt: string, now: Date, timeZone: string, t: Translate): string {
 	const remainingMs = Date.parse(startsAt) - now.getTime()
 	if (remainingMs >= DAY_MS) {
@@ -8,11 +8,10 @@ export function formatCountdown(startsAt: string, now: Date, timeZone: string, t
 		return t("events.classes.startsInDays", { count })
 	}
 
-	const hours = Math.floor(remainingMs / HOUR_MS)
-	const minutes = Math.floor((remainingMs % HOUR_MS) / MINUTE_MS)
-	if (hours > 0) return t("events.classes.startsInHours", { hours, minutes })
-
-	const seconds = Math.floor((remainingMs % MINUTE_MS) / 1000)
-	const time = [minutes, seconds].map((part) => String(part).padStart(2, "0")).join(":")
-	return t("events.classes.startsInMinutes", { time })
+	const remainingMinutes = Math.ceil(remainingMs / MINUTE_MS)
+	if (remainingMinutes < 60) return t("events.classes.startsInMinutes", { count: remainingMinutes })
+	return t("events.classes.startsInHours", {
+		hours: Math.floor(remainingMinutes / 60),
+		minutes: remainingMinutes % 60,
+	})
 }

@@ -28,7 +28,8 @@ export const events = {
 		startsInDays_one: "In {{count}} day",
 		startsInDays_other: "In {{count}} days",
 		startsInHours: "In {{hours}} h {{minutes}} min",
-		startsInMinutes: "Starts in {{time}}",
+		startsInMinutes_one: "Starts in {{count}} min",
+		startsInMinutes_other: "Starts in {{count}} min",
 		emptyTitle: "No classes coming up",
 		emptyMessage: "When a teacher schedules a virtual class for {{name}}, it shows here.",
 		staffEmptyMessage:

@@ -21,7 +21,7 @@ type Props = {
 	renderActions: (isJoinable: boolean) => ReactNode
 }
 
-const COUNTDOWN_INTERVAL_MS = 1000
+const COUNTDOWN_INTERVAL_MS = 5000
 
 /** Separate from the card, so that only this row renders at each tick of the countdown. */
 function ClassStatusRow({

@@ -12,6 +12,7 @@ type Props<Input extends FieldValues, Output> = FieldBinding<Input, Output> & {
 	mode?: "date" | "time"
 	minimumDate?: string
 	maximumDate?: string
+	onSelect?: (value: string, previousValue: string) => void
 }
 
 /** Holds "YYYY-MM-DD", or "HH:mm" for mode "time"; "" until the user chooses. */
@@ -22,6 +23,7 @@ export function DateField<Input extends FieldValues, Output>({
 	mode = "date",
 	minimumDate,
 	maximumDate,
+	onSelect,
 }: Props<Input, Output>): ReactElement {
 	const { t, language } = useLocale()
 	const { DatePicker } = useServices()
@@ -34,6 +36,7 @@ export function DateField<Input extends FieldValues, Output>({
 	function confirmValue(value: string): void {
 		setIsPickerOpen(false)
 		field.onChange(value)
+		onSelect?.(value, field.value)
 	}
 
 	return (

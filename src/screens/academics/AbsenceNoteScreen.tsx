@@ -1,6 +1,13 @@
-import { ABSENCE_REASONS, absenceNoteInputSchema, type Child } from "@najma/domain"
+import {
+	ABSENCE_REASONS,
+	absenceNoteInputSchema,
+	addDays,
+	type Child,
+	isSchoolDay,
+	type School,
+} from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, useEffect } from "react"
+import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
 import { ChipField } from "../../components/form/ChipField"
@@ -9,23 +16,31 @@ import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
 import { Avatar } from "../../components/ui/Avatar"
 import { ListRow } from "../../components/ui/ListRow"
+import { QueryScreen } from "../../components/ui/QueryScreen"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { showSuccessToast } from "../../helpers/toasts"
+import { useSelectedChild } from "../../hooks/family/useChildren"
+import { useSchool } from "../../hooks/school/useSchool"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
 
-function AbsenceNoteForm({ child }: { child: Child }): ReactElement {
+/** Returns `date`, or on a weekend the first school day after it. */
+function getUpcomingSchoolDay(school: School, date: string): string {
+	return isSchoolDay(school, date) ? date : getUpcomingSchoolDay(school, addDays(date, 1))
+}
+
+function AbsenceNoteForm({ child, school }: { child: Child; school: School }): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
 	const { requestId } = useRequestId()
-	const today = useToday(child.timeZone)
+	const defaultDate = getUpcomingSchoolDay(school, useToday(school.timeZone))
 	const form = useZodForm({
 		schema: absenceNoteInputSchema,
-		defaultValues: { startDate: today, endDate: today, reason: "illness", text: "" },
+		defaultValues: { startDate: defaultDate, endDate: defaultDate, reason: "illness", text: "" },
 		async onSubmit(values) {
 			await callFunction("sendAbsenceNote", { ...values, requestId, childId: child.id })
 			showSuccessToast(t("academics.absence.sent"))
@@ -33,10 +48,12 @@ function AbsenceNoteForm({ child }: { child: Child }): ReactElement {
 		},
 	})
 	const { control, setValue } = form
-	const startDate = useWatch({ control, name: "startDate" })
+	const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] })
 
-	// Most absences last one day, so choosing the first day sets the last day too.
-	useEffect(() => setValue("endDate", startDate), [setValue, startDate])
+	function moveEndDate(nextStartDate: string): void {
+		const isSingleDay = startDate === endDate
+		if (isSingleDay || endDate < nextStartDate) setValue("endDate", nextStartDate, { shouldValidate: true })
+	}
 
 	return (
 		<FormScreen form={form} title={t("academics.absence.title")} submitLabel={t("academics.absence.submit")}>
@@ -53,7 +70,12 @@ function AbsenceNoteForm({ child }: { child: Child }): ReactElement {
 				label={t("academics.absence.reason")}
 				options={ABSENCE_REASONS.map((value) => ({ value, label: t(`academics.reasons.${value}`) }))}
 			/>
-			<DateField control={control} name="startDate" label={t("school.fields.startDate")} />
+			<DateField
+				control={control}
+				name="startDate"
+				label={t("school.fields.startDate")}
+				onSelect={moveEndDate}
+			/>
 			<DateField
 				control={control}
 				name="endDate"
@@ -67,9 +89,16 @@ function AbsenceNoteForm({ child }: { child: Child }): ReactElement {
 
 export function AbsenceNoteScreen(): ReactElement {
 	const { t } = useLocale()
+	const title = t("academics.absence.title")
+	const schoolResult = useSchool(useSelectedChild().data?.schoolId ?? null)
+
 	return (
-		<SelectedChildGate title={t("academics.absence.title")} requiresEnrollment>
-			{(child) => <AbsenceNoteForm child={child} />}
+		<SelectedChildGate title={title} requiresEnrollment>
+			{(child) => (
+				<QueryScreen title={title} result={schoolResult}>
+					{(school) => <AbsenceNoteForm child={child} school={school} />}
+				</QueryScreen>
+			)}
 		</SelectedChildGate>
 	)
 }
