@@ -47,7 +47,7 @@ describe("taking attendance", () => {
 		await renderApp({ user: teacher, path: `attendance/4B/${PAST_TUESDAY}` })
 		await pressButton("Layla Haddad: Present")
 		await pressButton("Save for 1 student")
-		await screen.findByText("All saved")
+		await screen.findByText(/^All saved/)
 
 		await server.callFunction(admin, "saveAttendance", {
 			grade: "4B",

@@ -26,7 +26,7 @@ export const scenarios: Scenario[] = [
 		name: "staff-attendance-exception",
 		account: "teacher",
 		path: "attendance/4B",
-		runSteps: (page) => tapButton(page, "Adam Khalil: Present"),
+		runSteps: (page) => tapButton(page, /^Adam Khalil.*: Present/),
 		variants: ["narrow", "stress", "offline"],
 	},
 	{ name: "staff-marks", account: "teacher", path: "marks/4B", variants: ["empty"] },

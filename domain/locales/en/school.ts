@@ -161,6 +161,8 @@ export const school = {
 		withdrawTitle: "Withdraw {{name}}?",
 		withdrawMessage:
 			"Open orders are cancelled, and their wallet and savings return to the parent’s wallet at this school. The family is told.",
+		withdrawLibraryHint:
+			"Collect any library books first. The library no longer shows the name of a student who has left.",
 		withdrawConfirm: "Withdraw",
 		withdrawnToast: "{{name}} was withdrawn",
 	},

@@ -80,7 +80,7 @@ export function AssessmentForm({ school, ...source }: AssessmentSource & { schoo
 				{t("academics.marks.blankHint")}
 			</AppText>
 			{students.length === 0 ? (
-				<NoStudentsState school={school} />
+				<NoStudentsState isCompact school={school} />
 			) : (
 				<RowGroup>
 					{students.map((student, index) => (

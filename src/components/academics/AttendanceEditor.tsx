@@ -66,24 +66,19 @@ export function AttendanceEditor({ school, grade, initialDate }: Props): ReactEl
 			{hasStudents && <AttendanceTotalsRow totals={countAttendance(draft.displayedEntries)} />}
 		</>
 	)
-	const saveButton = (
-		<Button
-			label={
-				unsavedCount > 0
-					? t("academics.attendance.saveAll", { count: unsavedCount })
-					: t("academics.attendance.upToDate")
-			}
-			disabled={unsavedCount === 0 || date > today}
-			requiresNetwork={unsavedCount > 0}
-			onPress={saveAttendance}
-		/>
-	)
+	const footer =
+		unsavedCount === 0 ? (
+			<Notice tone="green" icon="checkmark-circle" message={t("academics.attendance.upToDate")} />
+		) : (
+			<Button
+				label={t("academics.attendance.saveAll", { count: unsavedCount })}
+				disabled={date > today}
+				requiresNetwork
+				onPress={saveAttendance}
+			/>
+		)
 	return (
-		<Screen
-			title={t("academics.sections.attendance")}
-			isScrollable={false}
-			footer={hasStudents && saveButton}
-		>
+		<Screen title={t("academics.sections.attendance")} isScrollable={false} footer={hasStudents && footer}>
 			<PagedList
 				result={roster}
 				header={header}

@@ -5,6 +5,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
+import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 import { BEHAVIOUR_STYLES } from "./behaviourStyles"
 
@@ -46,6 +47,9 @@ export const BehaviourNoteRow = memo(function BehaviourNoteRow({
 					<AppText size="small" color="textSecondary">
 						{joinDetails(formatDay(date), staffName)}
 					</AppText>
+					{kind === "concern" && presetId !== null && (
+						<Pill tone={tone} icon="flag" label={t("academics.behaviour.concern")} />
+					)}
 				</>
 			}
 			action={

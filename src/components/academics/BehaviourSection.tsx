@@ -11,6 +11,7 @@ import { EmptyState } from "../ui/EmptyState"
 import { QueryView } from "../ui/QueryView"
 import { RowGroup } from "../ui/RowGroup"
 import { BehaviourNoteRow } from "./BehaviourNoteRow"
+import { BehaviourSummaryCard } from "./BehaviourSummaryCard"
 import type { SectionProps } from "./sections"
 
 export function BehaviourSection({ school, scope }: SectionProps): ReactElement {
@@ -37,16 +38,19 @@ export function BehaviourSection({ school, scope }: SectionProps): ReactElement 
 		<>
 			<QueryView result={notes} empty={emptyState}>
 				{(rows) => (
-					<RowGroup>
-						{rows.map((note) => (
-							<BehaviourNoteRow
-								key={note.id}
-								note={note}
-								timeZone={school.timeZone}
-								onDelete={canDeleteBehaviourNote(user, note) ? setDeletingId : undefined}
-							/>
-						))}
-					</RowGroup>
+					<>
+						<BehaviourSummaryCard notes={rows} />
+						<RowGroup>
+							{rows.map((note) => (
+								<BehaviourNoteRow
+									key={note.id}
+									note={note}
+									timeZone={school.timeZone}
+									onDelete={canDeleteBehaviourNote(user, note) ? setDeletingId : undefined}
+								/>
+							))}
+						</RowGroup>
+					</>
 				)}
 			</QueryView>
 			{notes.hasNextPage && (

@@ -1,10 +1,12 @@
-import { type CertificateBatch, joinDetails } from "@najma/domain"
+import type { CertificateBatch } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
+import { AppText } from "../ui/AppText"
 import { ListRow } from "../ui/ListRow"
+import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
 import { KIND_TONES } from "./appearance"
 
@@ -18,10 +20,17 @@ export const BatchRow = memo(function BatchRow({ batch, opensBatch = false }: Pr
 	return (
 		<ListRow
 			title={batch.title[language]}
-			subtitle={joinDetails(
-				formatInstantDay(batch.issuedAt),
-				t("certificates.issued.summary", { openedCount, certificateCount }),
-			)}
+			subtitle={
+				<>
+					<AppText size="small" color="textSecondary">
+						{formatInstantDay(batch.issuedAt)}
+					</AppText>
+					<Pill
+						tone={openedCount === certificateCount ? "green" : "neutral"}
+						label={t("certificates.issued.summary", { openedCount, certificateCount })}
+					/>
+				</>
+			}
 			leading={<IllustrationTile name={batch.emblem} tone={KIND_TONES[batch.kind]} />}
 			onPress={opensBatch ? () => navigation.navigate("CertificateBatch", { batchId: batch.id }) : undefined}
 		/>

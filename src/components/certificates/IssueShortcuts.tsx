@@ -32,5 +32,5 @@ export function IssueShortcuts({ grade }: { grade: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	shortcut: { flexGrow: 1, alignItems: "center", gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xs },
+	shortcut: { flexGrow: 1, alignItems: "center", gap: theme.spacing.sm, paddingHorizontal: theme.spacing.sm },
 })

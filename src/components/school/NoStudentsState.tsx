@@ -4,13 +4,20 @@ import { useJoinCode } from "../../hooks/school/useJoinCode"
 import { useLocale } from "../../hooks/useLocale"
 import { EmptyState } from "../ui/EmptyState"
 
-export function NoStudentsState({ school }: { school: School }): ReactElement {
+export function NoStudentsState({
+	school,
+	isCompact,
+}: {
+	school: School
+	isCompact?: boolean
+}): ReactElement {
 	const { t } = useLocale()
 	const { data: joinCode } = useJoinCode(school)
 	return (
 		<EmptyState
-			isCompact
+			isCompact={isCompact}
 			illustration="backpack"
+			satellites={["key", "school"]}
 			title={t("school.students.emptyTitle")}
 			message={t("school.students.emptyMessage")}
 			action={

@@ -7,6 +7,7 @@ import { useLocale } from "../../hooks/useLocale"
 import { Button } from "../ui/Button"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { IconButton } from "../ui/IconButton"
+import { Notice } from "../ui/Notice"
 import { Sheet } from "../ui/Sheet"
 
 /** An administrator's actions on a student. */
@@ -55,7 +56,9 @@ export function StudentMenu({ student: { id, name, grade } }: { student: Student
 				isDestructive
 				onConfirm={withdrawStudent}
 				onClose={() => setOpenSheet(null)}
-			/>
+			>
+				<Notice tone="gold" icon="library" message={t("school.students.withdrawLibraryHint")} />
+			</ConfirmSheet>
 		</>
 	)
 }

@@ -7,6 +7,7 @@ import {
 } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { CertificateCard } from "../../components/certificates/CertificateCard"
+import { CertificateListSkeleton } from "../../components/certificates/CertificateListSkeleton"
 import { NextMilestones } from "../../components/certificates/NextMilestones"
 import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
@@ -14,7 +15,6 @@ import { EmptyState } from "../../components/ui/EmptyState"
 import { PagedList } from "../../components/ui/PagedList"
 import { Screen } from "../../components/ui/Screen"
 import { SegmentedTabs } from "../../components/ui/SegmentedTabs"
-import { SkeletonBlock } from "../../components/ui/Skeleton"
 import { useCertificateSummary, useChildCertificates } from "../../hooks/certificates/useCertificates"
 import { useLocale } from "../../hooks/useLocale"
 
@@ -26,7 +26,6 @@ const EMPTY_ILLUSTRATIONS = {
 	report: "graduationCap",
 	achievement: "trophy",
 } as const
-const SKELETON = [0, 1, 2].map((index) => <SkeletonBlock key={index} height={172} />)
 
 function ChildCertificates({ child }: { child: Child }): ReactElement {
 	const { t } = useLocale()
@@ -56,7 +55,7 @@ function ChildCertificates({ child }: { child: Child }): ReactElement {
 			<PagedList
 				result={result}
 				layout="cards"
-				skeleton={SKELETON}
+				skeleton={<CertificateListSkeleton />}
 				header={
 					<>
 						<ChildPicker />
@@ -85,7 +84,7 @@ function ChildCertificates({ child }: { child: Child }): ReactElement {
 export function CertificatesScreen(): ReactElement {
 	const { t } = useLocale()
 	return (
-		<SelectedChildGate title={t("certificates.title")} skeleton={SKELETON}>
+		<SelectedChildGate title={t("certificates.title")} skeleton={<CertificateListSkeleton />}>
 			{(child) => <ChildCertificates child={child} />}
 		</SelectedChildGate>
 	)

@@ -9,11 +9,15 @@ import {
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import type { FieldValues } from "react-hook-form"
+import { KIND_TONES } from "../../components/certificates/appearance"
 import { FILE_FIELD_BY_ERROR_CODE, FileField } from "../../components/certificates/FileField"
 import { WordingFields } from "../../components/certificates/WordingFields"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
+import { ListRow } from "../../components/ui/ListRow"
 import { Notice } from "../../components/ui/Notice"
+import { RowGroup } from "../../components/ui/RowGroup"
+import { IllustrationTile } from "../../components/ui/Tile"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
@@ -35,13 +39,20 @@ function CorrectionForm<Values extends FieldValues>({
 	form,
 	children,
 }: FormProps<Values>): ReactElement {
-	const { t } = useLocale()
+	const { t, language } = useLocale()
 	return (
 		<FormScreen
 			title={t("certificates.correction.title")}
 			form={form}
 			submitLabel={t("certificates.correction.submit")}
 		>
+			<RowGroup>
+				<ListRow
+					title={certificate.title[language]}
+					subtitle={certificate.childName}
+					leading={<IllustrationTile name={certificate.emblem} tone={KIND_TONES[certificate.kind]} />}
+				/>
+			</RowGroup>
 			<Notice message={t("certificates.correction.hint", { name: certificate.childName })} />
 			{children}
 		</FormScreen>

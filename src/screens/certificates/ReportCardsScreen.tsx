@@ -1,7 +1,7 @@
 import { getCurrentTerm, reportCommentsSchema, type School } from "@najma/domain"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useCallback, useState } from "react"
-import { Keyboard } from "react-native"
+import { Keyboard, StyleSheet, View } from "react-native"
 import { TermPicker } from "../../components/academics/TermPicker"
 import { MissingMarksNotice } from "../../components/certificates/MissingMarksNotice"
 import { type DraftPreview, PreviewSheet } from "../../components/certificates/PreviewSheet"
@@ -16,6 +16,8 @@ import { QueryView } from "../../components/ui/QueryView"
 import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SectionHeader } from "../../components/ui/SectionHeader"
+import { IconTile } from "../../components/ui/Tile"
+import { theme } from "../../helpers/theme"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCertificateBatches } from "../../hooks/certificates/useBatches"
 import { type ReportCardCheck, useReportCardCheck } from "../../hooks/certificates/useReportCardCheck"
@@ -81,11 +83,14 @@ function ReportCardsForm({ school, grade }: { school: School; grade: string }): 
 					caption={t("common.students", { count: childIds.length })}
 				/>
 				<RowGroup>
-					<CheckRow
-						label={t("school.students.everyone")}
-						isChecked={childIds.length === markedStudents.length}
-						onChange={(isChecked) => setExcludedIds(isChecked ? [] : childIds)}
-					/>
+					<View style={styles.selectAllRow}>
+						<CheckRow
+							label={t("school.students.everyone")}
+							leading={<IconTile name="people" tone="pink" />}
+							isChecked={childIds.length === markedStudents.length}
+							onChange={(isChecked) => setExcludedIds(isChecked ? [] : childIds)}
+						/>
+					</View>
 					{check.students.map((student) => (
 						<ReportCardRow
 							key={student.id}
@@ -139,3 +144,8 @@ export function ReportCardsScreen({ route }: StaticScreenProps<{ grade: string }
 		</QueryScreen>
 	)
 }
+
+const styles = StyleSheet.create({
+	// Aligns its checkbox with the students', which have a comment button beside them.
+	selectAllRow: { paddingEnd: theme.size.touchTarget + theme.spacing.sm },
+})

@@ -62,7 +62,7 @@ function GradeRoster({ school, grade, gradePicker }: GradeSelection): ReactEleme
 			<PagedList
 				result={roster}
 				header={header}
-				empty={<NoStudentsState school={school} />}
+				empty={<NoStudentsState isCompact school={school} />}
 				getSectionTitle={() =>
 					joinDetails(t("common.grade", { grade }), t("common.students", { count: entries.length }))
 				}

@@ -59,7 +59,7 @@ function MoveStudentsForm({ school, ...params }: Params & { school: School }): R
 				/>
 				<SelectField control={control} name="grade" label={t("school.move.to")} options={options} />
 			</Grid>
-			<QueryView result={students} empty={<NoStudentsState school={school} />}>
+			<QueryView result={students} empty={<NoStudentsState isCompact school={school} />}>
 				{(rows) => (
 					<StudentChecklistField
 						form={form}
