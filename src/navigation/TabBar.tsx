@@ -24,7 +24,7 @@ export function TabBar({ tabRoutes, state, navigation, insets }: Props): ReactEl
 					icon={tab.icon}
 					useBadgeCount={tab.useBadgeCount}
 					isSelected={state.routes[state.index]?.name === name}
-					onPress={() => navigation.navigate(name)}
+					onPress={() => navigation.navigate(name, undefined, { merge: true })}
 				/>
 			))}
 		</View>

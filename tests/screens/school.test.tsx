@@ -118,6 +118,17 @@ describe("enrollment requests", () => {
 })
 
 describe("the Class tab", () => {
+	it("keeps the selected grade across a tab change", async () => {
+		const { admin } = await createTestClass(server)
+		await renderApp({ user: admin, path: "class" })
+		await pressRole("radio", "Grade 5A")
+
+		await pressRole("tab", "Home")
+		await pressRole("tab", "Class")
+
+		expect(await screen.findByRole("radio", { name: "Grade 5A" })).toBeChecked()
+	})
+
 	it("opens a shortcut on the selected grade", async () => {
 		const { admin } = await createTestClass(server)
 		await renderApp({ user: admin, path: "class" })

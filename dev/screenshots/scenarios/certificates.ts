@@ -77,7 +77,12 @@ export const scenarios: Scenario[] = [
 	{ name: "unfinished", account: "parent", runSteps: (page) => openUnfinishedCertificate(page, "failed") },
 	{ name: "report", account: "parent", path: REPORT_PATH, variants: ["tall"] },
 	{ name: "milestone", account: "parent", path: "certificates/sara_layla_tasks1" },
-	{ name: "issued", account: "teacher", path: "certificates", variants: ["empty", "narrow", "stress"] },
+	{
+		name: "issued",
+		account: "teacher",
+		path: "certificates?grade=4B",
+		variants: ["empty", "narrow", "stress"],
+	},
 	{
 		name: "batch",
 		account: "teacher",

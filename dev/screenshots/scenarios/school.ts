@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
 	{
 		name: "class",
 		account: "teacher",
-		path: "class",
+		path: "class?grade=4B",
 		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
 	},
 	{ name: "student", account: "teacher", path: "students/sara_layla", variants: ["narrow", "stress"] },
@@ -83,5 +83,5 @@ export const scenarios: Scenario[] = [
 		runSteps: (page) => page.getByRole("checkbox", { name: "Teacher" }).click(),
 	},
 	{ name: "admin-students", account: "admin", path: "students" },
-	{ name: "admin-move", account: "admin", path: "move-students/4B" },
+	{ name: "admin-move", account: "admin", path: "move-students/4B", variants: ["empty"] },
 ]

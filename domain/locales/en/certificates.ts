@@ -112,7 +112,8 @@ export const certificates = {
 		alreadyIssued:
 			"Report cards for this term were already issued. To change one, open it and choose Correct.",
 		noMarksTitle: "No marks in this term",
-		noMarksMessage: "Enter marks from the Class tab, then come back to issue report cards.",
+		noMarksMessage: "Enter the term’s marks, then come back to issue report cards.",
+		enterMarks: "Enter marks",
 		addComment: "Add a comment for {{name}}",
 		commentFor: "Comment for {{name}}",
 		commentHint: "Optional. It is printed under the marks.",

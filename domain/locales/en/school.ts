@@ -73,6 +73,11 @@ export const school = {
 		grades: "Grades",
 		subjects: "Subjects",
 		terms: "Terms",
+		hints: {
+			grades: "A grade can be removed once it has no students or requests.",
+			subjects: "Tap a subject to rename it. One that has marks can’t be removed.",
+			terms: "Tap a term to change its name or dates. One that has marks can’t be removed.",
+		},
 		dailyLimit: "Daily spending limit",
 		dailyLimitMessage: "New students start with this limit. Each family can then set its own.",
 		dailyLimitLabel: "Amount a day",
@@ -167,6 +172,8 @@ export const school = {
 		withdrawnToast: "{{name}} was withdrawn",
 	},
 	move: {
+		emptyTitle: "No students in grade {{grade}}",
+		emptyMessage: "Choose the grade that they are in now.",
 		title: "Move students",
 		subtitle: "One student or a whole grade",
 		action: "Move to another grade",

@@ -1,4 +1,4 @@
-import { getLatestSchoolDay, joinDetails, type School } from "@najma/domain"
+import { countAttendedStudents, getLatestSchoolDay, joinDetails, type School } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useRoster } from "../../hooks/academics/useRoster"
@@ -21,15 +21,16 @@ function AttendanceWorkRow({ school, grade }: { school: School; grade: string })
 	const navigation = useNavigation()
 	const { today, formatDay } = useDateFormat(school.timeZone)
 	const date = getLatestSchoolDay(school, today)
-	const summary = mapResult(useRoster(grade, date), (roster) =>
-		joinDetails(formatDay(date), describeRoster(roster, t)),
-	)
+	const roster = useRoster(grade, date)
+	const entries = roster.data ?? []
+	const summary = mapResult(roster, () => joinDetails(formatDay(date), describeRoster(entries, t)))
 
 	return (
 		<SummaryRow
 			illustration="clipboard"
 			title={t("academics.attendance.gradeTitle", { grade })}
 			summary={summary}
+			hasPendingWork={entries.length > 0 && countAttendedStudents(entries) === null}
 			onPress={() => navigation.navigate("Attendance", { grade, date })}
 		/>
 	)

@@ -1,9 +1,11 @@
 import { BEHAVIOUR_PRESETS, type BehaviourNote, joinDetails } from "@najma/domain"
 import { memo, type ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { IconButton } from "../ui/IconButton"
+import { Column } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
@@ -38,7 +40,7 @@ export const BehaviourNoteRow = memo(function BehaviourNoteRow({
 				/>
 			}
 			subtitle={
-				<>
+				<Column gap="xs" align="flex-start" style={styles.details}>
 					{text !== "" && (
 						<AppText size="small" numberOfLines={onPress ? 2 : undefined}>
 							{text}
@@ -50,7 +52,7 @@ export const BehaviourNoteRow = memo(function BehaviourNoteRow({
 					{kind === "concern" && presetId !== null && (
 						<Pill tone={tone} icon="flag" label={t("academics.behaviour.concern")} />
 					)}
-				</>
+				</Column>
 			}
 			action={
 				onDelete && (
@@ -66,3 +68,5 @@ export const BehaviourNoteRow = memo(function BehaviourNoteRow({
 		/>
 	)
 })
+
+const styles = StyleSheet.create({ details: { alignSelf: "stretch" } })

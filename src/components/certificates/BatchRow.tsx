@@ -1,10 +1,12 @@
 import type { CertificateBatch } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { useStaffSchool } from "../../hooks/school/useSchool"
 import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
+import { Column } from "../ui/Layout"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { IllustrationTile } from "../ui/Tile"
@@ -21,7 +23,7 @@ export const BatchRow = memo(function BatchRow({ batch, opensBatch = false }: Pr
 		<ListRow
 			title={batch.title[language]}
 			subtitle={
-				<>
+				<Column gap="xs" align="flex-start" style={styles.details}>
 					<AppText size="small" color="textSecondary">
 						{formatInstantDay(batch.issuedAt)}
 					</AppText>
@@ -29,10 +31,12 @@ export const BatchRow = memo(function BatchRow({ batch, opensBatch = false }: Pr
 						tone={openedCount === certificateCount ? "green" : "neutral"}
 						label={t("certificates.issued.summary", { openedCount, certificateCount })}
 					/>
-				</>
+				</Column>
 			}
 			leading={<IllustrationTile name={batch.emblem} tone={KIND_TONES[batch.kind]} />}
 			onPress={opensBatch ? () => navigation.navigate("CertificateBatch", { batchId: batch.id }) : undefined}
 		/>
 	)
 })
+
+const styles = StyleSheet.create({ details: { alignSelf: "stretch" } })

@@ -2,6 +2,7 @@ import type { TableBody } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
+import { AutoDirectionText } from "../ui/AutoDirectionText"
 import { Card } from "../ui/Card"
 import { Column } from "../ui/Layout"
 import { RowGroup } from "../ui/RowGroup"
@@ -31,7 +32,7 @@ export function ReportFigures({ body }: { body: TableBody }): ReactElement {
 						<AppText bold size="small" color="blue">
 							{t("certificates.report.comment")}
 						</AppText>
-						<AppText>{body.comment}</AppText>
+						<AutoDirectionText text={body.comment} />
 					</Column>
 				</Card>
 			)}

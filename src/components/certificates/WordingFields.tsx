@@ -1,6 +1,7 @@
 import type { CertificateDraft } from "@najma/domain"
 import { Fragment, type ReactElement } from "react"
 import type { Control, FieldPath } from "react-hook-form"
+import { StyleSheet } from "react-native"
 import { useLocale } from "../../hooks/useLocale"
 import { TextField } from "../form/TextField"
 import { AppText } from "../ui/AppText"
@@ -22,15 +23,19 @@ export function WordingFields<Values extends CertificateDraft>({ control }: Prop
 						control={control}
 						name={`title.${fieldLanguage}` as FieldPath<Values>}
 						label={t(`certificates.form.title.${fieldLanguage}`)}
+						style={styles[fieldLanguage]}
 					/>
 					<TextField
 						multiline
 						control={control}
 						name={`citation.${fieldLanguage}` as FieldPath<Values>}
 						label={t(`certificates.form.citation.${fieldLanguage}`)}
+						style={styles[fieldLanguage]}
 					/>
 				</Fragment>
 			))}
 		</>
 	)
 }
+
+const styles = StyleSheet.create({ en: { textAlign: "left" }, ar: { textAlign: "right" } })

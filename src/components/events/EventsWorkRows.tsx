@@ -1,7 +1,7 @@
 import {
 	isSlotClosed,
-	queryScheduledClasses,
 	queryScheduledEvents,
+	queryScheduledGradeClasses,
 	type SchoolEvent,
 	type VirtualClass,
 } from "@najma/domain"
@@ -21,18 +21,20 @@ export function EventsWorkRows(): ReactElement | null {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const now = useNow()
-	const { id, schoolId, permissions } = useStaffUser()
+	const { schoolId, permissions, grades } = useStaffUser()
 	const isAdmin = permissions.includes("admin")
-	const canScheduleClasses = isAdmin || permissions.includes("teacher")
+	const canScheduleClasses = isAdmin || grades.length > 0
 	const virtualClasses = useLiveQuery(
 		canScheduleClasses
-			? { ...queryScheduledClasses(schoolId, isAdmin ? null : id), limit: PREVIEW_ROW_COUNT }
+			? { ...queryScheduledGradeClasses(schoolId, isAdmin ? null : grades), limit: PREVIEW_ROW_COUNT }
 			: null,
 	)
 	const events = useLiveQuery(
 		isAdmin ? { ...queryScheduledEvents(schoolId), limit: PREVIEW_ROW_COUNT } : null,
 	)
 	if (!canScheduleClasses) return null
+
+	const nextClass = virtualClasses.data?.find((slot) => !isSlotClosed(slot, now))
 
 	function describeNextSlot(slots: (VirtualClass | SchoolEvent)[]): string {
 		const nextSlot = slots.find((slot) => !isSlotClosed(slot, now))
@@ -45,7 +47,7 @@ export function EventsWorkRows(): ReactElement | null {
 				illustration="laptop"
 				title={t("events.classes.title")}
 				summary={mapResult(virtualClasses, describeNextSlot)}
-				onPress={() => navigation.navigate("StaffClasses")}
+				onPress={() => navigation.navigate("StaffClasses", nextClass && { grade: nextClass.grade })}
 			/>
 			{isAdmin && (
 				<SummaryRow

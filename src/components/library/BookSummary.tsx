@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
+import { AutoDirectionText } from "../ui/AutoDirectionText"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Layout"
 import { Pill } from "../ui/Pill"
@@ -54,7 +55,7 @@ export function BookSummary({ book, children }: Props): ReactElement {
 						<AppText role="heading" bold>
 							{t("library.book.about")}
 						</AppText>
-						<AppText color="textSecondary">{book.summary}</AppText>
+						<AutoDirectionText color="textSecondary" text={book.summary} />
 					</Column>
 				</Card>
 			)}

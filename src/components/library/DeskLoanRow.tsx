@@ -1,11 +1,13 @@
 import type { Loan } from "@najma/domain"
 import { memo, type ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useCallFunction } from "../../hooks/useCallFunction"
 import { useLocale } from "../../hooks/useLocale"
 import { StudentRecordRow } from "../school/StudentRecordRow"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
+import { Column } from "../ui/Layout"
 import { DueDatePill } from "./DueDatePill"
 
 type Props = { loan: Loan; onSelect: (loan: Loan) => void }
@@ -25,12 +27,12 @@ export const DeskLoanRow = memo(function DeskLoanRow({ loan, onSelect }: Props):
 		<StudentRecordRow
 			childId={loan.childId}
 			renderSubtitle={() => (
-				<>
+				<Column gap="xs" align="flex-start" style={styles.details}>
 					<AppText size="small" color="textSecondary" numberOfLines={2}>
 						{title}
 					</AppText>
 					<DueDatePill loan={loan} />
-				</>
+				</Column>
 			)}
 			action={
 				<Button
@@ -47,3 +49,5 @@ export const DeskLoanRow = memo(function DeskLoanRow({ loan, onSelect }: Props):
 		/>
 	)
 })
+
+const styles = StyleSheet.create({ details: { alignSelf: "stretch" } })

@@ -17,12 +17,9 @@ function LibrarianWorkRows(): ReactElement {
 	const navigation = useNavigation()
 	const { data: school } = useStaffSchool()
 	const { today } = useDateFormat(school?.timeZone)
-	const overdueSummary = mapResult(
-		useRowCountText(school ? queryOverdueLoans(school.id, today) : null),
-		(countText) =>
-			countText === null
-				? t("library.desk.overdueEmptyTitle")
-				: t("library.work.overdueCount", { countText }),
+	const overdueCountText = useRowCountText(school ? queryOverdueLoans(school.id, today) : null)
+	const overdueSummary = mapResult(overdueCountText, (countText) =>
+		countText === null ? t("library.desk.overdueEmptyTitle") : t("library.work.overdueCount", { countText }),
 	)
 
 	return (
@@ -37,6 +34,7 @@ function LibrarianWorkRows(): ReactElement {
 				illustration="alarmClock"
 				title={t("library.work.overdue")}
 				summary={overdueSummary}
+				hasPendingWork={Boolean(overdueCountText.data)}
 				onPress={() => navigation.navigate("LibraryDesk", { tab: "overdue" })}
 			/>
 		</RowGroup>

@@ -22,6 +22,7 @@ export function EnrollmentRequestsRow(): ReactElement {
 			illustration="backpack"
 			title={t("school.enrollments.title")}
 			summary={mapResult(enrollments, ({ length }) => describeCount(length))}
+			hasPendingWork={Boolean(enrollments.data?.length)}
 			onPress={() => navigation.navigate("Enrollments")}
 		/>
 	)
@@ -31,7 +32,8 @@ export function EnrollmentRequestsRow(): ReactElement {
 export function StaffRequestsRow(): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
-	const summary = mapResult(useLiveQuery(queryPendingStaff(useStaffUser().schoolId)), ({ length: total }) =>
+	const requests = useLiveQuery(queryPendingStaff(useStaffUser().schoolId))
+	const summary = mapResult(requests, ({ length: total }) =>
 		total > 0 ? t("school.enrollments.waiting", { total }) : t("school.staff.subtitle"),
 	)
 	return (
@@ -39,6 +41,7 @@ export function StaffRequestsRow(): ReactElement {
 			illustration="identificationCard"
 			title={t("school.staff.title")}
 			summary={summary}
+			hasPendingWork={Boolean(requests.data?.length)}
 			onPress={() => navigation.navigate("Staff")}
 		/>
 	)

@@ -6,30 +6,32 @@ import { IssuedCertificatesScreen } from "../../screens/certificates/IssuedCerti
 import { NewCertificateScreen } from "../../screens/certificates/NewCertificateScreen"
 import { ReportCardsScreen } from "../../screens/certificates/ReportCardsScreen"
 import { UploadCertificateScreen } from "../../screens/certificates/UploadCertificateScreen"
+import { FAMILY_MEMBERS, TEACHING_STAFF } from "../accessGroups"
 import type { ScreenDefinitions } from "../screenDefinition"
-
-const FAMILY_MEMBERS = ["parent", "guardian", "child"] as const
-const ISSUERS = ["teacher", "admin"] as const
 
 export const certificatesScreens = {
 	Certificates: { component: CertificatesScreen, access: FAMILY_MEMBERS, path: "certificates" },
 	CertificateDetail: {
 		component: CertificateDetailScreen,
-		access: [...FAMILY_MEMBERS, ...ISSUERS],
+		access: [...FAMILY_MEMBERS, ...TEACHING_STAFF],
 		path: "certificates/:certificateId",
 	},
-	IssuedCertificates: { component: IssuedCertificatesScreen, access: ISSUERS, path: "certificates" },
+	IssuedCertificates: { component: IssuedCertificatesScreen, access: TEACHING_STAFF, path: "certificates" },
 	CertificateBatch: {
 		component: CertificateBatchScreen,
-		access: ISSUERS,
+		access: TEACHING_STAFF,
 		path: "certificates/batches/:batchId",
 	},
-	NewCertificate: { component: NewCertificateScreen, access: ISSUERS, path: "certificates/new/:grade" },
-	ReportCards: { component: ReportCardsScreen, access: ISSUERS, path: "certificates/reports/:grade" },
+	NewCertificate: {
+		component: NewCertificateScreen,
+		access: TEACHING_STAFF,
+		path: "certificates/new/:grade",
+	},
+	ReportCards: { component: ReportCardsScreen, access: TEACHING_STAFF, path: "certificates/reports/:grade" },
 	UploadCertificate: {
 		component: UploadCertificateScreen,
-		access: ISSUERS,
+		access: TEACHING_STAFF,
 		path: "certificates/upload/:grade",
 	},
-	CorrectCertificate: { component: CorrectCertificateScreen, access: ISSUERS },
+	CorrectCertificate: { component: CorrectCertificateScreen, access: TEACHING_STAFF },
 } satisfies ScreenDefinitions

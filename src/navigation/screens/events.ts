@@ -8,15 +8,13 @@ import { NewEventScreen } from "../../screens/events/NewEventScreen"
 import { NewVirtualClassScreen } from "../../screens/events/NewVirtualClassScreen"
 import { StaffClassesScreen } from "../../screens/events/StaffClassesScreen"
 import { StaffEventsScreen } from "../../screens/events/StaffEventsScreen"
+import { FAMILY_MEMBERS, TEACHING_STAFF } from "../accessGroups"
 import type { ScreenDefinitions } from "../screenDefinition"
 
-const FAMILY = ["parent", "guardian", "child"] as const
-const TEACHING_STAFF = ["teacher", "admin"] as const
-
 export const eventsScreens = {
-	Classes: { component: ClassesScreen, access: FAMILY, path: "classes" },
-	Events: { component: EventsScreen, access: FAMILY, path: "events" },
-	EventDetail: { component: EventDetailScreen, access: FAMILY, path: "events/:eventId" },
+	Classes: { component: ClassesScreen, access: FAMILY_MEMBERS, path: "classes" },
+	Events: { component: EventsScreen, access: FAMILY_MEMBERS, path: "events" },
+	EventDetail: { component: EventDetailScreen, access: FAMILY_MEMBERS, path: "events/:eventId" },
 	StaffClasses: { component: StaffClassesScreen, access: TEACHING_STAFF, path: "classes" },
 	NewVirtualClass: { component: NewVirtualClassScreen, access: TEACHING_STAFF },
 	EditVirtualClass: { component: EditVirtualClassScreen, access: TEACHING_STAFF },

@@ -5,18 +5,19 @@ import { LendBookScreen } from "../../screens/library/LendBookScreen"
 import { LibraryDeskScreen } from "../../screens/library/LibraryDeskScreen"
 import { LibraryScreen } from "../../screens/library/LibraryScreen"
 import { ReadingHistoryScreen } from "../../screens/library/ReadingHistoryScreen"
+import { FAMILY_MEMBERS } from "../accessGroups"
 import type { ScreenDefinitions } from "../screenDefinition"
 
 export const libraryScreens = {
-	Library: { component: LibraryScreen, access: ["parent", "guardian", "child"], path: "library" },
+	Library: { component: LibraryScreen, access: FAMILY_MEMBERS, path: "library" },
 	ReadingHistory: {
 		component: ReadingHistoryScreen,
-		access: ["parent", "guardian", "child"],
+		access: FAMILY_MEMBERS,
 		path: "library/history",
 	},
 	BookDetail: {
 		component: BookDetailScreen,
-		access: ["parent", "guardian", "child", "librarian"],
+		access: [...FAMILY_MEMBERS, "librarian"],
 		path: "books/:bookId",
 	},
 	LibraryDesk: {

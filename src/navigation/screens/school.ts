@@ -11,6 +11,7 @@ import { StaffScreen } from "../../screens/school/StaffScreen"
 import { StaffStartScreen } from "../../screens/school/StaffStartScreen"
 import { StudentScreen } from "../../screens/school/StudentScreen"
 import { StudentsScreen } from "../../screens/school/StudentsScreen"
+import { TEACHING_STAFF } from "../accessGroups"
 import type { ScreenDefinitions } from "../screenDefinition"
 
 export const schoolScreens = {
@@ -20,7 +21,7 @@ export const schoolScreens = {
 
 	Class: {
 		component: ClassScreen,
-		access: ["teacher", "admin"],
+		access: TEACHING_STAFF,
 		path: "class",
 		tab: {
 			labelKey: "school.class.tab",
@@ -29,8 +30,8 @@ export const schoolScreens = {
 			useBadgeCount: usePendingEnrollmentCount,
 		},
 	},
-	Enrollments: { component: EnrollmentsScreen, access: ["teacher", "admin"], path: "enrollments" },
-	Student: { component: StudentScreen, access: ["teacher", "admin"], path: "students/:studentId" },
+	Enrollments: { component: EnrollmentsScreen, access: TEACHING_STAFF, path: "enrollments" },
+	Student: { component: StudentScreen, access: TEACHING_STAFF, path: "students/:studentId" },
 
 	SchoolSettings: { component: SchoolSettingsScreen, access: ["admin"], path: "school/settings" },
 	EditSchool: { component: EditSchoolScreen, access: ["admin"] },

@@ -1,5 +1,5 @@
 import { getCurrentTerm, reportCommentsSchema, type School } from "@najma/domain"
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactElement, useCallback, useState } from "react"
 import { Keyboard, StyleSheet, View } from "react-native"
 import { TermPicker } from "../../components/academics/TermPicker"
@@ -71,6 +71,10 @@ function ReportCardsForm({ school, grade }: { school: School; grade: string }): 
 					satellites={["pencil", "barChart"]}
 					title={t("certificates.reportCards.noMarksTitle")}
 					message={t("certificates.reportCards.noMarksMessage")}
+					action={{
+						label: t("certificates.reportCards.enterMarks"),
+						onPress: () => navigation.dispatch(StackActions.replace("Marks", { grade })),
+					}}
 				/>
 			)
 		}

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from "react"
 import { CancelEventButton } from "../../components/events/CancelEventButton"
 import { EventCard } from "../../components/events/EventCard"
 import { SeatUsage } from "../../components/events/SeatUsage"
-import { AppText } from "../../components/ui/AppText"
+import { AutoDirectionText } from "../../components/ui/AutoDirectionText"
 import { Avatar } from "../../components/ui/Avatar"
 import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
@@ -52,7 +52,7 @@ function EventAttendees({ event, school }: EventWithSchool): ReactElement {
 				header={
 					<>
 						<EventCard event={event} timeZone={school.timeZone}>
-							{event.description !== "" && <AppText size="small">{event.description}</AppText>}
+							{event.description !== "" && <AutoDirectionText size="small" text={event.description} />}
 							<SeatUsage event={event} />
 						</EventCard>
 						<SectionHeader

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react"
 import { EventCard } from "../../components/events/EventCard"
 import { RegisteredChildRow } from "../../components/events/RegisteredChildRow"
 import { type RegistrationRequest, RegistrationSheet } from "../../components/events/RegistrationSheet"
-import { AppText } from "../../components/ui/AppText"
+import { AutoDirectionText } from "../../components/ui/AutoDirectionText"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { Notice } from "../../components/ui/Notice"
@@ -59,7 +59,7 @@ function EventDetail({ event, school }: EventWithSchool): ReactElement {
 				<>
 					<SectionHeader title={t("events.list.about")} />
 					<Card>
-						<AppText>{event.description}</AppText>
+						<AutoDirectionText text={event.description} />
 					</Card>
 				</>
 			)}

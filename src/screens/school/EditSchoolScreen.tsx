@@ -8,6 +8,7 @@ import { LocationFields } from "../../components/school/fields/LocationFields"
 import { NameFields } from "../../components/school/fields/NameFields"
 import { SubjectsField } from "../../components/school/fields/SubjectsField"
 import { TermsField } from "../../components/school/fields/TermsField"
+import { Notice } from "../../components/ui/Notice"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useStaffSchool } from "../../hooks/school/useSchool"
@@ -46,6 +47,9 @@ function SchoolSectionForm({ school, section }: { school: School; section: Schoo
 				</>
 			)}
 			{section === "location" && <LocationFields form={form} />}
+			{section !== "details" && section !== "location" && (
+				<Notice message={t(`school.settings.hints.${section}`)} />
+			)}
 			{section === "grades" && <GradesField form={form} />}
 			{section === "subjects" && <SubjectsField form={form} />}
 			{section === "terms" && <TermsField form={form} />}

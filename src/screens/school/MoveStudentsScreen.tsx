@@ -5,8 +5,8 @@ import { useWatch } from "react-hook-form"
 import * as z from "zod"
 import { FormScreen } from "../../components/form/FormScreen"
 import { SelectField } from "../../components/form/SelectField"
-import { NoStudentsState } from "../../components/school/NoStudentsState"
 import { StudentChecklistField } from "../../components/school/StudentChecklistField"
+import { EmptyState } from "../../components/ui/EmptyState"
 import { Grid } from "../../components/ui/Grid"
 import { QueryScreen } from "../../components/ui/QueryScreen"
 import { QueryView } from "../../components/ui/QueryView"
@@ -44,8 +44,18 @@ function MoveStudentsForm({ school, ...params }: Params & { school: School }): R
 		},
 	})
 	const { control } = form
-	const students = useGradeStudents(useWatch({ control, name: "sourceGrade" }))
+	const sourceGrade = useWatch({ control, name: "sourceGrade" })
+	const students = useGradeStudents(sourceGrade)
 	const options = school.grades.map((grade) => ({ value: grade, label: t("common.grade", { grade }) }))
+
+	const emptyState = (
+		<EmptyState
+			isCompact
+			illustration="backpack"
+			title={t("school.move.emptyTitle", { grade: sourceGrade })}
+			message={t("school.move.emptyMessage")}
+		/>
+	)
 
 	return (
 		<FormScreen form={form} title={t("school.move.title")} submitLabel={t("school.move.submit")}>
@@ -59,7 +69,7 @@ function MoveStudentsForm({ school, ...params }: Params & { school: School }): R
 				/>
 				<SelectField control={control} name="grade" label={t("school.move.to")} options={options} />
 			</Grid>
-			<QueryView result={students} empty={<NoStudentsState isCompact school={school} />}>
+			<QueryView result={students} empty={emptyState}>
 				{(rows) => (
 					<StudentChecklistField
 						form={form}

@@ -118,9 +118,9 @@ export function RegisterSchoolScreen(): ReactElement {
 			{step.name === "location" && <LocationFields form={form} />}
 			{step.name === "year" && (
 				<>
-					<GradesField form={form} />
-					<SubjectsField form={form} />
-					<TermsField form={form} />
+					<GradesField form={form} label={t("school.settings.grades")} />
+					<SubjectsField form={form} label={t("school.settings.subjects")} />
+					<TermsField form={form} label={t("school.settings.terms")} />
 				</>
 			)}
 			<DiscardGuard hasUnsavedChanges={form.formState.isDirty && !form.isSubmitting} />

@@ -52,14 +52,14 @@ function AddGradesSheet({
 	)
 }
 
-export function GradesField({ form }: SchoolFieldsProps): ReactElement {
+export function GradesField({ form, label }: SchoolFieldsProps & { label?: string }): ReactElement {
 	const { t } = useLocale()
 	const { field, fieldState } = useController({ control: form.control, name: "grades" })
 	const [isAdding, setIsAdding] = useState(false)
 	const grades = field.value
 
 	return (
-		<Field label={t("school.settings.grades")} error={fieldState.error?.message}>
+		<Field label={label} error={fieldState.error?.message}>
 			<Card>
 				<Row wrap gap="sm">
 					{grades.map((grade) => (

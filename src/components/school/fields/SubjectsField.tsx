@@ -18,11 +18,11 @@ function SubjectSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Subject>
 	return <NamedItemSheet form={form} title={title} onClose={onClose} />
 }
 
-export function SubjectsField({ form }: SchoolFieldsProps): ReactElement {
+export function SubjectsField({ form, label }: SchoolFieldsProps & { label?: string }): ReactElement {
 	const { t, language } = useLocale()
 	const { field, fieldState } = useController({ control: form.control, name: "subjects" })
 	return (
-		<Field label={t("school.settings.subjects")} error={fieldState.error?.message}>
+		<Field label={label} error={fieldState.error?.message}>
 			<NamedItemList
 				items={field.value}
 				onChange={field.onChange}

@@ -23,11 +23,11 @@ function TermSheet({ item, isNew, onSave, onClose }: ItemEditorProps<Term>): Rea
 	)
 }
 
-export function TermsField({ form }: SchoolFieldsProps): ReactElement {
+export function TermsField({ form, label }: SchoolFieldsProps & { label?: string }): ReactElement {
 	const { t, language } = useLocale()
 	const { field, fieldState } = useController({ control: form.control, name: "terms" })
 	return (
-		<Field label={t("school.settings.terms")} error={fieldState.error?.message}>
+		<Field label={label} error={fieldState.error?.message}>
 			<NamedItemList
 				items={field.value}
 				onChange={field.onChange}
