@@ -71,6 +71,24 @@ describe("the subscription checkout", () => {
 })
 
 describe("the allowance screen", () => {
+	it("closes after stopping an edited allowance", async () => {
+		const fixture = await createTestFamily(server)
+		await activatePlus(server, fixture)
+		await server.callFunction(fixture.parent, "setAllowance", {
+			childId: fixture.child.id,
+			amountMinor: 2500,
+			schedule: { frequency: "weekly", weekday: 0 },
+		})
+		await renderApp({ user: fixture.parent, path: "allowance" })
+		await fillField("Amount", "30")
+		await pressButton("Stop allowance")
+		await findHeading("Stop Layla’s allowance?")
+
+		await pressButton("Stop allowance")
+
+		expect(await screen.findByRole("tab", { name: "Home" })).toBeVisible()
+	})
+
 	it("saves a monthly allowance typed in Arabic-Indic digits", async () => {
 		const fixture = await createTestFamily(server)
 		await activatePlus(server, fixture)

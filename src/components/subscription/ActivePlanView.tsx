@@ -1,4 +1,4 @@
-import { getBillingOrder, getFirstName, type Subscription } from "@najma/domain"
+import { getBillingOrder, type Subscription } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useChildren } from "../../hooks/family/useChildren"
@@ -7,7 +7,6 @@ import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
 import { NoChildrenState } from "../family/NoChildrenState"
-import { Avatar } from "../ui/Avatar"
 import { Button } from "../ui/Button"
 import { HeroMessageCard } from "../ui/HeroMessageCard"
 import { Row } from "../ui/Layout"
@@ -64,12 +63,7 @@ export function ActivePlanView({ subscription }: { subscription: Subscription })
 						<SectionHeader title={t("subscription.features.allowance.title")} />
 						<RowGroup>
 							{children.map((child) => (
-								<AllowanceRow
-									key={child.id}
-									child={child}
-									title={getFirstName(child.name)}
-									leading={<Avatar person={child} size={48} />}
-								/>
+								<AllowanceRow key={child.id} child={child} showsChild />
 							))}
 						</RowGroup>
 						<RowGroup>

@@ -9,7 +9,6 @@ import { RowGroup } from "../../components/ui/RowGroup"
 import { Screen } from "../../components/ui/Screen"
 import { SkeletonRows } from "../../components/ui/Skeleton"
 import { SummarySkeleton } from "../../components/ui/SummarySkeleton"
-import { IllustrationTile } from "../../components/ui/Tile"
 import { ChildBalanceCard } from "../../components/wallet/ChildBalanceCard"
 import { SavingsSection } from "../../components/wallet/SavingsSection"
 import { TransferButton } from "../../components/wallet/TransferButton"
@@ -37,11 +36,7 @@ function ChildWallet({ child }: { child: Child }): ReactElement {
 			)}
 			{isOwner && (
 				<RowGroup>
-					<AllowanceRow
-						child={child}
-						title={t("subscription.allowance.title")}
-						leading={<IllustrationTile name="spiralCalendar" />}
-					/>
+					<AllowanceRow child={child} />
 				</RowGroup>
 			)}
 		</>
