@@ -11,7 +11,7 @@ function PromptOverlay({ prompt }: { prompt: FakePrompt }): ReactElement | null 
 	if (!openPrompt) return null
 	return (
 		<View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-			<View style={styles.page}>
+			<View style={styles.dialog}>
 				<Text style={styles.detail}>{openPrompt.detail}</Text>
 				<ControlGroup title={`${openPrompt.title}: no real money moves`} controls={openPrompt.controls} />
 			</View>
@@ -19,7 +19,7 @@ function PromptOverlay({ prompt }: { prompt: FakePrompt }): ReactElement | null 
 	)
 }
 
-/** The fake checkout page and store sheet, drawn over the app as the providers' own would be. */
+/** The fake checkout page and store sheet, rendered above the app. */
 export function CheckoutOverlays({ services }: { services: FakeServices }): ReactElement {
 	return (
 		<>
@@ -31,7 +31,7 @@ export function CheckoutOverlays({ services }: { services: FakeServices }): Reac
 
 const styles = StyleSheet.create({
 	backdrop: { justifyContent: "center", padding: theme.spacing.lg, backgroundColor: theme.colors.backdrop },
-	page: {
+	dialog: {
 		gap: theme.spacing.md,
 		padding: theme.spacing.xl,
 		borderRadius: theme.radius.card,

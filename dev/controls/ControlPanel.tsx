@@ -17,8 +17,8 @@ export function ControlPanel({ services }: { services: FakeServices }): ReactEle
 	return (
 		<ScrollView contentContainerStyle={styles.panel}>
 			<ControlGroup
-				title="Account"
-				controls={[...accountControls, { label: "Signed out", onPress: () => signOut(services.auth) }]}
+				title="Seeded accounts (absent with --empty)"
+				controls={[...accountControls, { label: "Sign out", onPress: () => signOut(services.auth) }]}
 			/>
 			<ControlGroup
 				title="Network"

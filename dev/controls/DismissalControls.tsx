@@ -21,7 +21,7 @@ export function DismissalControls({ services }: { services: FakeServices }): Rea
 				{ label: "Deny location", onPress: () => locationProvider.setErrorCode("location-denied") },
 				{ label: "Deny camera", onPress: () => dismissalSimulator.setFaults({ isCameraDenied: true }) },
 				{ label: "Fail the map", onPress: () => dismissalSimulator.setFaults({ isMapFailing: true }) },
-				{ label: "Reset", onPress: resetDevice },
+				{ label: "Reset location, camera and map", onPress: resetDevice },
 			]}
 		/>
 	)

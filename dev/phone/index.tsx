@@ -15,7 +15,7 @@ const client = connectClient(
 	createPersistentAuth,
 )
 const fakeServices = createFakeServices(client)
-// The rest stay fake: they need a vendor, a Maps key, a student card, a second phone or a drive to school.
+// Only these adapters are real. The others require a vendor, a Maps key, an NFC card, a second device or GPS movement.
 const { DatePicker, documentPicker, downloadStore, mediaStore, photoPicker } = createDeviceServices(
 	client.auth,
 	fakeServices.backend,

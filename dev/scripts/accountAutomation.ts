@@ -21,7 +21,7 @@ async function handleAuthEmails(): Promise<void> {
 	}
 }
 
-async function getUsableLoginCode(context: LocalContext, childId: string): Promise<string> {
+async function getOrIssueLoginCode(context: LocalContext, childId: string): Promise<string> {
 	const code = await context.database.find(loginCodesCollection, childId)
 	if (code && code.status !== "used" && !hasCodeExpired(code, context.clock.getNow())) return code.loginCode
 	const { loginCode } = await callAsUser(context, SEED_ACCOUNTS.parent.id, "issueLoginCode", { childId })
@@ -31,17 +31,17 @@ async function getUsableLoginCode(context: LocalContext, childId: string): Promi
 async function printLoginCodes(context: LocalContext): Promise<void> {
 	for (const { id } of SEED_CHILDREN) {
 		const child = await context.database.find(childrenCollection, id)
-		if (child) printLineOnce(`Sign-in code for ${child.name}: ${await getUsableLoginCode(context, id)}`)
+		if (child) printLineOnce(`Sign-in code for ${child.name}: ${await getOrIssueLoginCode(context, id)}`)
 	}
 }
 
 /** Follows verification links, prints password reset links, and keeps a printed sign-in code for each seeded child. */
 export function startAccountAutomation(context: LocalContext): void {
-	async function runAutomation(): Promise<void> {
+	async function pollEmulators(): Promise<void> {
 		await Promise.all([handleAuthEmails(), printLoginCodes(context)]).catch((error: unknown) =>
 			console.error("account automation failed", error),
 		)
-		setTimeout(runAutomation, POLL_INTERVAL_MS)
+		setTimeout(pollEmulators, POLL_INTERVAL_MS)
 	}
-	void runAutomation()
+	void pollEmulators()
 }

@@ -6,7 +6,7 @@ import { startEmulators } from "../emulators/startEmulators"
 import { getMediaDirectory } from "../fakes/server/createFakeDependencies"
 
 async function runWithEmulators([command, ...commandArguments]: string[]): Promise<void> {
-	// Not the default ports, so that this can run beside `npm run dev`.
+	// A non-zero PORT_OFFSET avoids a port conflict with `npm run dev`.
 	process.env.PORT_OFFSET ??= "1000"
 	rmSync(getMediaDirectory(process.cwd()), { recursive: true, force: true })
 	const stopEmulators = await startEmulators()

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../functions/src/core/context"
 
 const JOB_INTERVAL_MS = 30_000
 
-/** The emulator never fires a schedule, so this runs every job now and then every JOB_INTERVAL_MS. */
+/** The emulator never fires a schedule, so this runs each job at startup and again after each JOB_INTERVAL_MS. */
 export function startScheduledJobs(context: ServerContext): void {
 	async function runJobs(): Promise<void> {
 		for (const { jobs = {} } of Object.values(serverAreas)) {

@@ -11,6 +11,8 @@ import { seedDatabase } from "../seed/seedDatabase"
 import { startAccountAutomation } from "./accountAutomation"
 import { startScheduledJobs } from "./scheduledJobs"
 
+const EMULATOR_DATA_DIRECTORY = "dev/.data/emulators"
+
 function getLanAddress(): string {
 	const address = Object.values(networkInterfaces())
 		.flat()
@@ -27,11 +29,11 @@ async function startDevelopment(): Promise<void> {
 	const address = getEnvironmentAddress()
 
 	console.log("Starting the Firebase emulators…")
-	const stopEmulators = await startEmulators(empty ? undefined : "dev/.data/emulators")
+	const stopEmulators = await startEmulators(empty ? undefined : EMULATOR_DATA_DIRECTORY)
 	const context = createLocalContext()
 	const existingUsers = await context.database.list({ collection: usersCollection, where: [], limit: 1 })
 	if (!empty && existingUsers.length === 0) {
-		console.log("Seeding a sample school…")
+		console.log("Seeding a sample school… If this is interrupted, delete dev/.data before the next run.")
 		await seedDatabase()
 	}
 	startScheduledJobs(context)
@@ -43,7 +45,7 @@ async function startDevelopment(): Promise<void> {
 		EXPO_NO_TELEMETRY: "1",
 		EXPO_UNSTABLE_HEADLESS: "1",
 		BROWSER: "none",
-		// The phone looks for the emulators at Metro's host.
+		// dev/phone/index.tsx derives the emulators' host from Metro's.
 		REACT_NATIVE_PACKAGER_HOSTNAME: address.host,
 	}
 	const { result } = concurrently(

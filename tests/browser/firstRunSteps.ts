@@ -3,18 +3,18 @@ import type { Locator, Page } from "playwright-core"
 
 type Role = Parameters<Page["getByRole"]>[0]
 
-/** Screens below the current one stay mounted, so only visible elements count. */
-export function findByRole(page: Page, role: Role, name: string | RegExp): Locator {
+/** Excludes the navigation stack's earlier screens, which stay mounted. */
+export function getVisibleByRole(page: Page, role: Role, name: string | RegExp): Locator {
 	return page.getByRole(role, { name, exact: true }).filter({ visible: true })
 }
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
-	return findByRole(page, "button", name).click()
+	return getVisibleByRole(page, "button", name).click()
 }
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
 	for (const [label, value] of Object.entries(valuesByLabel)) {
-		await findByRole(page, "textbox", label).fill(value)
+		await getVisibleByRole(page, "textbox", label).fill(value)
 	}
 }
 
@@ -25,7 +25,7 @@ async function submitSignUp(page: Page, name: string): Promise<void> {
 		Phone: "+966 50 123 4567",
 		Password: "correct horse battery",
 	})
-	await findByRole(page, "checkbox", "I accept the terms and privacy policy").click()
+	await getVisibleByRole(page, "checkbox", "I accept the terms and privacy policy").click()
 	await pressButton(page, "Create account")
 }
 
@@ -59,12 +59,12 @@ export async function addChild(page: Page, name: string, joinCode: string): Prom
 	await pressButton(page, /^Birth date/)
 	await fillFields(page, { "Picker value": `${new Date().getFullYear() - 9}-03-14` })
 	await pressButton(page, "Done")
-	await findByRole(page, "radio", /^4/).first().click()
+	await getVisibleByRole(page, "radio", /^4/).first().click()
 	await pressButton(page, "Add child")
 }
 
 export async function issueLoginCode(page: Page, childName: string): Promise<string> {
-	await findByRole(page, "tab", "Settings").click()
+	await getVisibleByRole(page, "tab", "Settings").click()
 	await pressButton(page, new RegExp(`^${childName}`))
 	await pressButton(page, "Get a sign-in code")
 	const loginCode = await page.getByLabel(/^Sign-in code:/).innerText()
@@ -78,7 +78,7 @@ export async function signInChild(page: Page, loginCode: string): Promise<void> 
 }
 
 export async function createTask(page: Page, title: string, starCount: number): Promise<void> {
-	await findByRole(page, "tab", "Tasks").click()
+	await getVisibleByRole(page, "tab", "Tasks").click()
 	await pressButton(page, "Add a task")
 	await fillFields(page, { Title: title, "Number of stars": String(starCount) })
 	await pressButton(page, "Create task")
@@ -89,9 +89,8 @@ export function markTaskDone(page: Page, title: string): Promise<void> {
 }
 
 export async function approveTask(page: Page, title: string): Promise<void> {
-	await findByRole(page, "tab", "Home").click()
-	// The dashboard has this button twice: in the approval queue, and among today's tasks.
-	await findByRole(page, "button", `Approve: ${title}`).first().click()
+	await getVisibleByRole(page, "tab", "Home").click()
+	await pressButton(page, `Approve: ${title}`)
 }
 
 export function dismissCelebration(page: Page): Promise<void> {

@@ -4,7 +4,7 @@ import {
 	approveTask,
 	createTask,
 	dismissCelebration,
-	findByRole,
+	getVisibleByRole,
 	issueLoginCode,
 	markTaskDone,
 	readJoinCode,
@@ -13,7 +13,7 @@ import {
 	signUpParent,
 } from "./firstRunSteps"
 
-// With an empty Metro cache the export takes minutes, and other test files share the processor.
+// With an empty Metro cache the export takes minutes, and other test files share the CPU.
 const EXPORT_TIMEOUT_MS = 480_000
 const FIRST_RUN_TIMEOUT_MS = 240_000
 const VIEWPORT = { width: 390, height: 844 }
@@ -30,7 +30,7 @@ describe("the preview in a browser", () => {
 	it("logs no error while it opens the welcome screen", async () => {
 		const { page, errors } = await browser.openPage(VIEWPORT)
 
-		await findByRole(page, "button", "Create an account").waitFor()
+		await getVisibleByRole(page, "button", "Create an account").waitFor()
 
 		expect(errors).toEqual([])
 	})
@@ -66,7 +66,7 @@ describe("the preview in a browser", () => {
 
 			await dismissCelebration(child.page)
 			expect(
-				await findByRole(child.page, "button", /^My stars/)
+				await getVisibleByRole(child.page, "button", /^My stars/)
 					.getByLabel("10 stars")
 					.innerText(),
 			).toBe("10")
