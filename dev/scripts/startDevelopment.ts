@@ -1,4 +1,6 @@
-import { networkInterfaces } from "node:os"
+import { mkdirSync } from "node:fs"
+import { networkInterfaces, tmpdir } from "node:os"
+import path from "node:path"
 import { parseArgs } from "node:util"
 import { usersCollection } from "@najma/domain"
 import concurrently from "concurrently"
@@ -21,12 +23,22 @@ function getLanAddress(): string {
 	return address
 }
 
+/**
+ * The Firebase CLI finds the emulators to export through a locator file in TMPDIR, named by project id only.
+ * A concurrent `npm test` would overwrite and then delete a shared one, and the export on exit would fail.
+ */
+function isolateTemporaryDirectory(portOffset: number): void {
+	process.env.TMPDIR = path.join(tmpdir(), `najma-dev-${portOffset}`)
+	mkdirSync(process.env.TMPDIR, { recursive: true })
+}
+
 async function startDevelopment(): Promise<void> {
 	const { lan, empty } = parseArgs({
 		options: { lan: { type: "boolean" }, empty: { type: "boolean" } },
 	}).values
 	if (lan) process.env.EMULATOR_HOST = getLanAddress()
 	const address = getEnvironmentAddress()
+	isolateTemporaryDirectory(address.portOffset)
 
 	console.log("Starting the Firebase emulators…")
 	const stopEmulators = await startEmulators(empty ? undefined : EMULATOR_DATA_DIRECTORY)
