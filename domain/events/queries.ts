@@ -57,12 +57,14 @@ export function queryUpcomingClasses(schoolId: string, grade: string): Query<Vir
 	return buildUpcomingQuery(virtualClassesCollection, schoolId, ["grade", "==", grade])
 }
 
-/** Excludes cancelled classes. A null `teacherId` matches every teacher. */
-export function queryScheduledClasses(schoolId: string, teacherId: string | null): Query<VirtualClass> {
-	return {
-		...buildUpcomingQuery(virtualClassesCollection, schoolId, ["isCancelled", "==", false]),
-		optionalWhere: [["teacherId", "==", teacherId]],
-	}
+/** Excludes cancelled classes. */
+export function queryScheduledTeacherClasses(schoolId: string, teacherId: string): Query<VirtualClass> {
+	return buildUpcomingQuery(
+		virtualClassesCollection,
+		schoolId,
+		["isCancelled", "==", false],
+		["teacherId", "==", teacherId],
+	)
 }
 
 /** Excludes cancelled classes. Null `grades` matches every grade. */

@@ -4,7 +4,7 @@ import {
 	isSlotClosed,
 	type MemberRemoval,
 	queryChildRegistrations,
-	queryScheduledClasses,
+	queryScheduledTeacherClasses,
 	virtualClassesCollection,
 } from "@najma/domain"
 import type { ServerContext } from "../core/context"
@@ -21,7 +21,7 @@ async function releaseSeats(transaction: Transaction, child: Child): Promise<voi
 /** A teacher who has left still hosts their meeting links, so no child may be sent to one. */
 async function cancelTeacherClasses({ database }: ServerContext, { member }: MemberRemoval): Promise<void> {
 	if (member.schoolId === null) return
-	for await (const page of database.listPages(queryScheduledClasses(member.schoolId, member.id))) {
+	for await (const page of database.listPages(queryScheduledTeacherClasses(member.schoolId, member.id))) {
 		for (const { id: classId } of page) {
 			await database.runTransaction(async (transaction) => {
 				const virtualClass = await transaction.get(virtualClassesCollection, classId)
