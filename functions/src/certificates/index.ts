@@ -42,7 +42,11 @@ export const certificatesArea: ServerArea<"certificates"> = {
 				timeoutSeconds: 300,
 				retry: true,
 			},
-			(event) => runCertificateJob(context, certificateJobsCollection.schema.parse(event.data?.data())),
+			async ({ params }) => {
+				// An event can arrive for a job that another run has finished and deleted.
+				const job = await context.database.find(certificateJobsCollection, params.jobId)
+				if (job) await runCertificateJob(context, job)
+			},
 		),
 	}),
 }
