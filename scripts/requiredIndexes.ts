@@ -54,13 +54,17 @@ export function getQueryIndexes(query: domain.UntypedQuery): Index[] {
 	)
 }
 
-/** Returns the indexes of every function that the domain exports under a name like "queryTasks". */
-export function getRequiredIndexes(): Index[] {
-	const indexes = Object.entries(domain)
+/** Returns a query from every function that the domain exports under a name like "queryTasks". */
+export function listDomainQueries(): domain.UntypedQuery[] {
+	return Object.entries(domain)
 		.filter(([name]) => /^query[A-Z]/.test(name))
-		.flatMap(([, buildQuery]) =>
-			getQueryIndexes((buildQuery as (...values: string[]) => domain.UntypedQuery)(...PLACEHOLDER_ARGUMENTS)),
+		.map(([, buildQuery]) =>
+			(buildQuery as (...values: string[]) => domain.UntypedQuery)(...PLACEHOLDER_ARGUMENTS),
 		)
+}
+
+export function getRequiredIndexes(): Index[] {
+	const indexes = listDomainQueries().flatMap(getQueryIndexes)
 	const uniqueJson = new Set(indexes.map((index) => JSON.stringify(index)))
 	return [...uniqueJson].sort().map((json) => JSON.parse(json) as Index)
 }

@@ -6,8 +6,8 @@ export const WRITE_PAGE_SIZE = 100
 /** The rows that a list loads at a time. */
 export const LIST_PAGE_SIZE = 20
 
-/** Firestore's largest limit, for a transaction that must read every match. */
-export const MAX_QUERY_LIMIT = 2 ** 31 - 1
+/** For a query that must return every match. Firestore refuses a client query with a higher limit; the emulator does not. */
+export const MAX_QUERY_LIMIT = 10_000
 
 export type StoredDocument = { id: string }
 
