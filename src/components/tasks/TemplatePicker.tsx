@@ -1,4 +1,4 @@
-import { getTaskTemplates } from "@najma/domain"
+import { getTaskTemplates, type TaskTemplate } from "@najma/domain"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import type { TaskFormState } from "../../hooks/tasks/useTaskForm"
@@ -9,6 +9,10 @@ export function TemplatePicker({ form, age }: { form: TaskFormState; age: number
 	const { t } = useLocale()
 	const title = useWatch({ control: form.control, name: "title" })
 
+	function buildSuggestion({ name, illustration, starCount }: TaskTemplate): Suggestion {
+		return { name: t(`tasks.templates.${name}`), illustration, starCount }
+	}
+
 	function applyTemplate({ name, illustration, starCount }: Suggestion): void {
 		form.setValue("title", name, { shouldValidate: true })
 		form.setValue("illustration", illustration)
@@ -18,10 +22,7 @@ export function TemplatePicker({ form, age }: { form: TaskFormState; age: number
 	return (
 		<SuggestionRow
 			label={t("tasks.form.ideas", { age })}
-			suggestions={getTaskTemplates(age).map((template) => ({
-				...template,
-				name: t(`tasks.templates.${template.name}`),
-			}))}
+			suggestions={getTaskTemplates(age).map(buildSuggestion)}
 			selectedName={title}
 			onSelect={applyTemplate}
 		/>
