@@ -157,7 +157,7 @@ describe("child sign-in", () => {
 		expect(services.auth.currentUser).toBeNull()
 	})
 
-	it("returns to Welcome when the owner signs the child out everywhere", async () => {
+	it("returns to Welcome with the reason when the owner signs the child out everywhere", async () => {
 		const { parent, child } = await createTestFamily(server)
 		await renderApp({ user: child, path: "me" })
 		await screen.findByText("Layla Haddad")
@@ -165,6 +165,7 @@ describe("child sign-in", () => {
 		await server.callFunction(parent, "revokeChildSessions", { childId: child.id })
 
 		expect(await screen.findByRole("button", { name: "I’m a child with a code" })).toBeVisible()
+		expect(screen.getByText(/Your parent signed you out/)).toBeOnTheScreen()
 	})
 })
 

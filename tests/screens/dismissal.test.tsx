@@ -155,6 +155,19 @@ describe("the officer's queue", () => {
 		expect(await screen.findByText(/The children in this pickup just changed/)).toBeVisible()
 	})
 
+	it("removes the locked notice when the picker renews the code", async () => {
+		const fixture = await createActivePickup(server)
+		const { parent, officer, groupId, wrongCode } = fixture
+		await submitWrongCodes(server, fixture, 4)
+		await scanText(officer, encodeHandoverQr({ groupId, handoverCode: wrongCode }))
+		await pressButton("Confirm handover")
+		await screen.findByText(/This code is locked/)
+
+		await server.callFunction(parent, "renewHandoverCode", { groupId })
+
+		await waitFor(() => expect(screen.queryByText(/This code is locked/)).toBeNull())
+	})
+
 	it("narrows to the groups that match a search", async () => {
 		const { guardian, sibling, officer } = await createActivePickup(server)
 		await startTestPickup(server, guardian, [sibling])

@@ -21,6 +21,7 @@ export const dismissal = {
 	},
 	start: {
 		dismissalTime: "الانصراف {{time}}",
+		noSchoolToday: "المدرسة في عطلة اليوم",
 		question: "مَن سيعود معك؟",
 		submit: "بدء الاستلام",
 		privacy: "يظهر موقعك للكبار في عائلتك فقط، وحتى التسليم. أما المدرسة فترى حالة الطلب فقط.",

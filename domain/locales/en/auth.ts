@@ -66,6 +66,7 @@ export const auth = {
 		title: "Sign out?",
 		message: "What’s saved on this phone will be cleared. Your account stays as it is.",
 		childMessage: "You’ll need a new code from your parent to get back in.",
+		byParent: "Your parent signed you out. Ask them for a new code.",
 		offlinePush:
 			"You’re offline, so your notifications can keep arriving on this phone until Najma is opened with a connection.",
 		unsent_one: "{{count}} message or task hasn’t been sent yet. Signing out deletes it.",

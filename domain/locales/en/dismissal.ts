@@ -21,6 +21,7 @@ export const dismissal = {
 	},
 	start: {
 		dismissalTime: "Dismissal at {{time}}",
+		noSchoolToday: "No school today",
 		question: "Who are you collecting?",
 		submit: "Start pickup",
 		privacy:

@@ -25,7 +25,7 @@ export function HandoverForm({ group, scannedCode, onSubmit }: Props): ReactElem
 	const form = useZodForm({
 		schema: handoverFormSchema,
 		defaultValues: { handoverCode: scannedCode ?? "" },
-		async onSubmit({ handoverCode }) {
+		async onSubmit({ handoverCode }): Promise<void> {
 			const childIds = seenChildIds ?? group.childIds
 			setSeenChildIds(childIds)
 			onSubmit()
@@ -37,6 +37,8 @@ export function HandoverForm({ group, scannedCode, onSubmit }: Props): ReactElem
 					handoverCode,
 				})
 			} catch (error) {
+				// The notice follows `group.isCodeLocked` instead, so that it goes when the picker renews the code.
+				if (hasErrorCode(error, "handover-code-locked")) return form.setValue("handoverCode", "")
 				if (hasErrorCode(error, "pickup-changed")) setSeenChildIds(null)
 				throw error
 			}
@@ -52,6 +54,9 @@ export function HandoverForm({ group, scannedCode, onSubmit }: Props): ReactElem
 			confirmsDiscard={false}
 		>
 			<PickupMembers group={group} />
+			{group.isCodeLocked && (
+				<Notice tone="red" icon="lock-closed" message={t("errors.handover-code-locked")} />
+			)}
 			<TextField
 				control={form.control}
 				name="handoverCode"
@@ -67,9 +72,6 @@ export function HandoverForm({ group, scannedCode, onSubmit }: Props): ReactElem
 				onSubmitEditing={form.submitForm}
 				style={styles.codeInput}
 			/>
-			{group.isCodeLocked && !form.submitError && (
-				<Notice tone="red" icon="lock-closed" message={t("errors.handover-code-locked")} />
-			)}
 		</FormScreen>
 	)
 }

@@ -2,10 +2,12 @@ import { AppError, getClaims, hasCurrentClaims, type User, usersCollection } fro
 import { signOut } from "firebase/auth"
 import { useEffect } from "react"
 import useSWR from "swr"
+import { showErrorToast } from "../../helpers/toasts"
 import { callFunction } from "../../services/backend"
 import type { Services } from "../../services/services"
 import { useSessionStore } from "../../stores/session"
 import { type LiveResult, useOptionalDocument } from "../useLiveQuery"
+import { useLocale } from "../useLocale"
 import { useServices } from "../useServices"
 
 /** Makes the ID token's claims equal the profile's, and records them in the session. */
@@ -25,6 +27,7 @@ async function syncClaims({ auth, backend }: Services, user: User): Promise<void
  * The data is null for an account whose sign-up was interrupted.
  */
 export function useProfile(userId: string): LiveResult<User | null> {
+	const { t } = useLocale()
 	const services = useServices()
 	const profile = useOptionalDocument(usersCollection, userId)
 	const tokenClaims = useSessionStore((state) => state.claims)
@@ -37,9 +40,12 @@ export function useProfile(userId: string): LiveResult<User | null> {
 
 	// Rules deny a child's profile once the owner has signed the child out or removed them.
 	const isSessionRevoked = profile.error?.code === "permission-denied"
+	const isChild = profile.data?.role === "child"
 	useEffect(() => {
-		if (isSessionRevoked && services.auth.currentUser?.uid === userId) void signOut(services.auth)
-	}, [isSessionRevoked, services, userId])
+		if (!isSessionRevoked || services.auth.currentUser?.uid !== userId) return
+		if (isChild) showErrorToast(t("auth.signOut.byParent"))
+		void signOut(services.auth)
+	}, [isSessionRevoked, isChild, services, userId, t])
 
 	if (!staleUser) return profile
 	const error = claimsSync.error ? new AppError("network", String(claimsSync.error)) : undefined
