@@ -40,7 +40,7 @@ export function ClassShortcuts({ grade }: { grade: string }): ReactElement {
 		{
 			label: t("school.class.announcements"),
 			illustration: "megaphone",
-			onPress: () => navigate("Announcements"),
+			onPress: () => navigate("Announcements", { defaultAudience: grade }),
 		},
 		{ label: t("school.class.requests"), illustration: "backpack", onPress: () => navigate("Enrollments") },
 	]

@@ -1,5 +1,5 @@
 import { hasAccess } from "@najma/domain"
-import { useNavigation } from "@react-navigation/native"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { ChildPicker } from "../../components/family/ChildPicker"
 import { SelectedChildGate } from "../../components/family/SelectedChildGate"
@@ -12,9 +12,9 @@ import { useAnnouncements } from "../../hooks/notifications/useAnnouncements"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
 import { useLocale } from "../../hooks/useLocale"
 
-type ListProps = { schoolId: string; grade: string | null; header?: ReactNode }
+type ListProps = { schoolId: string; grade: string | null; header?: ReactNode; defaultAudience?: string }
 
-function AnnouncementList({ schoolId, grade, header }: ListProps): ReactElement {
+function AnnouncementList({ schoolId, grade, header, defaultAudience }: ListProps): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const canPost = hasAccess(useCurrentUser(), ["admin", "teacher"])
@@ -29,7 +29,7 @@ function AnnouncementList({ schoolId, grade, header }: ListProps): ReactElement 
 					<Button
 						label={t("notifications.announcements.new")}
 						icon="add"
-						onPress={() => navigation.navigate("NewAnnouncement")}
+						onPress={() => navigation.navigate("NewAnnouncement", { defaultAudience })}
 					/>
 				)
 			}
@@ -52,10 +52,20 @@ function AnnouncementList({ schoolId, grade, header }: ListProps): ReactElement 
 	)
 }
 
-export function AnnouncementsScreen(): ReactElement {
+/** `defaultAudience` is the grade that a new announcement starts with. */
+export function AnnouncementsScreen({
+	route,
+}: StaticScreenProps<{ defaultAudience: string } | undefined>): ReactElement {
 	const { t } = useLocale()
 	const { schoolId: staffSchoolId } = useCurrentUser()
-	if (staffSchoolId) return <AnnouncementList schoolId={staffSchoolId} grade={null} />
+	if (staffSchoolId)
+		return (
+			<AnnouncementList
+				schoolId={staffSchoolId}
+				grade={null}
+				defaultAudience={route.params?.defaultAudience}
+			/>
+		)
 
 	return (
 		<SelectedChildGate title={t("notifications.announcements.title")} requiresEnrollment>

@@ -1,5 +1,5 @@
 import { announcementDraftSchema, canPostToAudience, WHOLE_SCHOOL } from "@najma/domain"
-import { useNavigation } from "@react-navigation/native"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { ChipField } from "../../components/form/ChipField"
 import { FormScreen } from "../../components/form/FormScreen"
@@ -12,7 +12,9 @@ import { useLocale } from "../../hooks/useLocale"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
 
-export function NewAnnouncementScreen(): ReactElement {
+export function NewAnnouncementScreen({
+	route,
+}: StaticScreenProps<{ defaultAudience?: string } | undefined>): ReactElement {
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const user = useStaffUser()
@@ -25,7 +27,7 @@ export function NewAnnouncementScreen(): ReactElement {
 
 	const form = useZodForm({
 		schema: announcementDraftSchema,
-		defaultValues: { audience: audiences[0] ?? "", title: "", body: "" },
+		defaultValues: { audience: route.params?.defaultAudience ?? audiences[0] ?? "", title: "", body: "" },
 		async onSubmit(draft) {
 			await callFunction("postAnnouncement", { ...draft, requestId })
 			showSuccessToast(t("notifications.announcements.posted"))
