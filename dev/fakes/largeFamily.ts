@@ -13,7 +13,15 @@ export function extendNames<T extends StoredDocument>(collectionName: string, do
 			field === "name" ? PERSON_COLLECTIONS.includes(collectionName) : PERSON_NAME_FIELD.test(field)
 		return [field, isPersonName && value ? value.padEnd(NAME_LENGTH, NAME_PADDING) : value]
 	})
-	return Object.fromEntries(fields)
+	const extendedDocument = Object.fromEntries(fields)
+	if (collectionName !== "pickupGroups") return extendedDocument
+
+	const { picker, children } = extendedDocument
+	return {
+		...extendedDocument,
+		picker: picker && extendNames("users", picker),
+		children: enlargeRows("students", children),
+	}
 }
 
 /** Returns `rows` with extended names, and a family's children repeated until there are six. */

@@ -89,6 +89,14 @@ export const scenarios: Scenario[] = [
 		},
 	}),
 	addPickup({
+		name: "handover-locked",
+		...SCANNER_SCREEN,
+		async runSteps(page) {
+			await scanCode(page)
+			await parentPickup.lockCode()
+		},
+	}),
+	addPickup({
 		name: "handover-done",
 		...SCANNER_SCREEN,
 		async runSteps(page) {

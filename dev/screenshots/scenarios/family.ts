@@ -1,3 +1,4 @@
+import { loginCodesCollection } from "@najma/domain"
 import type { Page } from "playwright-core"
 import { createLocalContext } from "../../emulators/localServer"
 import { getSeedJoinCode } from "../../seed/school"
@@ -28,7 +29,8 @@ export const scenarios: Scenario[] = [
 		name: "child-code",
 		account: "parent",
 		path: "children/sara_noor",
-		runSteps: (page) => tapButton(page, /sign-in code|New code/),
+		runSteps: (page) => tapButton(page, "Get a sign-in code"),
+		revertSteps: () => createLocalContext().database.deleteWhere(loginCodesCollection, "id", "sara_noor"),
 		variants: ["narrow", "stress"],
 	},
 	{ name: "child-pending", account: "pendingParent", path: "children/lina_hana" },

@@ -82,9 +82,9 @@ export const scenarios: Scenario[] = [
 			await page.getByText("Already paid").waitFor()
 		},
 	},
-	{ name: "clerk-hand-over", account: "clerk", path: "sales/uncollected", variants: ["empty"] },
+	{ name: "clerk-hand-over", account: "clerk", path: "sales/uncollected", variants: ["empty", "stress"] },
 	{ name: "clerk-lunches", account: "clerk", path: "sales/meals", variants: ["empty"] },
-	{ name: "clerk-day", account: "clerk", path: "sales/today", variants: ["empty"] },
+	{ name: "clerk-day", account: "clerk", path: "sales/today", variants: ["empty", "stress"] },
 	{ name: "clerk-detail", account: "clerk", path: "purchases/sara_noor_notebooks" },
 	{ name: "catalogue-items", account: "clerk", path: "sales/items" },
 	{ name: "catalogue-menu", account: "clerk", path: "sales/menu" },
@@ -93,6 +93,15 @@ export const scenarios: Scenario[] = [
 		account: "clerk",
 		path: "sales/menu",
 		runSteps: (page) => tapButton(page, /Chicken kabsa/),
+	},
+	{
+		name: "catalogue-new",
+		account: "clerk",
+		path: "sales/items",
+		async runSteps(page) {
+			await tapButton(page, "Add an item")
+			await tapButton(page, "Save")
+		},
 	},
 	{ name: "cards", account: "clerk", path: "sales/cards" },
 	{ name: "cards-assign", account: "clerk", path: "sales/cards/sara_layla" },

@@ -29,7 +29,7 @@ export const auth = {
 	},
 	finishSignUp: {
 		title: "Almost there",
-		message: "Your sign-up was interrupted. Confirm these details to finish.",
+		message: "Your sign-up was interrupted. Enter your details again to finish.",
 		role: "I am",
 		parent: "A parent or guardian",
 		staff: "School staff",
@@ -94,14 +94,18 @@ export const auth = {
 		revoked: "{{name}} is signed out",
 	},
 	profile: { title: "Your profile", saved: "Profile saved" },
-	changePassword: { title: "Change password", saved: "Password changed" },
+	changePassword: {
+		title: "Change password",
+		message: "Choose one that you don’t use anywhere else.",
+		saved: "Password changed",
+	},
 	deleteAccount: {
 		title: "Delete account",
 		heading: "This can’t be undone",
 		message: "Here’s what happens when you delete your account.",
 		profileTitle: "Your details are deleted",
 		profileMessage: "Your name, email, phone, photo and messages.",
-		familyTitle: "Your family is deleted",
+		familyTitle: "Your family’s data is deleted",
 		familyMessage:
 			"Your children leave their school, and their photos, tasks, stars and certificates go. Guardians lose access.",
 		guardianTitle: "You leave the family",

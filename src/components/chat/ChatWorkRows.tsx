@@ -16,6 +16,7 @@ function MessagesRow(): ReactElement {
 		<SummaryRow
 			illustration="speechBalloon"
 			title={t("chat.work.messages")}
+			hasPendingWork={Boolean(unreadCount.data)}
 			summary={mapResult(unreadCount, (countText) =>
 				countText ? t("chat.work.unreadThreads", { countText }) : t("chat.work.writeToFamilies"),
 			)}
@@ -32,6 +33,7 @@ function ReportsRow(): ReactElement {
 		<SummaryRow
 			illustration="shield"
 			title={t("chat.reports.title")}
+			hasPendingWork={Boolean(openCount.data)}
 			summary={mapResult(openCount, (countText) =>
 				countText ? t("chat.work.openReports", { countText }) : t("chat.work.reportsHint"),
 			)}

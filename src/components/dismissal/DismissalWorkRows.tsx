@@ -13,7 +13,8 @@ export function DismissalWorkRows(): ReactElement | null {
 	const navigation = useNavigation()
 	const { schoolId, permissions } = useStaffUser()
 	const isOfficer = permissions.includes("dismissal")
-	const summary = mapResult(useRowCountText(isOfficer ? queryDismissalQueue(schoolId) : null), (countText) =>
+	const groupCount = useRowCountText(isOfficer ? queryDismissalQueue(schoolId) : null)
+	const summary = mapResult(groupCount, (countText) =>
 		countText === null ? t("dismissal.queue.emptyTitle") : t("dismissal.queue.waiting", { countText }),
 	)
 	if (!isOfficer) return null
@@ -24,6 +25,7 @@ export function DismissalWorkRows(): ReactElement | null {
 				illustration="automobile"
 				title={t("dismissal.queue.workTitle")}
 				summary={summary}
+				hasPendingWork={Boolean(groupCount.data)}
 				onPress={() => navigation.navigate("DismissalQueue")}
 			/>
 		</RowGroup>

@@ -28,7 +28,7 @@ export const PickupHistoryRow = memo(function PickupHistoryRow({
 			subtitle={
 				<Row gap="xs">
 					<Icon name={icon} size={15} color={tone} />
-					<AppText size="small" color="textSecondary">
+					<AppText size="small" color="textSecondary" numberOfLines={2}>
 						{group.status === "handed_over" ? getPicker(group, t).name : t(labelKey)}
 					</AppText>
 				</Row>

@@ -1,6 +1,9 @@
 import { formatFirstNames, getPicker, type PickupGroup } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
@@ -17,7 +20,19 @@ export const QueueRow = memo(function QueueRow({ group, statusTime }: Props): Re
 	const navigation = useNavigation()
 	const { labelKey, tone, icon } = PICKUP_STATUS_STYLES[group.status]
 	const picker = getPicker(group, t)
+	const isNarrow = useIsNarrow()
 	const separator = t("common.listSeparator")
+	const grades = [...new Set(group.children.map(({ grade }) => grade))]
+	const statusPill = group.isCodeLocked ? (
+		<Pill tone="red" icon="lock-closed" label={t("dismissal.queue.locked")} />
+	) : (
+		<Pill
+			tone={tone}
+			icon={icon}
+			label={statusTime}
+			accessibilityLabel={[t(labelKey), statusTime].join(separator)}
+		/>
+	)
 
 	return (
 		<ListRow
@@ -28,7 +43,7 @@ export const QueueRow = memo(function QueueRow({ group, statusTime }: Props): Re
 			subtitle={
 				<>
 					<AppText size="caption" color="textSecondary">
-						{t("common.grade", { grade: group.children.map(({ grade }) => grade).join(separator) })}
+						{t("common.grade", { grade: grades.join(separator) })}
 					</AppText>
 					<Row gap="xs">
 						<Avatar person={picker} size={20} />
@@ -36,21 +51,13 @@ export const QueueRow = memo(function QueueRow({ group, statusTime }: Props): Re
 							{picker.name}
 						</AppText>
 					</Row>
+					{isNarrow && <View style={styles.stackedPill}>{statusPill}</View>}
 				</>
 			}
-			trailing={
-				group.isCodeLocked ? (
-					<Pill tone="red" icon="lock-closed" label={t("dismissal.queue.locked")} />
-				) : (
-					<Pill
-						tone={tone}
-						icon={icon}
-						label={statusTime}
-						accessibilityLabel={[t(labelKey), statusTime].join(separator)}
-					/>
-				)
-			}
+			trailing={!isNarrow && statusPill}
 			onPress={() => navigation.navigate("Handover", { groupId: group.id })}
 		/>
 	)
 })
+
+const styles = StyleSheet.create({ stackedPill: { marginTop: theme.spacing.xs } })

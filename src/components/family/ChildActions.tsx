@@ -60,7 +60,7 @@ export function ChildActions({ child }: { child: Child }): ReactElement {
 			/>
 			<ConfirmSheet
 				isVisible={openSheetName === "remove"}
-				illustration="wastebasket"
+				illustration="warning"
 				title={t("family.child.removeTitle", { name })}
 				message={t("family.child.removeMessage")}
 				confirmLabel={t("family.child.remove", { name })}

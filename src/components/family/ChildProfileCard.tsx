@@ -35,7 +35,7 @@ export function ChildProfileCard({ child }: { child: Child }): ReactElement {
 			<Row>
 				<Avatar person={child} size={84} hasRing />
 				<Column fill>
-					<AppText bold size="title" color="textInverse">
+					<AppText bold size="title" color="textInverse" numberOfLines={2}>
 						{child.name}
 					</AppText>
 					<AppText size="small" color="textInverseSecondary">

@@ -43,7 +43,9 @@ export function TextBox({
 	const [isFocused, setIsFocused] = useState(false)
 	const [isPasswordVisible, setIsPasswordVisible] = useState(false)
 
-	const usesArabicFont = language === "ar" || hasArabicLetters(inputProps.value ?? "")
+	// The Arabic font draws a hidden password's bullets too small to count.
+	const usesArabicFont =
+		(language === "ar" && kind !== "password") || hasArabicLetters(inputProps.value ?? "")
 	const textStyle: TextStyle = {
 		fontFamily: usesArabicFont ? theme.fonts.arabic.regular : theme.fonts.latin.regular,
 		// Unlike on Text, textAlign on TextInput is physical.

@@ -35,12 +35,14 @@ function ClerkWorkRows(): ReactElement {
 			<SummaryRow
 				illustration="shoppingBags"
 				title={t("purchases.handOver.title")}
+				hasPendingWork={Boolean(purchaseCount.data)}
 				summary={mapResult(purchaseCount, describeCount)}
 				onPress={() => navigation.navigate("UncollectedPurchases")}
 			/>
 			<SummaryRow
 				illustration="bentoBox"
 				title={t("purchases.meals.title")}
+				hasPendingWork={Boolean(mealCount.data)}
 				summary={mapResult(mealCount, describeCount)}
 				onPress={() => navigation.navigate("MealService")}
 			/>

@@ -1,8 +1,10 @@
 import { passwordChangeSchema } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { FormHeading } from "../../components/auth/FormHeading"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
+import { IllustrationTile } from "../../components/ui/Tile"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
@@ -25,7 +27,9 @@ export function ChangePasswordScreen(): ReactElement {
 	})
 
 	return (
-		<FormScreen form={form} title={t("auth.changePassword.title")} submitLabel={t("common.save")}>
+		<FormScreen form={form} submitLabel={t("common.save")}>
+			<IllustrationTile name="key" size={72} />
+			<FormHeading title={t("auth.changePassword.title")} message={t("auth.changePassword.message")} />
 			<TextField
 				control={form.control}
 				name="password"

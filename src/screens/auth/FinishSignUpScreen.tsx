@@ -8,6 +8,7 @@ import { ChipField } from "../../components/form/ChipField"
 import { FormScreen } from "../../components/form/FormScreen"
 import { Button } from "../../components/ui/Button"
 import { LaunchView } from "../../components/ui/LaunchView"
+import { Logo } from "../../components/ui/Logo"
 import { useSignOut } from "../../hooks/session/useSignOut"
 import { useLanguage, useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
@@ -51,6 +52,7 @@ function ProfileForm({ onSubmit }: SubmitProps): ReactElement {
 			confirmsDiscard={false}
 			headerActions={<LanguageButton />}
 		>
+			<Logo size={72} />
 			<FormHeading title={t("auth.finishSignUp.title")} message={t("auth.finishSignUp.message")} />
 			<ChipField
 				control={form.control}

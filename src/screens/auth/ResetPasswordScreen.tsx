@@ -6,6 +6,7 @@ import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { Screen } from "../../components/ui/Screen"
+import { IllustrationTile } from "../../components/ui/Tile"
 import { useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
 import { useZodForm } from "../../hooks/useZodForm"
@@ -40,6 +41,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
 	}
 	return (
 		<FormScreen form={form} submitLabel={t("auth.resetPassword.submit")} confirmsDiscard={false}>
+			<IllustrationTile name="key" size={72} />
 			<FormHeading title={t("auth.resetPassword.title")} message={t("auth.resetPassword.message")} />
 			<TextField
 				control={form.control}

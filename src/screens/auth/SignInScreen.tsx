@@ -6,6 +6,7 @@ import { LanguageButton } from "../../components/auth/LanguageButton"
 import { FormScreen } from "../../components/form/FormScreen"
 import { TextField } from "../../components/form/TextField"
 import { Button } from "../../components/ui/Button"
+import { Logo } from "../../components/ui/Logo"
 import { useLocale } from "../../hooks/useLocale"
 import { useServices } from "../../hooks/useServices"
 import { useZodForm } from "../../hooks/useZodForm"
@@ -28,6 +29,7 @@ export function SignInScreen(): ReactElement {
 			confirmsDiscard={false}
 			headerActions={<LanguageButton />}
 		>
+			<Logo size={72} />
 			<FormHeading title={t("auth.signIn.title")} message={t("auth.signIn.message")} />
 			<TextField
 				control={form.control}

@@ -16,12 +16,14 @@ import { ValueRow } from "../../components/ui/ValueRow"
 import { useChild } from "../../hooks/family/useChild"
 import { useSchool } from "../../hooks/school/useSchool"
 import { useCurrentUser } from "../../hooks/useCurrentUser"
+import { useIsNarrow } from "../../hooks/useIsNarrow"
 import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 
 function ChildDetail({ child }: { child: Child }): ReactElement {
 	const { t, language } = useLocale()
 	const navigation = useNavigation()
+	const isNarrow = useIsNarrow()
 	const isOwner = useCurrentUser().role === "parent"
 	const { data: school } = useSchool(child.schoolId)
 	const age = getAge(child.birthDate, useToday(child.timeZone))
@@ -41,7 +43,7 @@ function ChildDetail({ child }: { child: Child }): ReactElement {
 			<Row gap="lg">
 				<Avatar person={child} size={88} hasRing />
 				<Column fill align="flex-start" gap="xs">
-					<AppText role="heading" bold size="title">
+					<AppText role="heading" bold size={isNarrow ? "subtitle" : "title"}>
 						{child.name}
 					</AppText>
 					<Row wrap gap="sm">
