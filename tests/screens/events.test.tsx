@@ -59,6 +59,16 @@ describe("virtual classes", () => {
 		expect(await screen.findByDisplayValue("Decimals")).toBeVisible()
 	})
 
+	it("moves the end time when the start time changes", async () => {
+		const { teacher } = await createClassFixture(server)
+		await renderApp({ user: teacher, path: "classes" })
+		await pressButton("Edit Fractions")
+
+		await pickDate("Starts", "18:30")
+
+		expect(await screen.findByText(/^7:30\spm$/)).toBeVisible()
+	})
+
 	it("marks a class that the teacher cancels", async () => {
 		const { teacher } = await createClassFixture(server)
 		await renderApp({ user: teacher, path: "classes" })

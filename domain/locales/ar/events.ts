@@ -71,6 +71,7 @@ export const events = {
 	},
 	registration: {
 		register: "تسجيل",
+		registerSibling: "تسجيل طفل آخر",
 		registerNamed: "تسجيل في {{title}}",
 		question: "مَن سيشارك؟",
 		confirm: "تأكيد التسجيل",

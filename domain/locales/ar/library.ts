@@ -42,7 +42,7 @@ export const library = {
 	},
 	history: {
 		title: "سجل القراءة",
-		returned: "أُعيد: {{date}}",
+		returned: "أُعيد في {{date}}",
 		emptyTitle: "لا كتب مقروءة بعد",
 		emptyMessage: "يظهر كل كتاب هنا بعد إرجاعه إلى المكتبة.",
 	},

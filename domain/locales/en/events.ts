@@ -60,6 +60,7 @@ export const events = {
 	},
 	registration: {
 		register: "Register",
+		registerSibling: "Register another child",
 		registerNamed: "Register for {{title}}",
 		question: "Who’s going?",
 		confirm: "Confirm registration",

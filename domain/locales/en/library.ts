@@ -2,7 +2,7 @@ export const library = {
 	title: "Library",
 	searchPlaceholder: "Search by title or author",
 	browse: "Find a book",
-	allGenres: "Every genre",
+	allGenres: "All genres",
 	genres: {
 		stories: "Stories",
 		adventure: "Adventure",
@@ -38,7 +38,7 @@ export const library = {
 	},
 	history: {
 		title: "Reading history",
-		returned: "Returned: {{date}}",
+		returned: "Returned {{date}}",
 		emptyTitle: "No finished books yet",
 		emptyMessage: "Each book appears here once it’s back in the library.",
 	},

@@ -1,5 +1,6 @@
 import { getSlotPhase, isClassJoinable, isSlotClosed, joinDetails, type VirtualClass } from "@najma/domain"
 import type { ReactElement, ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import { formatCountdown } from "../../helpers/countdown"
 import { useSlotText } from "../../hooks/events/useSlotText"
 import { useLocale } from "../../hooks/useLocale"
@@ -34,7 +35,7 @@ function ClassStatusRow({
 	const phase = getSlotPhase(virtualClass, now)
 	const isJoinable = isClassJoinable(virtualClass, now)
 	return (
-		<Row wrap gap="sm" justify="space-between">
+		<Row wrap gap="sm">
 			{phase === "upcoming" ? (
 				<Pill
 					tone={isJoinable ? "gold" : "blue"}
@@ -44,7 +45,11 @@ function ClassStatusRow({
 			) : (
 				<PhasePill phase={phase} />
 			)}
-			{!isSlotClosed(virtualClass, now) && <Row gap="sm">{renderActions(isJoinable)}</Row>}
+			{!isSlotClosed(virtualClass, now) && (
+				<Row gap="sm" justify="flex-end" style={styles.actions}>
+					{renderActions(isJoinable)}
+				</Row>
+			)}
 		</Row>
 	)
 }
@@ -69,13 +74,13 @@ export function ClassCard({
 					<AppText bold size="subtitle" color={isFeatured ? "textInverse" : "text"}>
 						{virtualClass.title}
 					</AppText>
-					<AppText size="small" color={detailColor}>
-						{hostText}
-					</AppText>
 				</Column>
 				{avatar}
 			</Row>
-			<IconText icon="calendar-outline" text={slotText} color={detailColor} />
+			<Column gap="xs">
+				<IconText icon="calendar-outline" text={slotText} color={detailColor} />
+				{hostText !== "" && <IconText icon="person-outline" text={hostText} color={detailColor} />}
+			</Column>
 			<ClassStatusRow
 				key={virtualClass.id}
 				virtualClass={virtualClass}
@@ -85,3 +90,5 @@ export function ClassCard({
 		</Container>
 	)
 }
+
+const styles = StyleSheet.create({ actions: { flexGrow: 1 } })

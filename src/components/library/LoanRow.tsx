@@ -1,7 +1,6 @@
-import type { Loan } from "@najma/domain"
+import { formatDate, getLocalDate, type Loan } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
-import { useDateFormat } from "../../hooks/useDateFormat"
 import { useLocale } from "../../hooks/useLocale"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
@@ -10,9 +9,9 @@ import { DueDatePill } from "./DueDatePill"
 
 /** A loan as its family sees it. */
 export const LoanRow = memo(function LoanRow({ loan }: { loan: Loan }): ReactElement {
-	const { t } = useLocale()
+	const { t, language } = useLocale()
 	const navigation = useNavigation()
-	const { formatInstantDay } = useDateFormat(loan.timeZone)
+
 	return (
 		<ListRow
 			leading={<BookCover book={loan} width={40} />}
@@ -24,7 +23,9 @@ export const LoanRow = memo(function LoanRow({ loan }: { loan: Loan }): ReactEle
 					<Pill
 						tone="green"
 						icon="checkmark-circle"
-						label={t("library.history.returned", { date: formatInstantDay(loan.returnedAt) })}
+						label={t("library.history.returned", {
+							date: formatDate(getLocalDate(new Date(loan.returnedAt), loan.timeZone), language, "dayMonth"),
+						})}
 					/>
 				)
 			}

@@ -1,4 +1,4 @@
-import { type Enrollment, formatDate, getFirstName, joinDetails } from "@najma/domain"
+import { type Enrollment, formatDate, getFirstName } from "@najma/domain"
 import { memo, type ReactElement } from "react"
 import { showSuccessToast } from "../../helpers/toasts"
 import { useEnrollmentChecks } from "../../hooks/school/useEnrollmentChecks"
@@ -47,10 +47,10 @@ export const EnrollmentCard = memo(function EnrollmentCard({
 						{child.name}
 					</AppText>
 					<AppText size="small" color="textSecondary">
-						{joinDetails(
-							t("common.grade", { grade }),
-							t("school.enrollments.born", { date: formatDate(child.birthDate, language) }),
-						)}
+						{t("common.grade", { grade })}
+					</AppText>
+					<AppText size="small" color="textSecondary">
+						{t("school.enrollments.born", { date: formatDate(child.birthDate, language) })}
 					</AppText>
 				</Column>
 			</Row>

@@ -74,6 +74,7 @@ export function PagedList<Row extends StoredDocument>({
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			showsVerticalScrollIndicator={false}
+			contentContainerStyle={rows.length === 0 ? styles.fillHeight : undefined}
 			ListHeaderComponent={
 				header ? (
 					<Column gap="md" style={[styles.gutter, styles.header]}>
@@ -82,7 +83,7 @@ export function PagedList<Row extends StoredDocument>({
 				) : null
 			}
 			ListEmptyComponent={
-				<View style={styles.gutter}>
+				<View style={[styles.gutter, styles.fillHeight]}>
 					<QueryView result={result} skeleton={skeleton}>
 						{() => empty}
 					</QueryView>
@@ -99,6 +100,7 @@ export function PagedList<Row extends StoredDocument>({
 
 const styles = StyleSheet.create({
 	gutter: { paddingHorizontal: theme.spacing.lg },
+	fillHeight: { flexGrow: 1 },
 	header: { paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.md },
 	sectionTitle: { marginBottom: theme.spacing.sm },
 	card: { marginBottom: theme.spacing.md },

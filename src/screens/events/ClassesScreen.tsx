@@ -29,7 +29,7 @@ function ChildClasses({ child }: { child: Child }): ReactElement {
 						{nextClass && <IconText icon="information-circle-outline" text={t("events.classes.joinHint")} />}
 					</>
 				}
-				skeleton={<CardSkeletons height={170} />}
+				skeleton={<CardSkeletons />}
 				renderRow={(virtualClass) => (
 					<FamilyClassCard
 						virtualClass={virtualClass}

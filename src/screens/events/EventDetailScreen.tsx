@@ -22,6 +22,7 @@ function EventDetail({ event, school }: EventWithSchool): ReactElement {
 	const isChild = useCurrentUser().role === "child"
 	const attendance = useEventAttendance(event)
 	const candidates = attendance.data?.registrableChildren ?? []
+	const hasRegisteredChild = Boolean(attendance.data?.registeredChildren.length)
 	const [registrationRequest, setRegistrationRequest] = useState<RegistrationRequest | null>(null)
 
 	return (
@@ -30,7 +31,9 @@ function EventDetail({ event, school }: EventWithSchool): ReactElement {
 			footer={
 				candidates.length > 0 && (
 					<Button
-						label={t("events.registration.register")}
+						label={t(
+							hasRegisteredChild ? "events.registration.registerSibling" : "events.registration.register",
+						)}
 						onPress={() => setRegistrationRequest({ event, candidates })}
 					/>
 				)

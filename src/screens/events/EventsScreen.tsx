@@ -24,7 +24,7 @@ function SchoolEvents({ child }: { child: Child }): ReactElement {
 				result={result}
 				layout="cards"
 				header={hasOtherSchool && <ChildPicker />}
-				skeleton={<CardSkeletons height={280} />}
+				skeleton={<CardSkeletons hasBanner />}
 				renderRow={(event) => (
 					<FamilyEventCard event={event} timeZone={child.timeZone} onRegister={setRegistrationRequest} />
 				)}

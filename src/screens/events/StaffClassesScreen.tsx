@@ -46,7 +46,7 @@ function GradeClasses({ school, grade, gradePicker }: GradeSelection): ReactElem
 				result={result}
 				layout="cards"
 				header={gradePicker}
-				skeleton={<CardSkeletons height={170} />}
+				skeleton={<CardSkeletons />}
 				renderRow={(virtualClass) => (
 					<StaffClassCard
 						virtualClass={virtualClass}

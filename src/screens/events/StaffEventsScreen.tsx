@@ -40,7 +40,7 @@ function StaffEvents({ school }: { school: School }): ReactElement {
 						onSelect={setSelectedTab}
 					/>
 				}
-				skeleton={<CardSkeletons height={280} />}
+				skeleton={<CardSkeletons hasBanner />}
 				renderRow={(event) => <StaffEventCard event={event} timeZone={school.timeZone} />}
 				empty={
 					<EmptyState
