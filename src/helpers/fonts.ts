@@ -1,4 +1,3 @@
-import Ionicons from "@expo/vector-icons/Ionicons"
 import { BalooBhaijaan2_500Medium } from "@expo-google-fonts/baloo-bhaijaan-2/500Medium"
 import { BalooBhaijaan2_700Bold } from "@expo-google-fonts/baloo-bhaijaan-2/700Bold"
 import { Nunito_600SemiBold } from "@expo-google-fonts/nunito/600SemiBold"
@@ -9,5 +8,5 @@ export const fontAssets = {
 	BalooBhaijaan2_700Bold,
 	Nunito_600SemiBold,
 	Nunito_800ExtraBold,
-	...Ionicons.font,
+	Ionicons: require("@react-native-vector-icons/ionicons/fonts/Ionicons.ttf"),
 }

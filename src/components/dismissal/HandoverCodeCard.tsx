@@ -1,7 +1,7 @@
 import { encodeHandoverQr, formatCode } from "@najma/domain"
 import { type ReactElement, useState } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
-import QRCode from "react-native-qrcode-svg"
+import QRCode from "react-qr-code"
 import { theme } from "../../helpers/theme"
 import { useLocale } from "../../hooks/useLocale"
 import { AppText } from "../ui/AppText"
@@ -23,9 +23,8 @@ export function HandoverCodeCard({ groupId, handoverCode }: Props): ReactElement
 	const inlineQrSize = Math.min(useWindowDimensions().width - RESERVED_WIDTH, MAX_INLINE_QR_SIZE)
 	const qrProps = {
 		value: encodeHandoverQr({ groupId, handoverCode }),
-		color: theme.colors.text,
-		ecl: "L",
-	} as const
+		fgColor: theme.colors.text,
+	}
 
 	return (
 		<>

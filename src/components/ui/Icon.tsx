@@ -1,10 +1,10 @@
-import Ionicons from "@expo/vector-icons/Ionicons"
+import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { type ColorName, getColor } from "../../helpers/theme"
 import { useLanguage } from "../../hooks/useLocale"
 
-export type IconName = keyof typeof Ionicons.glyphMap
+export type IconName = IoniconsIconName
 
 type Props = { name: IconName; size?: number; color?: ColorName }
 
