@@ -18,12 +18,13 @@ function hideToastAndRun(action: () => unknown): unknown {
 
 function renderMessageToast({
 	type,
+	isVisible,
 	text1,
 	props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
 	if (!text1) return null
 	return (
-		<Card style={styles.toast}>
+		<Card aria-hidden={!isVisible} style={styles.toast}>
 			{type === "error" ? (
 				<IconTile name="alert-circle" tone="red" />
 			) : (
@@ -47,13 +48,14 @@ function renderMessageToast({
 }
 
 function renderNotificationToast({
+	isVisible,
 	text1,
 	text2,
 	props,
 	onPress,
 }: ToastConfigParams<{ illustration: IllustrationName }>): ReactElement {
 	return (
-		<Card onPress={() => hideToastAndRun(onPress)} style={styles.toast}>
+		<Card aria-hidden={!isVisible} onPress={() => hideToastAndRun(onPress)} style={styles.toast}>
 			<IllustrationTile name={props.illustration} size={44} />
 			<Column fill>
 				<AppText bold size="small" numberOfLines={1}>
@@ -67,6 +69,7 @@ function renderNotificationToast({
 	)
 }
 
+// A dismissed toast stays mounted off screen, so each renderer hides it from screen readers.
 const toastConfig: ToastConfig = {
 	success: renderMessageToast,
 	error: renderMessageToast,
