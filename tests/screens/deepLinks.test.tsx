@@ -14,12 +14,14 @@ import { connectAppServer } from "../support/server"
 
 const server = connectAppServer()
 
-const kindCases = Object.entries(notificationKinds).flatMap(([kind, { path, recipients }]) =>
-	recipients.map((recipient: Access) => ({ kind, path, recipient })),
-)
-const screenCases = [
-	...new Map(kindCases.map((kindCase) => [`${kindCase.recipient} ${kindCase.path}`, kindCase])).values(),
-]
+const kinds: { path: string; recipients: readonly Access[] }[] = Object.values(notificationKinds)
+const allRecipients = [...new Set(kinds.flatMap(({ recipients }) => recipients))]
+
+function listPaths(recipient: Access) {
+	return [
+		...new Set(kinds.filter(({ recipients }) => recipients.includes(recipient)).map(({ path }) => path)),
+	]
+}
 
 async function createRecipient(recipient: Access) {
 	const fixture = await createTestFamily(server)
@@ -36,16 +38,28 @@ function buildStaleLink(path: string, childId: string) {
 	return buildDeepLink(path, { ...params, childId, grade: "4B" }, childId)
 }
 
-describe("the deep link of every notification kind", () => {
-	it.each(screenCases)("opens $path for a $recipient", async ({ path, recipient }) => {
+describe.each(allRecipients)("each notification link for recipient %s", (recipient) => {
+	it("resolves to a screen of that role", async () => {
 		const { user, childId } = await createRecipient(recipient)
-		const link = buildStaleLink(path, childId)
+
+		const unresolvedPaths = listPaths(recipient).filter(
+			(path) => !resolveDeepLink(buildStaleLink(path, childId), getUserRouteTable(user)),
+		)
+
+		expect(unresolvedPaths).toEqual([])
+	})
+
+	it("loads without an error after its record is deleted", async () => {
+		const { user, childId } = await createRecipient(recipient)
 		const { services } = await renderApp({ user })
+		const failedPaths: string[] = []
 
-		act(() => services.pushGateway.tapPush(link))
+		for (const path of listPaths(recipient)) {
+			act(() => services.pushGateway.tapPush(buildStaleLink(path, childId)))
+			await waitFor(() => expect(screen.queryAllByLabelText("Loading").length).toBe(0))
+			if (screen.queryAllByText("That didn’t load").length > 0) failedPaths.push(path)
+		}
 
-		expect(resolveDeepLink(link, getUserRouteTable(user))).not.toBeNull()
-		await waitFor(() => expect(screen.queryAllByLabelText("Loading")).toHaveLength(0))
-		expect(screen.queryAllByText("That didn’t load")).toHaveLength(0)
+		expect(failedPaths).toEqual([])
 	})
 })
