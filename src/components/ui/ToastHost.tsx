@@ -58,7 +58,7 @@ function renderNotificationToast({
 		<Card aria-hidden={!isVisible} onPress={() => hideToastAndRun(onPress)} style={styles.toast}>
 			<IllustrationTile name={props.illustration} size={44} />
 			<Column fill>
-				<AppText bold size="small" numberOfLines={1}>
+				<AppText bold size="small" numberOfLines={2}>
 					{text1}
 				</AppText>
 				<AppText size="small" color="textSecondary" numberOfLines={2}>
