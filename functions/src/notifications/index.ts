@@ -1,6 +1,7 @@
 import { announcementsCollection, notificationsCollection } from "@najma/domain"
 import { onDocumentCreated } from "firebase-functions/firestore"
 import type { ServerArea } from "../core/area"
+import { createTriggerHandler } from "../core/createTriggerHandler"
 import { deleteAnnouncement } from "./deleteAnnouncement"
 import { getPushAvailability } from "./getPushAvailability"
 import { markAllNotificationsRead } from "./markAllNotificationsRead"
@@ -18,12 +19,13 @@ export const notificationsArea: ServerArea<"notifications"> = {
 		registerDevice,
 	},
 	createExtraFunctions: (context) => ({
-		sendPush: onDocumentCreated(`${notificationsCollection.name}/{notificationId}`, (event) =>
-			sendPush(context, notificationsCollection.schema.parse(event.data?.data())),
+		sendPush: onDocumentCreated(
+			`${notificationsCollection.name}/{notificationId}`,
+			createTriggerHandler(notificationsCollection, (notification) => sendPush(context, notification)),
 		),
 		notifyAnnouncementAudience: onDocumentCreated(
 			{ document: `${announcementsCollection.name}/{announcementId}`, retry: true },
-			(event) => notifyAudience(context, announcementsCollection.schema.parse(event.data?.data())),
+			createTriggerHandler(announcementsCollection, (announcement) => notifyAudience(context, announcement)),
 		),
 	}),
 }

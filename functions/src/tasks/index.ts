@@ -1,6 +1,7 @@
 import { approvalsCollection } from "@najma/domain"
 import { onDocumentDeleted } from "firebase-functions/firestore"
 import type { ServerArea } from "../core/area"
+import { createTriggerHandler } from "../core/createTriggerHandler"
 import { markApprovalNotificationsRead } from "./approvalQueue"
 import { approveTask } from "./approveTask"
 import { approveTasks } from "./approveTasks"
@@ -55,8 +56,11 @@ export const tasksArea: ServerArea<"tasks"> = {
 	},
 	// A trigger, so that a decision waits for no query.
 	createExtraFunctions: (context) => ({
-		markApprovalNotificationsRead: onDocumentDeleted(`${approvalsCollection.name}/{approvalId}`, (event) =>
-			markApprovalNotificationsRead(context, approvalsCollection.schema.parse(event.data?.data())),
+		markApprovalNotificationsRead: onDocumentDeleted(
+			`${approvalsCollection.name}/{approvalId}`,
+			createTriggerHandler(approvalsCollection, (approval) =>
+				markApprovalNotificationsRead(context, approval),
+			),
 		),
 	}),
 }
