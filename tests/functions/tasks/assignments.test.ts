@@ -131,6 +131,21 @@ describe("a change of the grade's roster", () => {
 		expect(await listChildTasks(sibling)).toEqual([])
 	})
 
+	it("gives a newly enrolled student an overdue assignment once it is extended", async () => {
+		const { teacher, assignmentId } = await postAssignment()
+		const sibling = await createTestChild(server, fixture, { enrollmentStatus: "pending" })
+		server.clock.advanceTime(DAY_MS)
+		await enrollChild(sibling)
+
+		await server.callFunction(teacher, "updateAssignment", {
+			assignmentId,
+			title: "Fractions",
+			dueDate: "2027-03-11",
+		})
+
+		expect(await listChildTasks(sibling)).toMatchObject([{ assignmentId, dueDate: "2027-03-11" }])
+	})
+
 	it("gives a moved student one task when the move is retried", async () => {
 		await postAssignment()
 		const sibling = await createTestChild(server, fixture, { grade: "5A" })
