@@ -132,6 +132,7 @@ export const commonErrors = {
 	"permission-denied": "لا يملك حسابك صلاحية هذا الإجراء.",
 	"owner-only": "هذا الإجراء متاح لصاحب الحساب فقط.",
 	"not-found": "لم يعد هذا متاحًا.",
+	"request-already-saved": "نجحت المحاولة الأولى، لذلك لم تُحفظ هذه التعديلات. يمكن الرجوع للاطلاع عليها.",
 	"invalid-input": "إحدى القيم غير صحيحة. {{validationMessage}}.",
 	"enrollment-not-confirmed": "لم تؤكد المدرسة تسجيل {{name}} بعد.",
 	"insufficient-balance": "الرصيد غير كافٍ: ينقص {{shortfallMinor}}",

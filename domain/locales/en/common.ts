@@ -120,6 +120,8 @@ export const commonErrors = {
 	"permission-denied": "Your account isn’t allowed to do this.",
 	"owner-only": "Only the account owner can do this.",
 	"not-found": "This is no longer available.",
+	"request-already-saved":
+		"Your first attempt went through, so these changes weren’t saved. Go back to see it.",
 	"invalid-input": "Something you entered isn’t valid. {{validationMessage}}.",
 	"enrollment-not-confirmed": "The school hasn’t confirmed {{name}} yet.",
 	"insufficient-balance": "Balance too low: need {{shortfallMinor}} more",

@@ -12,6 +12,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import type { Transaction } from "../core/transaction"
 import { notifyFamilyAdults, prefetchFamilies } from "../school/recipients"
 import { getGradeStudent } from "./gradeStudents"
@@ -42,7 +43,7 @@ export async function addBehaviourNotes(
 				getGradeStudent(transaction, caller, grade, childId),
 				transaction.find(behaviourNotesCollection, id),
 			])
-			if (savedNote) return
+			if (savedNote) return requireSameRequest(savedNote, content)
 
 			const note: BehaviourNote = {
 				...getChildScope(student),

@@ -12,6 +12,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild, requireConfirmedEnrollment } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyUsers } from "../notifications/notifyUsers"
 import { listGradeStaffIds } from "../school/recipients"
 
@@ -27,7 +28,7 @@ export async function sendAbsenceNote(
 			getFamilyChild(transaction, caller, childId),
 			transaction.find(absenceNotesCollection, id),
 		])
-		if (savedNote) return
+		if (savedNote) return requireSameRequest(savedNote, { ...content, childId })
 		requireConfirmedEnrollment(child)
 
 		const scope = getChildScope(child)

@@ -16,6 +16,7 @@ import {
 } from "@najma/domain"
 import type { DocumentReader } from "../core/documentReader"
 import { getSchoolDocument, requireGradeAccess } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import type { Transaction } from "../core/transaction"
 import { addCertificate } from "./certificateRecords"
 
@@ -72,19 +73,19 @@ export async function addBatch(
 	const batchId = getRequestDocumentId(caller.id, requestId)
 	const [firstDocument] = documents
 	if (!firstDocument) throw new Error(`batchId=${batchId}: expected at least one document`)
-	if (await transaction.find(certificateBatchesCollection, batchId)) return null
-
 	const { kind, emblem, title } = firstDocument.wording
+	const summary = { grade, kind, emblem, title, termId, certificateCount: documents.length }
+	const existingBatch = await transaction.find(certificateBatchesCollection, batchId)
+	if (existingBatch) {
+		requireSameRequest(existingBatch, summary)
+		return null
+	}
+
 	transaction.set(certificateBatchesCollection, {
+		...summary,
 		id: batchId,
 		schoolId: caller.schoolId,
-		grade,
-		kind,
-		emblem,
-		title,
-		termId,
 		issuedAt: transaction.now.toISOString(),
-		certificateCount: documents.length,
 		openedCount: 0,
 	})
 	return Promise.all(

@@ -2,11 +2,13 @@ import {
 	EVENT_REMINDER_LEAD_TIME_MS,
 	eventsCollection,
 	getRequestDocumentId,
+	getSlotInstants,
 	type HandlerInput,
 	type OperationOutput,
 	schoolsCollection,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { enqueueNotificationJob, runNotificationJob } from "./notificationJobs"
 import { buildTimeSlot } from "./timeSlots"
 
@@ -23,7 +25,8 @@ export async function createEvent(
 			transaction.find(eventsCollection, id),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		if (existingEvent) return null
+		if (existingEvent)
+			return requireSameRequest(existingEvent, { ...details, ...getSlotInstants(times, school.timeZone) })
 
 		const slot = buildTimeSlot({
 			times,

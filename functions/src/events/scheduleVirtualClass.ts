@@ -1,6 +1,7 @@
 import {
 	AppError,
 	getRequestDocumentId,
+	getSlotInstants,
 	type HandlerInput,
 	JOIN_LEAD_TIME_MS,
 	meetingLinksCollection,
@@ -11,6 +12,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyGrade } from "./eventNotifications"
 import { buildTimeSlot } from "./timeSlots"
 
@@ -34,7 +36,11 @@ export async function scheduleVirtualClass(
 			transaction.find(virtualClassesCollection, id),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		if (existingClass) return
+		if (existingClass) {
+			const instants = getSlotInstants(times, school.timeZone)
+			requireSameRequest(existingClass, { ...instants, title, illustration, grade, roomName })
+			return requireSameRequest(await transaction.get(meetingLinksCollection, id), { meetingUrl })
+		}
 		if (!school.grades.includes(grade)) {
 			throw new AppError("not-found", `schoolId=${school.id} has no grade=${grade}`)
 		}

@@ -13,6 +13,7 @@ import {
 	usersCollection,
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { getOwnMedia } from "../media/mediaFiles"
 import { requestEnrollment } from "../school/enrollment"
 import { getSchoolByJoinCode } from "../school/joinCodes"
@@ -28,7 +29,11 @@ export async function addChild(
 
 	await context.database.runTransaction(async (transaction) => {
 		const { childIds } = await transaction.get(familiesCollection, familyId)
-		if (childIds.includes(childId)) return
+		if (childIds.includes(childId))
+			return requireSameRequest(await transaction.get(childrenCollection, childId), {
+				...details,
+				schoolId: school.id,
+			})
 		if (childIds.length >= MAX_CHILDREN_PER_FAMILY) {
 			throw new AppError("too-many-children", `familyId=${familyId} has ${childIds.length} children`, {
 				limit: MAX_CHILDREN_PER_FAMILY,

@@ -6,6 +6,7 @@ import {
 	type OperationOutput,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 
 export async function addBook(
 	{ requestId, ...fields }: HandlerInput<"addBook">,
@@ -13,7 +14,8 @@ export async function addBook(
 ): Promise<OperationOutput<"addBook">> {
 	const bookId = getRequestDocumentId(caller.id, requestId)
 	await database.runTransaction(async (transaction) => {
-		if (await transaction.find(booksCollection, bookId)) return
+		const existingBook = await transaction.find(booksCollection, bookId)
+		if (existingBook) return requireSameRequest(existingBook, fields)
 		transaction.set(
 			booksCollection,
 			buildBook({ ...fields, id: bookId, schoolId: caller.schoolId, lentCount: 0, isArchived: false }),

@@ -17,6 +17,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument, requireConfirmedEnrollment } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import type { Transaction } from "../core/transaction"
 import { getLoanSchedule } from "./getLoanSchedule"
 import { notifyAboutLoan } from "./notifyAboutLoan"
@@ -53,7 +54,7 @@ export async function lendBook(
 			getSchoolDocument(transaction, caller, booksCollection, bookId),
 			getSchoolDocument(transaction, caller, childrenCollection, childId),
 		])
-		if (existingLoan) return
+		if (existingLoan) return requireSameRequest(existingLoan, { bookId, childId, dueDate })
 		requireConfirmedEnrollment(child)
 		await requireLendableBook(transaction, book, child)
 

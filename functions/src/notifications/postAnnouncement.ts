@@ -8,6 +8,7 @@ import {
 	WHOLE_SCHOOL,
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 
 export async function postAnnouncement(
 	{ requestId, ...draft }: HandlerInput<"postAnnouncement">,
@@ -23,7 +24,7 @@ export async function postAnnouncement(
 			transaction.find(announcementsCollection, id),
 			transaction.get(schoolsCollection, caller.schoolId),
 		])
-		if (existingAnnouncement) return
+		if (existingAnnouncement) return requireSameRequest(existingAnnouncement, draft)
 		if (![WHOLE_SCHOOL, ...school.grades].includes(draft.audience)) {
 			throw new AppError("not-found", `schoolId=${school.id} has no grade=${draft.audience}`)
 		}

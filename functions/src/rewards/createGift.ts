@@ -11,6 +11,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyGiftOffered } from "./giftNotifications"
 
 export async function createGift(
@@ -24,7 +25,7 @@ export async function createGift(
 			transaction.get(familiesCollection, caller.familyId),
 			fields.childId && getFamilyChild(transaction, caller, fields.childId),
 		])
-		if (existingGift) return
+		if (existingGift) return requireSameRequest(existingGift, fields)
 
 		const openGifts = await transaction.list(queryFamilyOpenGifts(family.id))
 		if (openGifts.length >= MAX_OPEN_GIFTS) {

@@ -10,6 +10,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { requireTargetAboveBalance } from "./goalGuards"
 import { notifyGoalSet } from "./goalNotifications"
 import { updateNextGoalStars } from "./goalProgress"
@@ -26,7 +27,11 @@ export async function createGoal(
 			getFamilyChild(transaction, caller, fields.childId),
 			transaction.list(queryOpenGoals(caller.familyId, fields.childId)),
 		])
-		if (existingGoal) return
+		if (existingGoal) {
+			// The saved reward also holds its currency or gift name.
+			const reward = fields.reward && { ...existingGoal.reward, ...fields.reward }
+			return requireSameRequest<typeof fields>(existingGoal, { ...fields, reward })
+		}
 		if (openGoals.length >= MAX_OPEN_GOALS) {
 			throw new AppError("too-many-goals", `childId=${child.id} has ${MAX_OPEN_GOALS} open goals`, {
 				limit: MAX_OPEN_GOALS,

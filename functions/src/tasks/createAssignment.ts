@@ -9,6 +9,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { setAssignmentStudents } from "./assignmentRoster"
 import { requireAvailableAssignmentDate } from "./assignmentTasks"
 
@@ -19,7 +20,11 @@ export function createAssignment(
 	const assignmentId = getRequestDocumentId(caller.id, requestId)
 	return database.runTransaction(async (transaction) => {
 		requireGradeAccess(caller, fields.grade)
-		if (await transaction.find(assignmentsCollection, assignmentId)) return { assignmentId }
+		const existingAssignment = await transaction.find(assignmentsCollection, assignmentId)
+		if (existingAssignment) {
+			requireSameRequest(existingAssignment, fields)
+			return { assignmentId }
+		}
 
 		const students = await transaction.list(queryGradeStudents(caller.schoolId, fields.grade))
 		if (students.length === 0)

@@ -7,16 +7,20 @@ import {
 	getLocalDate,
 	getNextScheduledDate,
 	getRequestDocumentId,
+	getRewardAmounts,
 	type HandlerInput,
 	MAX_SERIES_PER_CHILD,
 	type OperationOutput,
 	queryTaskSeries,
+	type RewardChoice,
 	taskContentSchema,
+	type TaskReward,
 	type TaskSchedule,
 	tasksCollection,
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import type { Transaction } from "../core/transaction"
 import { getSeriesTaskId, startSeries } from "./seriesTasks"
 import { requireAvailableDueDate, requireDueDateInRange } from "./taskGuards"
@@ -29,19 +33,32 @@ type Input = HandlerInput<"createTask">
 /** One child's part of a request. `id` names the task or series to create. */
 type ChildRequest = { id: string; caller: FamilyUser; child: Child; input: Input }
 
+function requireSameReward(saved: TaskReward, choice: RewardChoice): void {
+	requireSameRequest(
+		{ ...getRewardAmounts(saved), giftId: saved.giftId, type: choice.type },
+		{ starCount: 0, amountMinor: 0, giftId: null, ...choice },
+	)
+}
+
 async function createSingleTask(
 	transaction: Transaction,
 	{ id, caller, child, input }: ChildRequest,
 ): Promise<string> {
-	if (await transaction.find(tasksCollection, id)) return id
-
 	const { dueDate } = input
+	const content = taskContentSchema.parse(input)
+	const existingTask = await transaction.find(tasksCollection, id)
+	if (existingTask) {
+		requireSameRequest(existingTask, { ...content, dueDate })
+		requireSameReward(existingTask, input.reward)
+		return id
+	}
+
 	await requireAvailableDueDate(transaction, child, dueDate)
 	const task = buildTask({
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		...taskContentSchema.parse(input),
+		...content,
 		dueDate,
 		...(await reserveTaskReward(transaction, caller, child, input.reward)),
 		createdAt: transaction.now.toISOString(),
@@ -61,7 +78,13 @@ async function createSeries(
 	schedule: TaskSchedule,
 ): Promise<string> {
 	const existingSeries = await transaction.list(queryTaskSeries(child.familyId, child.id))
-	if (existingSeries.some((series) => series.id === id)) return getFirstTaskId(id, schedule)
+	const content = taskContentSchema.parse(input)
+	const savedSeries = existingSeries.find((series) => series.id === id)
+	if (savedSeries) {
+		requireSameRequest(savedSeries, { content, schedule })
+		requireSameReward(savedSeries.reward, input.reward)
+		return getFirstTaskId(id, schedule)
+	}
 
 	requireDueDateInRange(schedule.startDate, getLocalDate(transaction.now, child.timeZone))
 	if (existingSeries.length >= MAX_SERIES_PER_CHILD) {
@@ -79,7 +102,7 @@ async function createSeries(
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		content: taskContentSchema.parse(input),
+		content,
 		reward: await reserveTaskReward(transaction, caller, child, input.reward),
 		schedule,
 		createdAt: transaction.now.toISOString(),

@@ -7,6 +7,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { markSavingsGoalIfReached, postSavingsEntries } from "./savings"
 
 export function moveSavings(
@@ -14,13 +15,14 @@ export function moveSavings(
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
 	const entryId = getRequestDocumentId(caller.id, requestId)
+	const depositMinor = direction === "deposit" ? amountMinor : -amountMinor
 	return database.runTransaction(async (transaction) => {
 		const [{ savingsMinor, currency }, goal, existingEntry] = await Promise.all([
 			getFamilyChild(transaction, caller, childId),
 			transaction.find(savingsGoalsCollection, childId),
 			transaction.find(walletTransactionsCollection, entryId),
 		])
-		if (existingEntry) return
+		if (existingEntry) return requireSameRequest(existingEntry, { childId, amountMinor: depositMinor })
 		if (!goal) throw new AppError("not-found", `childId=${childId} has no savings goal`)
 		if (direction === "withdrawal" && amountMinor > savingsMinor) {
 			throw new AppError(
@@ -30,7 +32,7 @@ export function moveSavings(
 			)
 		}
 
-		await postSavingsEntries(transaction, goal, direction === "deposit" ? amountMinor : -amountMinor, entryId)
+		await postSavingsEntries(transaction, goal, depositMinor, entryId)
 		await markSavingsGoalIfReached(transaction, goal)
 	})
 }

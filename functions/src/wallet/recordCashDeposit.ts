@@ -8,6 +8,7 @@ import {
 } from "@najma/domain"
 import type { StaffContext } from "../core/context"
 import { getSchoolDocument, requireConfirmedEnrollment } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyAboutMoney } from "./notifyAboutMoney"
 import { postOfficeEntry } from "./officeEntries"
 
@@ -22,7 +23,7 @@ export function recordCashDeposit(
 			getSchoolDocument(transaction, caller, childrenCollection, childId),
 			transaction.find(cashTransactionsCollection, depositId),
 		])
-		if (existingDeposit) return
+		if (existingDeposit) return requireSameRequest(existingDeposit, { familyId: child.familyId, amountMinor })
 		requireConfirmedEnrollment(child)
 
 		const { ownerId, ownerName } = await transaction.get(familiesCollection, child.familyId)

@@ -10,6 +10,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyDocument } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { postOfficeEntry } from "./officeEntries"
 import { notifySchoolOffice } from "./payouts"
 
@@ -22,7 +23,8 @@ export function requestPayout(
 	return database.runTransaction(async (transaction) => {
 		const walletId = getParentWalletId(caller.familyId, schoolId)
 		const wallet = await getFamilyDocument(transaction, caller, parentWalletsCollection, walletId)
-		if (await transaction.find(cashTransactionsCollection, payoutId)) return
+		const existingPayout = await transaction.find(cashTransactionsCollection, payoutId)
+		if (existingPayout) return requireSameRequest(existingPayout, { schoolId, amountMinor })
 		const [openPayout] = await transaction.list(queryWalletPayoutRequest(caller.familyId, schoolId))
 		if (openPayout)
 			throw new AppError(

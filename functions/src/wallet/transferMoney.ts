@@ -10,6 +10,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyAboutMoney } from "./notifyAboutMoney"
 import { postTransfer } from "./postTransfer"
 
@@ -19,6 +20,7 @@ export function transferMoney(
 	{ caller, database }: FamilyContext,
 ): Promise<void> {
 	const entryId = getRequestDocumentId(caller.id, requestId)
+	const creditMinor = direction === "toChild" ? amountMinor : -amountMinor
 	return database.runTransaction(async (transaction) => {
 		const [child, existingEntry] = await Promise.all([
 			getFamilyChild(transaction, caller, childId),
@@ -26,7 +28,7 @@ export function transferMoney(
 			// Prefetched for the ledger, in the same round trip.
 			transaction.find(parentWalletsCollection, getParentWalletId(caller.familyId, schoolId)),
 		])
-		if (existingEntry) return
+		if (existingEntry) return requireSameRequest(existingEntry, { childId, amountMinor: -creditMinor })
 		if (child.schoolId !== schoolId) {
 			throw new AppError(
 				"wallet-school-changed",
@@ -36,7 +38,7 @@ export function transferMoney(
 
 		await postTransfer(transaction, child, {
 			entryId,
-			amountMinor: direction === "toChild" ? amountMinor : -amountMinor,
+			amountMinor: creditMinor,
 			ownerName: caller.name,
 			subtitle: localizeText((t) => note || t("wallet.entries.types.transfer")),
 		})

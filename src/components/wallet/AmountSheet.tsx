@@ -44,8 +44,7 @@ export function AmountSheet({
 	const form = useZodForm({
 		schema: z.object({ amountMinor: createMoneyTextSchema(currency), note: noteSchema }),
 		defaultValues: { amountMinor: "", note: "" },
-		// The same amount again is a retry; a different amount is a new request.
-		onSubmit: (values) => onSubmit({ ...values, requestId: `${requestId}-${values.amountMinor}` }),
+		onSubmit: (values) => onSubmit({ ...values, requestId }),
 	})
 	const suggestedTexts = suggestedAmounts.map((amountMinor) => formatAmount(amountMinor, currency))
 	const hint =

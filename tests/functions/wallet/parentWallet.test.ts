@@ -182,6 +182,16 @@ describe("a payout", () => {
 		expect(await getBalances(server, child)).toMatchObject({ parentMinor: 7000 })
 	})
 
+	it("is refused when its requestId is repeated with another amount", async () => {
+		const { parent, child } = await createFundedFamily(server, { parentMinor: 10_000 })
+		const request = buildMoneyRequest(child, 3000)
+		await server.callFunction(parent, "requestPayout", request)
+
+		const retry = server.callFunction(parent, "requestPayout", { ...request, amountMinor: 4000 })
+
+		await expect(retry).rejects.toMatchObject({ code: "request-already-saved" })
+	})
+
 	it("notifies the school's administrators", async () => {
 		const { admin } = await requestPayout()
 
