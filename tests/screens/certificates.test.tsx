@@ -54,7 +54,9 @@ describe("the list of certificates", () => {
 
 		await pressButton("Science Fair")
 
-		await waitFor(() => expect(screen.queryByText("New", { includeHiddenElements: true })).toBeNull())
+		await waitFor(() =>
+			expect(screen.queryByText("New", { includeHiddenElements: true })).not.toBeOnTheScreen(),
+		)
 	})
 
 	it("opens a downloaded file offline", async () => {

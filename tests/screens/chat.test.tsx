@@ -40,7 +40,7 @@ describe("the inbox", () => {
 
 		await fillField("Search by parent or student", "احمد")
 
-		await waitFor(() => expect(screen.queryByText("About Layla")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("About Layla")).not.toBeOnTheScreen())
 		expect(await screen.findByText("About Ahmad")).toBeVisible()
 	})
 

@@ -165,7 +165,7 @@ describe("the officer's queue", () => {
 
 		await server.callFunction(parent, "renewHandoverCode", { groupId })
 
-		await waitFor(() => expect(screen.queryByText(/This code is locked/)).toBeNull())
+		await waitFor(() => expect(screen.queryByText(/This code is locked/)).not.toBeOnTheScreen())
 	})
 
 	it("narrows to the groups that match a search", async () => {

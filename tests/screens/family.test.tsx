@@ -173,7 +173,7 @@ describe("guardians", () => {
 
 		await server.callFunction(invitee, "acceptInvitation", { code })
 
-		await waitFor(() => expect(screen.queryByText("Send by email")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Send by email")).not.toBeOnTheScreen())
 	})
 
 	it("shows the family's child after an invitation is accepted", async () => {

@@ -45,7 +45,7 @@ describe("the notification feed", () => {
 
 		await pressButton("Mark all read")
 
-		await waitFor(() => expect(screen.queryByLabelText("Unread")).toBeNull())
+		await waitFor(() => expect(screen.queryByLabelText("Unread")).not.toBeOnTheScreen())
 	})
 
 	it("registers the phone once the user turns pushes on", async () => {

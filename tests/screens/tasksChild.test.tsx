@@ -122,7 +122,7 @@ describe("the celebration", () => {
 		await screen.findByText("All done for today!", { includeHiddenElements: true })
 		await setConnected(false)
 		await pressButton("Yay!")
-		await waitFor(() => expect(screen.queryByText("You did it, Layla!")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("You did it, Layla!")).not.toBeOnTheScreen())
 
 		await renderApp({ user: fixture.child, isOffline: true })
 
