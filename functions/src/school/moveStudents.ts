@@ -11,7 +11,7 @@ export async function moveStudents(
 	context: StaffContext,
 ): Promise<void> {
 	const { caller, database } = context
-	const { children, previousGrades } = await database.runTransaction(async (transaction) => {
+	const children = await database.runTransaction(async (transaction) => {
 		const [school, students] = await Promise.all([
 			transaction.get(schoolsCollection, caller.schoolId),
 			Promise.all(childIds.map((id) => getSchoolDocument(transaction, caller, studentsCollection, id))),
@@ -25,14 +25,9 @@ export async function moveStudents(
 			transaction.update(studentsCollection, id, { grade })
 		}
 		await Promise.all(movingIds.map((id) => notifyEnrollmentChange(transaction, id, "moved")))
-		return {
-			children: await Promise.all(childIds.map((id) => transaction.get(childrenCollection, id))),
-			previousGrades: students.map((student) => student.grade),
-		}
+		return Promise.all(childIds.map((id) => transaction.get(childrenCollection, id)))
 	})
 	// Students already in the grade are included, so that a retry finishes hooks that failed.
 	await Promise.all(children.map((child) => runLifecycleHooks("onChildUpdate", context, child)))
-	for (const changedGrade of new Set([grade, ...previousGrades])) {
-		await syncGradeAssignments(context, caller.schoolId, changedGrade)
-	}
+	await syncGradeAssignments(context, caller.schoolId, grade)
 }

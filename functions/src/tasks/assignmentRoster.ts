@@ -17,7 +17,7 @@ import type { ServerContext } from "../core/context"
 import type { Transaction } from "../core/transaction"
 import { getAssignmentTaskId, listAssignmentTasks } from "./assignmentTasks"
 import { getFamilyAdultIds, notifyAboutTask } from "./taskNotifications"
-import { removeTask, saveTask } from "./taskStore"
+import { saveTask } from "./taskStore"
 
 /** A student who left the school and returned keeps the attempt that became their family's own task. */
 async function createStudentTask(
@@ -50,30 +50,25 @@ async function createStudentTask(
 	notifyAboutTask(transaction, [child.id, ...adultIds], { kind: "assignmentPosted", task, namedUser: child })
 }
 
-/** Gives each of `students` a task for `assignment`, and deletes the pending task of any other child. */
-export async function setAssignmentStudents(
+/** Gives a task to each of `students` who has none for `assignment`. */
+export async function addAssignmentStudents(
 	transaction: Transaction,
 	assignment: Assignment,
 	students: Student[],
 ): Promise<void> {
-	const studentIds = students.map(({ id }) => id)
-	const addedStudents = students.filter(({ id }) => !assignment.childIds.includes(id))
-	const formerStudentIds = assignment.childIds.filter((id) => !studentIds.includes(id))
+	const newStudents = students.filter(({ id }) => !assignment.childIds.includes(id))
+	if (newStudents.length === 0) return
+	await Promise.all(newStudents.map((student) => createStudentTask(transaction, assignment, student)))
 
-	await Promise.all(addedStudents.map((student) => createStudentTask(transaction, assignment, student)))
-	const formerTasks = await listAssignmentTasks(transaction, assignment.id, formerStudentIds)
-	await Promise.all(
-		formerTasks.filter(({ status }) => status === "pending").map((task) => removeTask(transaction, task)),
-	)
-
-	const tasks = await listAssignmentTasks(transaction, assignment.id, [...studentIds, ...formerStudentIds])
+	const childIds = [...assignment.childIds, ...newStudents.map(({ id }) => id)]
+	const tasks = await listAssignmentTasks(transaction, assignment.id, childIds)
 	transaction.update(assignmentsCollection, assignment.id, {
 		childIds: tasks.map(({ childId }) => childId),
 		doneChildIds: tasks.filter((task) => !isTaskOpen(task)).map(({ childId }) => childId),
 	})
 }
 
-/** Applies a grade's current roster to its assignments that are due today or later. Safe to run again. */
+/** Gives a grade's new students its assignments that are due today or later. Safe to run again. */
 export async function syncGradeAssignments(
 	{ clock, database }: ServerContext,
 	schoolId: string,
@@ -89,7 +84,7 @@ export async function syncGradeAssignments(
 					transaction.find(assignmentsCollection, id),
 					transaction.list(queryGradeStudents(schoolId, grade)),
 				])
-				if (assignment) await setAssignmentStudents(transaction, assignment, students)
+				if (assignment) await addAssignmentStudents(transaction, assignment, students)
 			})
 		}
 	}

@@ -10,7 +10,7 @@ import {
 import type { StaffContext } from "../core/context"
 import { requireGradeAccess } from "../core/guards"
 import { requireSameRequest } from "../core/requireSameRequest"
-import { setAssignmentStudents } from "./assignmentRoster"
+import { addAssignmentStudents } from "./assignmentRoster"
 import { requireAvailableAssignmentDate } from "./assignmentTasks"
 
 export function createAssignment(
@@ -39,7 +39,7 @@ export function createAssignment(
 		}
 		await requireAvailableAssignmentDate(transaction, assignment)
 		transaction.set(assignmentsCollection, assignment)
-		await setAssignmentStudents(transaction, assignment, students)
+		await addAssignmentStudents(transaction, assignment, students)
 		return { assignmentId }
 	})
 }

@@ -156,30 +156,24 @@ describe("a change of the grade's roster", () => {
 		expect((await server.database.get(childrenCollection, sibling.id)).taskCounts.pending).toBe(1)
 	})
 
-	it("lists the current students on the assignment", async () => {
+	it("adds a moved student to the assignment's list", async () => {
 		const { assignmentId } = await postAssignment()
 		const sibling = await createTestChild(server, fixture, { grade: "5A" })
 
 		await moveStudent(sibling, "4B")
-		await moveStudent(fixture.child, "5A")
 
-		expect((await server.database.get(assignmentsCollection, assignmentId)).childIds).toEqual([sibling.id])
+		expect((await server.database.get(assignmentsCollection, assignmentId)).childIds).toEqual([
+			fixture.child.id,
+			sibling.id,
+		])
 	})
 
-	it("deletes a moved student's pending homework from the previous grade", async () => {
-		await postAssignment()
+	it("keeps a moved student's pending homework from the previous grade", async () => {
+		const { task } = await postAssignment()
 
 		await moveStudent(fixture.child, "5A")
 
-		expect(await listChildTasks(fixture.child)).toEqual([])
-	})
-
-	it("keeps a moved student's submitted homework", async () => {
-		const submittedTask = await fixture.submitTask((await postAssignment()).task)
-
-		await moveStudent(fixture.child, "5A")
-
-		expect(await listChildTasks(fixture.child)).toEqual([submittedTask])
+		expect(await listChildTasks(fixture.child)).toEqual([task])
 	})
 
 	it("keeps the submission of a student who is enrolled again", async () => {
