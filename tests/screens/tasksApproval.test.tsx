@@ -95,8 +95,22 @@ describe("reviewing", () => {
 
 		await pressButton("Approve payment")
 
+		// Not the approval's toast, which the top-up's banner can replace.
 		await waitFor(async () =>
 			expect(await fixture.getTask(task)).toMatchObject({ status: "approved", note: "Well done!" }),
+		)
+	})
+
+	it("marks the guardian's notification as read once the parent approves", async () => {
+		await fixture.createSubmittedTask()
+		await renderApp({ user: fixture.parent })
+
+		await pressButton(/^Approve: /)
+
+		await waitFor(async () =>
+			expect(await server.listNotifications(fixture.guardian)).toContainEqual(
+				expect.objectContaining({ kind: "taskSubmitted", readAt: expect.any(String) }),
+			),
 		)
 	})
 

@@ -30,12 +30,12 @@ async function changeApprovalCount(
 /** Adds a row to the family's queue. Call it in the transaction in which the subject starts to wait. */
 export async function enqueueApproval(
 	transaction: Transaction,
-	approval: Omit<Approval, "id" | "createdAt">,
+	approval: Omit<Approval, "id" | "createdAt"> & { createdAt?: string },
 ): Promise<void> {
 	transaction.set(approvalsCollection, {
 		...approval,
 		id: getApprovalId(approval),
-		createdAt: transaction.now.toISOString(),
+		createdAt: approval.createdAt ?? transaction.now.toISOString(),
 	})
 	await changeApprovalCount(transaction, approval.childId, approval.kind, 1)
 }

@@ -87,6 +87,8 @@ async function syncApprovalQueue(transaction: Transaction, { previous, next }: T
 			amountMinor,
 			giftName,
 			expiresAt: null,
+			// A task that is saved again while submitted keeps its position and its notifications.
+			createdAt: next.events.at(-1)?.createdAt,
 		})
 	}
 }
