@@ -78,6 +78,12 @@ export async function addBatch(
 	const existingBatch = await transaction.find(certificateBatchesCollection, batchId)
 	if (existingBatch) {
 		requireSameRequest(existingBatch, summary)
+		await Promise.all(
+			documents.map(async ({ childId, wording }) => {
+				const certificate = await transaction.find(certificatesCollection, `${batchId}_${childId}`)
+				requireSameRequest(certificate ?? {}, wording)
+			}),
+		)
 		return null
 	}
 

@@ -6,6 +6,7 @@ import {
 	queryThreadMessages,
 } from "@najma/domain"
 import type { UserContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { notifyUsers } from "../notifications/notifyUsers"
 import { getOwnInboxEntry } from "./threadEntries"
 
@@ -25,7 +26,8 @@ export async function reportThread(
 	])
 
 	await database.runTransaction(async (transaction) => {
-		if (await transaction.find(chatReportsCollection, reportId)) return
+		const existingReport = await transaction.find(chatReportsCollection, reportId)
+		if (existingReport) return requireSameRequest(existingReport, { reason, note })
 
 		transaction.set(chatReportsCollection, {
 			id: reportId,

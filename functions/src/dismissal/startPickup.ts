@@ -12,6 +12,7 @@ import {
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { requireCollectableChild } from "./pickupGuards"
 import { notifyPickupAdults } from "./pickupNotifications"
 import { issueHandoverCode, pruneExpiredGroups } from "./pickupRecords"
@@ -30,7 +31,11 @@ export async function startPickup(
 			Promise.all(childIds.map((childId) => getFamilyChild(transaction, caller, childId))),
 			pruneExpiredGroups(transaction, caller.familyId),
 		])
-		if (existingGroup) return
+		if (existingGroup)
+			return requireSameRequest(
+				{ childIds: new Set(existingGroup.childIds) },
+				{ childIds: new Set(childIds) },
+			)
 		for (const child of children) requireCollectableChild(child, schoolId, openGroups)
 
 		const startedAt = transaction.now.toISOString()

@@ -6,6 +6,7 @@ import {
 	usersCollection,
 } from "@najma/domain"
 import type { UserContext } from "../core/context"
+import { requireSameRequest } from "../core/requireSameRequest"
 import { issueJoinCode } from "./joinCodes"
 import { requireNoSchool } from "./staff"
 
@@ -20,7 +21,7 @@ export async function registerSchool(
 			transaction.find(schoolsCollection, schoolId),
 			transaction.get(usersCollection, caller.id),
 		])
-		if (savedSchool) return
+		if (savedSchool) return requireSameRequest(savedSchool, details)
 		requireNoSchool(user)
 
 		transaction.set(schoolsCollection, {

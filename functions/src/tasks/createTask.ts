@@ -17,6 +17,7 @@ import {
 	type TaskReward,
 	type TaskSchedule,
 	tasksCollection,
+	taskSeriesCollection,
 } from "@najma/domain"
 import type { FamilyContext } from "../core/context"
 import { getFamilyChild } from "../core/guards"
@@ -40,25 +41,45 @@ function requireSameReward(saved: TaskReward, choice: RewardChoice): void {
 	)
 }
 
+/** Returns the id of the task that an earlier attempt of this request created, or null when there was none. */
+async function findCreatedTaskId(
+	transaction: Transaction,
+	{ id, input }: ChildRequest,
+): Promise<string | null> {
+	const { dueDate, repeat, reward } = input
+	const requested = { ...taskContentSchema.parse(input), dueDate, repeat }
+	const [task, series] = await Promise.all([
+		transaction.find(tasksCollection, id),
+		transaction.find(taskSeriesCollection, id),
+	])
+	if (task) {
+		requireSameRequest<typeof requested>({ ...task, repeat: null }, requested)
+		requireSameReward(task, reward)
+		return task.id
+	}
+	if (series) {
+		const { content, schedule } = series
+		requireSameRequest<typeof requested>(
+			{ ...content, dueDate: schedule.startDate, repeat: schedule.repeat },
+			requested,
+		)
+		requireSameReward(series.reward, reward)
+		return getFirstTaskId(id, schedule)
+	}
+	return null
+}
+
 async function createSingleTask(
 	transaction: Transaction,
 	{ id, caller, child, input }: ChildRequest,
 ): Promise<string> {
 	const { dueDate } = input
-	const content = taskContentSchema.parse(input)
-	const existingTask = await transaction.find(tasksCollection, id)
-	if (existingTask) {
-		requireSameRequest(existingTask, { ...content, dueDate })
-		requireSameReward(existingTask, input.reward)
-		return id
-	}
-
 	await requireAvailableDueDate(transaction, child, dueDate)
 	const task = buildTask({
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		...content,
+		...taskContentSchema.parse(input),
 		dueDate,
 		...(await reserveTaskReward(transaction, caller, child, input.reward)),
 		createdAt: transaction.now.toISOString(),
@@ -78,14 +99,6 @@ async function createSeries(
 	schedule: TaskSchedule,
 ): Promise<string> {
 	const existingSeries = await transaction.list(queryTaskSeries(child.familyId, child.id))
-	const content = taskContentSchema.parse(input)
-	const savedSeries = existingSeries.find((series) => series.id === id)
-	if (savedSeries) {
-		requireSameRequest(savedSeries, { content, schedule })
-		requireSameReward(savedSeries.reward, input.reward)
-		return getFirstTaskId(id, schedule)
-	}
-
 	requireDueDateInRange(schedule.startDate, getLocalDate(transaction.now, child.timeZone))
 	if (existingSeries.length >= MAX_SERIES_PER_CHILD) {
 		throw new AppError(
@@ -102,7 +115,7 @@ async function createSeries(
 		id,
 		familyId: child.familyId,
 		childId: child.id,
-		content,
+		content: taskContentSchema.parse(input),
 		reward: await reserveTaskReward(transaction, caller, child, input.reward),
 		schedule,
 		createdAt: transaction.now.toISOString(),
@@ -128,13 +141,15 @@ export function createTask(
 		}
 
 		const taskIds = await Promise.all(
-			children.map((child) => {
+			children.map(async (child) => {
 				const request = {
 					id: `${getRequestDocumentId(caller.id, requestId)}_${child.id}`,
 					caller,
 					child,
 					input,
 				}
+				const createdTaskId = await findCreatedTaskId(transaction, request)
+				if (createdTaskId) return createdTaskId
 				return repeat
 					? createSeries(transaction, request, { repeat, startDate: dueDate })
 					: createSingleTask(transaction, request)
