@@ -1,4 +1,6 @@
+import { eventsCollection, virtualClassesCollection } from "@najma/domain"
 import { type Scenario, tapButton } from "../scenario"
+import { overrideDocument, restoreSeed } from "../seedOverride"
 
 export const scenarios: Scenario[] = [
 	{
@@ -6,6 +8,13 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "classes",
 		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
+	},
+	{
+		name: "classes-cancelled",
+		account: "parent",
+		path: "classes",
+		runSteps: () => overrideDocument(virtualClassesCollection, "huda_reading", { isCancelled: true }),
+		revertSteps: restoreSeed,
 	},
 	{ name: "classes-child", account: "omar", path: "classes" },
 	{
@@ -38,6 +47,13 @@ export const scenarios: Scenario[] = [
 		account: "parent",
 		path: "events",
 		variants: ["loading", "empty", "error", "offline", "narrow", "stress"],
+	},
+	{
+		name: "list-cancelled",
+		account: "parent",
+		path: "events",
+		runSteps: () => overrideDocument(eventsCollection, "faisal_museum", { isCancelled: true }),
+		revertSteps: restoreSeed,
 	},
 	{ name: "list-child", account: "layla", path: "events" },
 	{ name: "detail", account: "parent", path: "events/faisal_museum", variants: ["stress"] },

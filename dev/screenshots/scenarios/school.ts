@@ -1,7 +1,10 @@
+import { childrenCollection, enrollmentsCollection, getEnrollmentChild } from "@najma/domain"
 import type { Page } from "playwright-core"
 import { createLocalContext } from "../../emulators/localServer"
+import { SEED_ACCOUNTS } from "../../seed/accounts"
 import { getSeedJoinCode } from "../../seed/school"
 import { type Scenario, tapButton } from "../scenario"
+import { overrideDocument, restoreSeed } from "../seedOverride"
 
 async function openLocationStep(page: Page): Promise<void> {
 	await page.getByLabel("Name in English").fill("Al Rawabi School")
@@ -19,6 +22,16 @@ async function openYearStep(page: Page): Promise<void> {
 async function submitJoinCode(page: Page): Promise<void> {
 	await page.getByLabel("School join code").fill(await getSeedJoinCode(createLocalContext()))
 	await tapButton(page, "Find school")
+}
+
+/** Gives the pending request an enrolled student's details and an unverified email. */
+async function overrideEnrollment(page: Page): Promise<void> {
+	const student = await createLocalContext().database.get(childrenCollection, SEED_ACCOUNTS.layla.id)
+	await overrideDocument(enrollmentsCollection, "lina_hana", {
+		child: getEnrollmentChild(student),
+		parent: { name: SEED_ACCOUNTS.pendingParent.name, email: "unverified@najma.test", phone: null },
+	})
+	await page.getByText(student.name).filter({ visible: true }).nth(1).waitFor()
 }
 
 function tapButtons(...names: RegExp[]): Scenario["runSteps"] {
@@ -65,6 +78,13 @@ export const scenarios: Scenario[] = [
 		runSteps: tapButtons(/Move or withdraw/, /Withdraw from/),
 	},
 	{ name: "enrollments", account: "teacher", path: "enrollments", variants: ["empty", "narrow", "stress"] },
+	{
+		name: "enrollments-warnings",
+		account: "teacher",
+		path: "enrollments",
+		runSteps: overrideEnrollment,
+		revertSteps: restoreSeed,
+	},
 	{ name: "enrollments-decline", account: "teacher", path: "enrollments", runSteps: tapButtons(/^Decline/) },
 
 	{ name: "settings", ...SETTINGS, variants: ["tall", "narrow", "stress"] },
