@@ -26,6 +26,11 @@ export function getLatestSchoolDay(school: School, today: string): string {
 	return isSchoolDay(school, today) ? today : getLatestSchoolDay(school, addDays(today, -1))
 }
 
+/** Returns `date`, or on a weekend the first school day after it. */
+export function getUpcomingSchoolDay(school: School, date: string): string {
+	return isSchoolDay(school, date) ? date : getUpcomingSchoolDay(school, addDays(date, 1))
+}
+
 /** Returns the school days of the current week, or on a weekend those of the week that has just ended. */
 export function listSchoolWeekDates(school: School, today: string): string[] {
 	const latestSchoolDay = getLatestSchoolDay(school, today)

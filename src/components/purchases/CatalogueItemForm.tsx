@@ -52,6 +52,7 @@ export function CatalogueItemForm({ school, kind, item, title }: Props): ReactEl
 					weekdays: schoolWeekdays,
 					isAvailable: true,
 				},
+		syncsDefaultValues: item !== undefined,
 		async onSubmit(fields) {
 			await callFunction("saveCatalogueItem", { ...fields, itemId: item?.id ?? requestId })
 			showSuccessToast(t("purchases.catalogue.saved"))

@@ -34,7 +34,7 @@ export function SalesShortcuts({ isCompact = false }: { isCompact?: boolean }): 
 					key={label}
 					label={label}
 					leading={
-						<View style={styles.picture}>
+						<View style={styles.illustration}>
 							<Illustration name={illustration} size={22} />
 						</View>
 					}
@@ -45,4 +45,4 @@ export function SalesShortcuts({ isCompact = false }: { isCompact?: boolean }): 
 	)
 }
 
-const styles = StyleSheet.create({ picture: { marginStart: theme.spacing.sm } })
+const styles = StyleSheet.create({ illustration: { marginStart: theme.spacing.sm } })

@@ -15,10 +15,10 @@ export function StudentMenu({ student: { id, name, grade } }: { student: Student
 	const { t } = useLocale()
 	const navigation = useNavigation()
 	const callFunction = useCallFunction()
-	const [openSheet, setOpenSheet] = useState<"menu" | "withdraw" | null>(null)
+	const [openSheetName, setOpenSheetName] = useState<"menu" | "withdraw" | null>(null)
 
 	function openMoveScreen(): void {
-		setOpenSheet(null)
+		setOpenSheetName(null)
 		navigation.navigate("MoveStudents", { grade, studentId: id })
 	}
 
@@ -33,9 +33,9 @@ export function StudentMenu({ student: { id, name, grade } }: { student: Student
 			<IconButton
 				icon="ellipsis-horizontal"
 				accessibilityLabel={t("school.students.manage")}
-				onPress={() => setOpenSheet("menu")}
+				onPress={() => setOpenSheetName("menu")}
 			/>
-			<Sheet isVisible={openSheet === "menu"} title={name} onClose={() => setOpenSheet(null)}>
+			<Sheet isVisible={openSheetName === "menu"} title={name} onClose={() => setOpenSheetName(null)}>
 				<Button
 					label={t("school.move.action")}
 					icon="swap-horizontal"
@@ -45,17 +45,17 @@ export function StudentMenu({ student: { id, name, grade } }: { student: Student
 				<Button
 					label={t("school.students.withdraw")}
 					variant="dangerLink"
-					onPress={() => setOpenSheet("withdraw")}
+					onPress={() => setOpenSheetName("withdraw")}
 				/>
 			</Sheet>
 			<ConfirmSheet
-				isVisible={openSheet === "withdraw"}
+				isVisible={openSheetName === "withdraw"}
 				title={t("school.students.withdrawTitle", { name })}
 				message={t("school.students.withdrawMessage")}
 				confirmLabel={t("school.students.withdrawConfirm")}
 				isDestructive
 				onConfirm={withdrawStudent}
-				onClose={() => setOpenSheet(null)}
+				onClose={() => setOpenSheetName(null)}
 			>
 				<Notice tone="gold" icon="library" message={t("school.students.withdrawLibraryHint")} />
 			</ConfirmSheet>

@@ -12,10 +12,10 @@ export function usePhotoUpload(
 	storedUrl: string | null,
 ): (photoUri: string | null) => Promise<string | null> {
 	const { mediaStore } = useServices()
-	const [urlsByUri] = useState(() => new Map([[storedUrl, storedUrl]]))
+	const [urlsByUri] = useState(() => new Map<string, string>())
 
 	return async (uri) => {
-		if (uri === null) return null
+		if (uri === null || uri === storedUrl) return uri
 		try {
 			const url = urlsByUri.get(uri) ?? (await mediaStore.upload({ uri }, kind))
 			urlsByUri.set(uri, url)

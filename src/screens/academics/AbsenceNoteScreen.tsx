@@ -1,9 +1,8 @@
 import {
 	ABSENCE_REASONS,
 	absenceNoteInputSchema,
-	addDays,
 	type Child,
-	isSchoolDay,
+	getUpcomingSchoolDay,
 	type School,
 } from "@najma/domain"
 import { useNavigation } from "@react-navigation/native"
@@ -26,11 +25,6 @@ import { useLocale } from "../../hooks/useLocale"
 import { useToday } from "../../hooks/useNow"
 import { useRequestId } from "../../hooks/useRequestId"
 import { useZodForm } from "../../hooks/useZodForm"
-
-/** Returns `date`, or on a weekend the first school day after it. */
-function getUpcomingSchoolDay(school: School, date: string): string {
-	return isSchoolDay(school, date) ? date : getUpcomingSchoolDay(school, addDays(date, 1))
-}
 
 function AbsenceNoteForm({ child, school }: { child: Child; school: School }): ReactElement {
 	const { t } = useLocale()

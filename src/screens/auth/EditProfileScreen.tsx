@@ -25,6 +25,7 @@ export function EditProfileScreen(): ReactElement {
 	const form = useZodForm({
 		schema: formSchema,
 		defaultValues: { name: user.name, phone: user.phone ?? "", photoUri: user.photoUrl },
+		syncsDefaultValues: true,
 		async onSubmit({ photoUri, ...details }) {
 			await callFunction("updateProfile", { ...details, photoUrl: await uploadPhoto(photoUri) })
 			showSuccessToast(t("auth.profile.saved"))

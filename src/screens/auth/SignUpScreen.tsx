@@ -1,6 +1,8 @@
 import { type SignUpRole, signUpSchema } from "@najma/domain"
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { FormProvider } from "react-hook-form"
+import { ContactFields } from "../../components/auth/ContactFields"
 import { FormHeading } from "../../components/auth/FormHeading"
 import { LanguageButton } from "../../components/auth/LanguageButton"
 import { TermsAcceptanceField } from "../../components/auth/TermsAcceptanceField"
@@ -20,31 +22,14 @@ export function SignUpScreen({ route }: StaticScreenProps<{ role: SignUpRole }>)
 		fieldsByErrorCode: { "email-in-use": "email", "weak-password": "password" },
 		onSubmit: signUp,
 	})
-	const { control, setFocus } = form
+	const { control } = form
 
 	return (
 		<FormScreen form={form} submitLabel={t("auth.signUp.submit")} headerActions={<LanguageButton />}>
 			<FormHeading title={t(`auth.signUp.${role}.title`)} message={t(`auth.signUp.${role}.message`)} />
-			<TextField
-				control={control}
-				name="name"
-				label={t("auth.fields.name")}
-				kind="name"
-				autoComplete="name"
-				returnKeyType="next"
-				submitBehavior="submit"
-				onSubmitEditing={() => setFocus("email")}
-			/>
-			<TextField
-				control={control}
-				name="email"
-				label={t("auth.fields.email")}
-				kind="email"
-				returnKeyType="next"
-				submitBehavior="submit"
-				onSubmitEditing={() => setFocus("phone")}
-			/>
-			<TextField control={control} name="phone" label={t("auth.fields.phone")} kind="phone" />
+			<FormProvider {...form}>
+				<ContactFields hasEmail />
+			</FormProvider>
 			<TextField
 				control={control}
 				name="password"

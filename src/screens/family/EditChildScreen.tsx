@@ -35,6 +35,7 @@ function EditChildForm({ child }: { child: Child }): ReactElement {
 			grade: child.grade,
 			allergens: child.allergens,
 		},
+		syncsDefaultValues: true,
 		fieldsByErrorCode: { "birth-date-implausible": "birthDate" },
 		async onSubmit({ photoUri, grade, ...details }) {
 			await callFunction("updateChild", {

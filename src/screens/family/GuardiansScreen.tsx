@@ -88,11 +88,7 @@ export function GuardiansScreen(): ReactElement {
 				<InviteGuardianSheet onCreate={openNewInvitation} onClose={() => setIsInviting(false)} />
 			)}
 			{selectedInvitation && (
-				<InvitationSheet
-					invitation={selectedInvitation}
-
-					onClose={() => setSelectedEmail(null)}
-				/>
+				<InvitationSheet invitation={selectedInvitation} onClose={() => setSelectedEmail(null)} />
 			)}
 		</Screen>
 	)

@@ -38,6 +38,7 @@ function StoreSettingsForm({ child, account }: { child: Child; account: StoreAcc
 			lowBalanceMinor: formatAmount(account.lowBalanceMinor, currency),
 			allergens: child.allergens,
 		},
+		syncsDefaultValues: true,
 		async onSubmit(settings) {
 			await callFunction("updateStoreSettings", { ...settings, childId: child.id })
 			showSuccessToast(t("purchases.settings.saved"))

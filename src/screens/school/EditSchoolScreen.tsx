@@ -26,6 +26,7 @@ function SchoolSectionForm({ school, section }: { school: School; section: Schoo
 	const form = useZodForm({
 		schema: schoolFormSchema,
 		defaultValues: { ...school, location: { latitude: String(latitude), longitude: String(longitude) } },
+		syncsDefaultValues: true,
 		async onSubmit(values) {
 			const { name, timeZone, weekendDays, dismissalTime } = values
 			const changes =

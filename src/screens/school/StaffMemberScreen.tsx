@@ -37,6 +37,7 @@ function StaffAccessForm({ school, member }: { school: School; member: User }): 
 	const form = useZodForm({
 		schema: staffAccessSchema,
 		defaultValues: { permissions: member.permissions, grades: member.grades },
+		syncsDefaultValues: true,
 		async onSubmit(values) {
 			await callFunction("setStaffAccess", { ...values, userId })
 			closeScreenWithToast(
