@@ -11,7 +11,9 @@ export async function approveTasks(
 	// In sequence, because transactions on one child or wallet would collide and retry.
 	for (const reference of tasks) {
 		try {
-			await approveTask({ ...reference, note: "", bonusStars: 0 }, context)
+			await context.database.runTransaction((transaction) =>
+				approveTask(transaction, { ...reference, note: "", bonusStars: 0 }, context.caller),
+			)
 		} catch (error) {
 			if (!(error instanceof AppError)) throw error
 			failures.push({ taskId: reference.taskId, code: error.code, details: error.details })

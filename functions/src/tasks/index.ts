@@ -3,7 +3,7 @@ import { onDocumentDeleted } from "firebase-functions/firestore"
 import type { ServerArea } from "../core/area"
 import { createTriggerHandler } from "../core/createTriggerHandler"
 import { markApprovalNotificationsRead } from "./approvalQueue"
-import { approveTask } from "./approveTask"
+import { approveTask, prefetchApprovalDocuments } from "./approveTask"
 import { approveTasks } from "./approveTasks"
 import { attachTaskProof } from "./attachTaskProof"
 import { createAssignment } from "./createAssignment"
@@ -30,7 +30,7 @@ const EVERY_QUARTER_HOUR = "*/15 * * * *"
 
 export const tasksArea: ServerArea<"tasks"> = {
 	handlers: {
-		approveTask,
+		approveTask: { prefetchDocuments: prefetchApprovalDocuments, handleRequest: approveTask },
 		approveTasks,
 		attachTaskProof,
 		createAssignment,

@@ -2,6 +2,7 @@ import {
 	AppError,
 	applyTaskEvent,
 	canApplyTaskEvent,
+	type FamilyUser,
 	getFirstName,
 	type Task,
 	type TaskEvent,
@@ -12,6 +13,11 @@ import type { Transaction } from "../core/transaction"
 import { type ChildTask, getReferencedTask } from "./taskGuards"
 
 type Transition = TaskReference & { type: TaskEvent["type"]; note?: string }
+type CompleteTransition<Result> = (
+	transaction: Transaction,
+	next: ChildTask,
+	previousTask: Task,
+) => Promise<Result>
 
 /** True for a repeat of the caller's own call, and for a queued submission that another change has superseded. */
 function isLateRetry(task: Task, { type, revision, actorId }: TaskEvent): boolean {
@@ -29,26 +35,36 @@ function buildConflictError(task: Task, { type, revision }: Transition): AppErro
 }
 
 /**
- * Runs one status change in a transaction. `completeTransition` receives the task with the event applied and must
- * save it. It is skipped for a late retry; any other stale revision throws "task-changed" or "task-already-approved".
+ * Applies one status change. `completeTransition` receives the task with the event applied and must save it. It is
+ * skipped for a late retry; any other stale revision throws "task-changed" or "task-already-approved".
  */
+export async function applyTaskTransition<Result>(
+	transaction: Transaction,
+	caller: FamilyUser,
+	transition: Transition,
+	completeTransition: CompleteTransition<Result>,
+): Promise<Result | undefined> {
+	const { task, child } = await getReferencedTask(transaction, caller, transition)
+	const event: TaskEvent = {
+		type: transition.type,
+		revision: transition.revision + 1,
+		actorId: caller.id,
+		actorName: getFirstName(caller.name),
+		note: transition.note ?? "",
+		createdAt: transaction.now.toISOString(),
+	}
+	if (isLateRetry(task, event)) return undefined
+	if (!canApplyTaskEvent(task, event)) throw buildConflictError(task, transition)
+	return completeTransition(transaction, { task: applyTaskEvent(task, event), child }, task)
+}
+
+/** Runs `applyTaskTransition` in a transaction of its own. */
 export function runTaskTransition<Result>(
 	{ database, caller }: FamilyContext,
 	transition: Transition,
-	completeTransition: (transaction: Transaction, next: ChildTask, previousTask: Task) => Promise<Result>,
+	completeTransition: CompleteTransition<Result>,
 ): Promise<Result | undefined> {
-	return database.runTransaction(async (transaction) => {
-		const { task, child } = await getReferencedTask(transaction, caller, transition)
-		const event: TaskEvent = {
-			type: transition.type,
-			revision: transition.revision + 1,
-			actorId: caller.id,
-			actorName: getFirstName(caller.name),
-			note: transition.note ?? "",
-			createdAt: transaction.now.toISOString(),
-		}
-		if (isLateRetry(task, event)) return undefined
-		if (!canApplyTaskEvent(task, event)) throw buildConflictError(task, transition)
-		return completeTransition(transaction, { task: applyTaskEvent(task, event), child }, task)
-	})
+	return database.runTransaction((transaction) =>
+		applyTaskTransition(transaction, caller, transition, completeTransition),
+	)
 }
