@@ -5,6 +5,10 @@ import { Linking } from "react-native"
 
 configure({ asyncUtilTimeout: 30_000 })
 
+// Whole-app tests share the emulators' one functions process, so a stall or restart there can fail any of them.
+const isWholeAppTest = /tests.(acceptance|screens)/.test(expect.getState().testPath ?? "")
+if (isWholeAppTest) jest.retryTimes(1, { logErrorsBeforeRetry: true })
+
 const logError = console.error
 
 beforeEach(async () => {
