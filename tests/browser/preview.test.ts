@@ -18,6 +18,9 @@ const EXPORT_TIMEOUT_MS = 480_000
 const FIRST_RUN_TIMEOUT_MS = 240_000
 const VIEWPORT = { width: 390, height: 844 }
 
+// The Firestore emulator sometimes never reports a write that commits while a listener starts.
+jest.retryTimes(1, { logErrorsBeforeRetry: true })
+
 let browser: PreviewBrowser
 
 beforeAll(async () => {

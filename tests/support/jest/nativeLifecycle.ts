@@ -5,7 +5,7 @@ import { Linking } from "react-native"
 
 configure({ asyncUtilTimeout: 30_000 })
 
-// Whole-app tests share the emulators' one functions process, so a stall or restart there can fail any of them.
+// The Firestore emulator sometimes never reports a write that commits while a listener starts.
 const isWholeAppTest = /tests.(acceptance|screens)/.test(expect.getState().testPath ?? "")
 if (isWholeAppTest) jest.retryTimes(1, { logErrorsBeforeRetry: true })
 
