@@ -100,6 +100,15 @@ export async function activatePlus(server: TestServer, { parent }: TestFamily, d
 	return order
 }
 
+/** Najma Plus is active for 30 days from the server's time. */
+export async function createPlusFamily(
+	server: TestServer,
+	balances?: { parentMinor?: number; childMinor?: number },
+) {
+	const fixture = await createFundedFamily(server, balances)
+	return { ...fixture, order: await activatePlus(server, fixture) }
+}
+
 export async function getCurrentSubscription(server: TestServer, { family }: TestFamily) {
 	const { subscriptionId } = await server.database.get(familiesCollection, family.id)
 	return server.database.get(subscriptionsCollection, subscriptionId ?? "none")
